@@ -1,0 +1,55 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { sessionStarted } from './sessionSlice';
+
+const initialState = {
+  appearance: 'system',
+  // The fields below belong to this member, and reset when another one signs in.
+  memberId: null,
+  lastVisitAt: null,
+  lastKnockAddress: null,
+  dismissedPrompts: {},
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesRestored(state, { payload: preferences }) {
+      Object.assign(state, preferences);
+    },
+    appearanceChanged(state, { payload: appearance }) {
+      state.appearance = appearance;
+    },
+    visitRecorded(state, { payload: visitedAt }) {
+      state.lastVisitAt = visitedAt;
+    },
+    knockAddressRecorded(state, { payload: address }) {
+      state.lastKnockAddress = address;
+    },
+    promptDismissed(state, { payload: promptName }) {
+      state.dismissedPrompts[promptName] = true;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(sessionStarted, (state, { payload: { member } }) =>
+      member.id === state.memberId
+        ? state
+        : { ...initialState, appearance: state.appearance, memberId: member.id },
+    );
+  },
+});
+
+export const {
+  preferencesRestored,
+  appearanceChanged,
+  visitRecorded,
+  knockAddressRecorded,
+  promptDismissed,
+} = preferencesSlice.actions;
+
+/** @returns {'system' | 'light' | 'dark'} */
+export const selectAppearance = (state) => state.preferences.appearance;
+export const selectLastVisitAt = (state) => state.preferences.lastVisitAt;
+export const selectLastKnockAddress = (state) => state.preferences.lastKnockAddress;
+export const selectIsPromptDismissed = (state, promptName) =>
+  promptName in state.preferences.dismissedPrompts;

@@ -1,0 +1,99 @@
+import { baseApi } from '../api/baseApi';
+import { outboxRestored } from './outboxSlice';
+import { preferencesRestored } from './preferencesSlice';
+import { cacheRestored } from './recordsSlice';
+import { selectMember, sessionEnded, sessionStarted, unsentWritesCounted } from './sessionSlice';
+import { logStorageFailure, throwStorageError } from './storage/storageErrors';
+
+/** Opens the stored session without the network, or shows Sign-in when there is none. */
+export function restoreSession() {
+  return async (dispatch, _getState, { preferencesStorage }) => {
+    const [preferences, stored] = await Promise.all([
+      preferencesStorage.loadPreferences().catch(logStorageFailure),
+      dispatch(loadStoredSession()).catch(logStorageFailure),
+    ]);
+    dispatch(preferencesRestored(preferences));
+
+    if (stored) {
+      dispatch(cacheRestored(stored.startupCache));
+      dispatch(openSession(stored.session, stored.mutations));
+    } else {
+      dispatch(sessionEnded({ isExpired: false }));
+      await dispatch(countUnsentWrites()).catch(logStorageFailure);
+    }
+  };
+}
+
+/** Starts a session from a sign-in or sign-up response, with a full pull. */
+export function startSession({ token, member, team }) {
+  return async (dispatch, getState, { sessionStorage, cacheStorage, outboxStorage }) => {
+    if (selectMember(getState())) await dispatch(endSession());
+
+    await cacheStorage.clearCache().catch(throwStorageError);
+    await sessionStorage.saveSession({ token, member, team }).catch(throwStorageError);
+    const mutations = await outboxStorage.loadMutations(member.id).catch(throwStorageError);
+    dispatch(openSession({ token, member, team }, mutations));
+  };
+}
+
+/** Ends the session on this device. The member's queued writes stay unless `discardOutbox`. */
+export function endSession({ isExpired = false, discardOutbox = false } = {}) {
+  return async (dispatch, getState, dependencies) => {
+    const { synchronizer, sessionStorage, cacheStorage, outboxStorage } = dependencies;
+    const member = selectMember(getState());
+    synchronizer.stop();
+    dispatch(sessionEnded({ isExpired }));
+    dispatch(baseApi.util.resetApiState());
+
+    await Promise.all([
+      sessionStorage.clearSession(),
+      cacheStorage.clearCache(),
+      discardOutbox && member && outboxStorage.clearMutations(member.id),
+      dispatch(countUnsentWrites()),
+    ]).catch(logStorageFailure);
+  };
+}
+
+/** Signs out at once, without waiting for the server to confirm the revocation. */
+export function signOut() {
+  return async (dispatch, _getState, { apiClient }) => {
+    const revocation = apiClient.sendRequest({ method: 'POST', url: '/auth/logout' });
+    await Promise.all([revocation, dispatch(endSession())]);
+  };
+}
+
+/** Sends queued writes, pulls changes and refetches live queries. Never rejects. */
+export function synchronize() {
+  return (_dispatch, _getState, { synchronizer }) => synchronizer.synchronize();
+}
+
+export function stopSynchronization() {
+  return (_dispatch, _getState, { synchronizer }) => synchronizer.stop();
+}
+
+function loadStoredSession() {
+  return async (_dispatch, _getState, { sessionStorage, cacheStorage, outboxStorage }) => {
+    const session = await sessionStorage.loadSession();
+    if (!session) return null;
+
+    const [mutations, startupCache] = await Promise.all([
+      outboxStorage.loadMutations(session.member.id),
+      cacheStorage.loadStartupCache().catch(logStorageFailure),
+    ]);
+    return { session, mutations, startupCache };
+  };
+}
+
+function openSession(session, mutations) {
+  return (dispatch, _getState, { synchronizer }) => {
+    dispatch(outboxRestored(mutations));
+    dispatch(sessionStarted(session));
+    synchronizer.start();
+  };
+}
+
+function countUnsentWrites() {
+  return async (dispatch, _getState, { outboxStorage }) => {
+    dispatch(unsentWritesCounted(await outboxStorage.countUnsentMutations()));
+  };
+}
