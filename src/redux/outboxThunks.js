@@ -34,7 +34,7 @@ export function enqueueMutation({ type, subject = '', request, effects }) {
     // If the session ended meanwhile, the stored write is sent after the member's next sign-in.
     if (selectMember(getState())?.id !== memberId) return;
     dispatch(mutationEnqueued(mutation));
-    synchronizer.sendWrites();
+    synchronizer.handleNewWrite();
   };
 }
 

@@ -30,10 +30,14 @@ function compareDisplayNames(first, second) {
 export const selectAreRecordsLoaded = (state) => state.records.isLoaded;
 export const selectLastSyncedAt = (state) => state.records.lastSyncedAt;
 
-export const { selectAll: selectLeads, selectById: selectLeadById } = createCollectionSelectors(
-  'leads',
-  orderByLatest('stageChangedAt'),
-);
+export const selectResolvedLeadId = (state, leadId) =>
+  resolveLeadId(selectLeadAliases(state), leadId);
+
+const leadSelectors = createCollectionSelectors('leads', orderByLatest('stageChangedAt'));
+
+export const selectLeads = leadSelectors.selectAll;
+export const selectLeadById = (state, leadId) =>
+  leadSelectors.selectById(state, selectResolvedLeadId(state, leadId));
 
 export const { selectAll: selectKnocks, selectById: selectKnockById } = createCollectionSelectors(
   'knocks',
@@ -66,9 +70,6 @@ const getStageSelector = weakMapMemoize((stage) =>
 );
 
 export const selectLeadsInStage = (state, stage) => getStageSelector(stage)(state);
-
-export const selectResolvedLeadId = (state, leadId) =>
-  resolveLeadId(selectLeadAliases(state), leadId);
 
 /** Queued notes. Confirmed ones are timeline entries, which the phone does not store. */
 export const selectPendingNotes = createStableSelector(

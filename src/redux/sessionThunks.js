@@ -54,7 +54,7 @@ export function endSession({ isExpired = false, discardOutbox = false } = {}) {
   };
 }
 
-/** Signs out at once, without waiting for the server to confirm the revocation. */
+/** Shows Sign-in at once, offline too, while the server is asked to revoke the session. */
 export function signOut() {
   return async (dispatch, _getState, { apiClient }) => {
     const revocation = apiClient.sendRequest({ method: 'POST', url: '/auth/logout' });

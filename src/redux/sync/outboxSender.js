@@ -8,11 +8,12 @@ import { createRetryTimer } from './timers';
 const MAX_SERVER_ERROR_COUNT = 5;
 const BLOCKED_MESSAGE = "This depends on an earlier change that couldn't be saved.";
 
-/** Sends pending mutations one at a time, in order. `onSettled` follows a run that settled any. */
-export function createOutboxSender({ store, apiClient, signal, onSettled }) {
+/** Sends pending mutations one at a time, in order. `onRetryDue` is called when a backoff ends. */
+export function createOutboxSender({ store, apiClient, signal, onRetryDue }) {
   const flushOutbox = coalesceCalls(sendPendingMutations);
-  const retryTimer = createRetryTimer(flushOutbox, signal);
+  const retryTimer = createRetryTimer(onRetryDue, signal);
 
+  /** Resolves to the number of mutations that left the pending status. */
   async function sendPendingMutations() {
     let settledCount = 0;
     while (!signal.aborted) {
@@ -20,7 +21,7 @@ export function createOutboxSender({ store, apiClient, signal, onSettled }) {
       if (!mutation || !(await sendMutation(mutation))) break;
       settledCount += 1;
     }
-    if (settledCount > 0) onSettled();
+    return settledCount;
   }
 
   /** Resolves to false if the mutation is still pending, and so blocks the ones after it. */

@@ -26,7 +26,7 @@ export function startSyncSession(store, dependencies, signal) {
     signal,
   });
   const pullRetryTimer = createRetryTimer(refreshData, signal);
-  const sender = createOutboxSender({ store, apiClient, signal, onSettled: refreshData });
+  const sender = createOutboxSender({ store, apiClient, signal, onRetryDue: sendWrites });
   const realtime = createRealtimeConnection({
     store,
     network,
@@ -56,9 +56,13 @@ export function startSyncSession(store, dependencies, signal) {
     }
   }
 
+  async function sendWrites() {
+    const settledCount = await sender.flushOutbox();
+    if (settledCount > 0) await refreshData();
+  }
+
   async function synchronize() {
-    await sender.flushOutbox();
-    await refreshData();
+    await Promise.all([sendWrites(), refreshData()]);
   }
 
   function handleConnectivityChange(isConnected) {
@@ -86,8 +90,8 @@ export function startSyncSession(store, dependencies, signal) {
 
   return {
     synchronize,
-    sendWrites() {
-      if (!sender.isBackingOff()) sender.flushOutbox();
+    handleNewWrite() {
+      if (!sender.isBackingOff()) sendWrites();
     },
   };
 }

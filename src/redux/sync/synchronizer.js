@@ -22,7 +22,7 @@ export function createSynchronizer(store, dependencies) {
   return {
     start,
     stop,
-    sendWrites: () => syncSession?.sendWrites(),
+    handleNewWrite: () => syncSession?.handleNewWrite(),
     synchronize: async () => syncSession?.synchronize(),
   };
 }

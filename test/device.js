@@ -1,0 +1,34 @@
+import { restoreSession, stopSynchronization } from '../src/redux/sessionThunks';
+import { createStore } from '../src/redux/store';
+import { createFakeAppState } from './fakes/appState';
+import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
+import { createFakeTokenStorage } from './fakes/tokenStorage';
+
+/** The app's real store on in-memory storage, with no screens. */
+export function createDevice(network, apiUrl = 'https://api.example.com') {
+  function launchApp(storageEntries, tokenStorage) {
+    const keyValueStorage = createFakeKeyValueStorage(storageEntries);
+    const appState = createFakeAppState();
+    const store = createStore({ apiUrl, network, appState, keyValueStorage, tokenStorage });
+    return { store, appState, keyValueStorage, tokenStorage };
+  }
+
+  const device = {
+    ...launchApp(new Map(), createFakeTokenStorage()),
+    network,
+    dispatch: (action) => device.store.dispatch(action),
+    select: (selector, ...args) => selector(device.store.getState(), ...args),
+    stopApp: () => device.dispatch(stopSynchronization()),
+
+    /** Copies the storage, so that, as after a kill, unfinished writes of the old store are lost. */
+    async restartApp() {
+      device.stopApp();
+      const storageEntries = new Map(device.keyValueStorage.entries);
+      const tokenStorage = createFakeTokenStorage();
+      await tokenStorage.setToken(await device.tokenStorage.getToken());
+      Object.assign(device, launchApp(storageEntries, tokenStorage));
+      await device.dispatch(restoreSession());
+    },
+  };
+  return device;
+}
