@@ -1,0 +1,214 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("postal_address", sa.Text(), nullable=True),
+        sa.Column("default_commission_rate", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("daily_knock_goal", sa.Integer(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "webhook_receipts",
+        sa.Column("webhook_id", sa.Text(), nullable=False),
+        sa.Column("status", sa.Integer(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("webhook_id", name=op.f("pk_webhook_receipts")),
+    )
+    op.create_index(
+        op.f("ix_webhook_receipts_created_at"), "webhook_receipts", ["created_at"], unique=False
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("manager", "rep", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("commission_rate", sa.Numeric(precision=7, scale=6), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column(
+            "push_platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("muted_notification_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("work_start", sa.Time(), nullable=False),
+        sa.Column("work_end", sa.Time(), nullable=False),
+        sa.Column("work_days", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_members_team_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+    )
+    op.create_index(
+        op.f("ix_members_team_id_sync_version"),
+        "members",
+        ["team_id", "sync_version"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_members_active_user_id",
+        "members",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_offset", sa.Interval(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_auth_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("request_line", sa.Text(), nullable=False),
+        sa.Column("status", sa.Integer(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_idempotency_records_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_lead",
+                "reassignment",
+                "appointment",
+                "reply",
+                "teammate_activity",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "push_status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "muted",
+                name="pushstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_notifications_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_lead_id"), "notifications", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_sync_version_id"),
+        "notifications",
+        ["recipient_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_team_id"), "notifications", ["team_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_table("notifications")
+    op.drop_table("idempotency_records")
+    op.drop_table("auth_sessions")
+    op.drop_table("members")
+    op.drop_table("webhook_receipts")
+    op.drop_table("users")
+    op.drop_table("teams")

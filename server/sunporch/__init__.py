@@ -1,0 +1,1 @@
+"""API, worker and realtime server of the Sunporch app."""

@@ -1,0 +1,1 @@
+"""HTTP infrastructure shared by every feature: routing, validation, errors and OpenAPI."""

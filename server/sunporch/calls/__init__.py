@@ -1,0 +1,1 @@
+"""The call agent and the call log."""

@@ -1,0 +1,1 @@
+"""Activity, conversion and commission figures."""

@@ -1,0 +1,1 @@
+"""Addresses that a team must not visit."""

@@ -1,0 +1,3 @@
+from sunporch.api.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("do_not_knock", __name__)

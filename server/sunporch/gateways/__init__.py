@@ -1,0 +1,1 @@
+"""Interfaces and adapters for telephony, push and mail."""

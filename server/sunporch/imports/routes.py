@@ -1,0 +1,3 @@
+from sunporch.api.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("imports", __name__)

@@ -1,0 +1,57 @@
+"""Structured logs: one JSON object per line on standard error."""
+
+import logging
+import sys
+import time
+from uuid import uuid4
+
+import structlog
+from flask import Flask, Response, g, request
+from structlog.stdlib import ProcessorFormatter
+from structlog.typing import Processor
+
+logger = structlog.get_logger()
+
+
+def configure_logging() -> None:
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.format_exc_info,
+        structlog.processors.JSONRenderer(),
+    ]
+    structlog.configure(
+        processors,
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        cache_logger_on_first_use=True,
+    )
+    library_handler = logging.StreamHandler()
+    library_handler.setFormatter(
+        ProcessorFormatter(processors=[ProcessorFormatter.remove_processors_meta, *processors])
+    )
+    logging.basicConfig(level=logging.ERROR, handlers=[library_handler])
+
+
+def register_request_logging(app: Flask) -> None:
+    app.before_request(bind_request_id)
+    app.after_request(log_response)
+
+
+def bind_request_id() -> None:
+    g.request_id = uuid4().hex
+    g.request_start_time = time.perf_counter()
+    structlog.contextvars.bind_contextvars(request_id=g.request_id)
+
+
+def log_response(response: Response) -> Response:
+    # The rule is logged in place of the URL, which can contain a token or a search term.
+    logger.info(
+        "request_completed",
+        method=request.method,
+        route=str(request.url_rule),
+        status=response.status_code,
+        duration_ms=round((time.perf_counter() - g.request_start_time) * 1000, 1),
+    )
+    response.headers["X-Request-Id"] = g.request_id
+    return response

@@ -1,0 +1,1 @@
+"""Texts and emails exchanged with homeowners, and their opt-outs."""

@@ -1,0 +1,23 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from sunporch.api.schemas import RequestSchema, ResponseSchema
+from sunporch.notifications.models import NotificationKind, PushStatus
+
+
+class NotificationResponse(ResponseSchema):
+    id: UUID
+    kind: NotificationKind
+    title: str
+    body: str
+    lead_id: UUID | None
+    created_at: datetime
+    read_at: datetime | None
+    push_status: PushStatus
+    """`failed` makes the app show its banner; `muted` means that the member turned `kind` off."""
+
+
+class NotificationReadRequest(RequestSchema):
+    ids: list[UUID] = Field(max_length=10_000)

@@ -1,0 +1,1 @@
+"""The WebSocket process that announces team changes."""

@@ -1,0 +1,3 @@
+from sunporch.worker.job import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Change versions and the delta synchronization feed."""

@@ -1,0 +1,1 @@
+"""Tasks assigned to members."""
