@@ -1,0 +1,1 @@
+"""Development tooling: the dev entry point, fake gateways and demo data."""

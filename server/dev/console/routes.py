@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("console", __name__, template_folder="templates")

@@ -1,0 +1,1 @@
+"""The demo team that the dev entry point seeds."""

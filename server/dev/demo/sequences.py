@@ -1,0 +1,7 @@
+from random import Random
+
+from dev.demo.team import DemoTeam
+
+
+def seed_sequences(demo: DemoTeam, random: Random) -> None:
+    pass
