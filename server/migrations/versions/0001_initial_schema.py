@@ -92,6 +92,39 @@ def upgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.create_table(
+        "tombstones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "lead",
+                "knock",
+                "appointment",
+                "task",
+                "notification",
+                "do_not_knock_address",
+                name="recordtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_tombstones_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_team_id_member_id_sync_version_id"),
+        "tombstones",
+        ["team_id", "member_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -107,6 +140,54 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "do_not_knock_addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("added_by_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("address_key", sa.Text(), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["added_by_id"],
+            ["members.id"],
+            name=op.f("fk_do_not_knock_addresses_added_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"],
+            ["teams.id"],
+            name=op.f("fk_do_not_knock_addresses_team_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_do_not_knock_addresses")),
+    )
+    op.create_index(
+        op.f("ix_do_not_knock_addresses_added_by_id"),
+        "do_not_knock_addresses",
+        ["added_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_do_not_knock_addresses_team_id_address_key"),
+        "do_not_knock_addresses",
+        ["team_id", "address_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_do_not_knock_addresses_team_id_created_at_id"),
+        "do_not_knock_addresses",
+        ["team_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_do_not_knock_addresses_team_id_sync_version_id"),
+        "do_not_knock_addresses",
+        ["team_id", "sync_version", "id"],
+        unique=False,
     )
     op.create_table(
         "idempotency_records",
@@ -129,6 +210,164 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
+    )
+    op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "knock", "inbound_call", "manual", name="leadsource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "knocked",
+                "interested",
+                "appointment_set",
+                "proposal_sent",
+                "signed",
+                "permitting",
+                "installed",
+                "lost",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lost_reason", sa.Text(), nullable=True),
+        sa.Column("system_kw", sa.Numeric(precision=9, scale=3), nullable=True),
+        sa.Column("deal_value", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("last_contact_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sms_consent", sa.Boolean(), nullable=False),
+        sa.Column("opted_out_sms", sa.Boolean(), nullable=False),
+        sa.Column("opted_out_email", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("credited_member_id", sa.Uuid(), nullable=True),
+        sa.Column("credited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("credit_suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name || ' ' || address || ' ' || coalesce(address_key, '') || ' ' || coalesce(phone, ''), NFD), '[\\u0300-\\u036f\\u0027\\u2019.]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("address_key", sa.Text(), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credited_member_id"],
+            ["members.id"],
+            name=op.f("fk_leads_credited_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["members.id"], name=op.f("fk_leads_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_leads_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+    )
+    op.create_index(
+        op.f("ix_leads_credited_member_id"),
+        "leads",
+        ["credited_member_id"],
+        unique=False,
+        postgresql_where=sa.text("credited_member_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_owner_id_stage_changed_at_id"),
+        "leads",
+        ["owner_id", "stage_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_owner_id_stage_stage_changed_at_id"),
+        "leads",
+        ["owner_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+        postgresql_include=["deal_value"],
+    )
+    op.create_index(
+        op.f("ix_leads_owner_id_sync_version_id"),
+        "leads",
+        ["owner_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_phone_team_id"),
+        "leads",
+        ["phone", "team_id"],
+        unique=False,
+        postgresql_where=sa.text("phone IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_address_key"), "leads", ["team_id", "address_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_created_at"),
+        "leads",
+        ["team_id", "created_at"],
+        unique=False,
+        postgresql_include=["owner_id"],
+        postgresql_where=sa.text("imported_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_credited_at"),
+        "leads",
+        ["team_id", "credited_at"],
+        unique=False,
+        postgresql_where=sa.text("credited_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_email"),
+        "leads",
+        ["team_id", "email"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_last_contact_at"),
+        "leads",
+        ["team_id", "last_contact_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_search_text"),
+        "leads",
+        ["team_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_stage_changed_at_id"),
+        "leads",
+        ["team_id", "stage_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_team_id_stage_stage_changed_at_id"),
+        "leads",
+        ["team_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+        postgresql_include=["deal_value"],
     )
     op.create_table(
         "notifications",
@@ -202,12 +441,97 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_notifications_team_id"), "notifications", ["team_id"], unique=False)
+    op.create_table(
+        "lead_aliases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_lead_aliases_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_lead_aliases_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_aliases")),
+    )
+    op.create_index(op.f("ix_lead_aliases_lead_id"), "lead_aliases", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_lead_aliases_team_id_member_id_sync_version_id"),
+        "lead_aliases",
+        ["team_id", "member_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "timeline_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "created",
+                "knock",
+                "note",
+                "stage_change",
+                "edit",
+                "merge",
+                "consent",
+                "reassignment",
+                "appointment",
+                "task",
+                "message",
+                "enrollment",
+                "step_skipped",
+                "opt_out",
+                "call",
+                name="timelineentrytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["members.id"],
+            name=op.f("fk_timeline_entries_actor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_timeline_entries_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_timeline_entries_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timeline_entries")),
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_actor_id"), "timeline_entries", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_lead_id_at_id"),
+        "timeline_entries",
+        ["lead_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_timeline_entries_team_id"), "timeline_entries", ["team_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("timeline_entries")
+    op.drop_table("lead_aliases")
     op.drop_table("notifications")
+    op.drop_table("leads")
     op.drop_table("idempotency_records")
+    op.drop_table("do_not_knock_addresses")
     op.drop_table("auth_sessions")
+    op.drop_table("tombstones")
     op.drop_table("members")
     op.drop_table("webhook_receipts")
     op.drop_table("users")

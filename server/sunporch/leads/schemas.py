@@ -1,0 +1,151 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, ValidationInfo
+
+from sunporch.addresses.schemas import Address
+from sunporch.api.fields import (
+    ClientTimestamp,
+    DecimalNumber,
+    Email,
+    Money,
+    Omittable,
+    Phone,
+    ShortText,
+)
+from sunporch.api.pagination import PageQuery
+from sunporch.api.schemas import RequestSchema, ResponseSchema
+from sunporch.api.validation import FieldValueError
+from sunporch.clock import get_current_time
+from sunporch.leads.models import LeadSource, Stage
+from sunporch.teams.scope import ScopeQuery
+
+
+def round_to_watts(system_kw: Decimal) -> Decimal:
+    return round(system_kw, 3)
+
+
+def validate_lost_reason(lost_reason: str | None, info: ValidationInfo) -> str | None:
+    """Require a reason for Lost, and discard it for any other `stage`."""
+    if info.data.get("stage") != Stage.LOST:
+        return None
+    if not lost_reason:
+        raise FieldValueError(
+            "Say why this deal was lost.", detail="is required when stage is lost"
+        )
+    return lost_reason
+
+
+SystemKw = Annotated[DecimalNumber, Field(ge=0, le=100_000), AfterValidator(round_to_watts)]
+LeadName = Annotated[
+    Annotated[str, Field(max_length=120)] | None, AfterValidator(lambda name: name or "")
+]
+LostReason = Annotated[
+    ShortText | None, Field(validate_default=True), AfterValidator(validate_lost_reason)
+]
+
+
+class ContactFields(RequestSchema):
+    name: LeadName = ""
+    phone: Phone | None = None
+    email: Email | None = None
+
+
+class LeadCreate(ContactFields):
+    id: UUID
+    address: Address
+    owner_id: UUID | None = None
+    """Defaults to the caller. Only a manager may name another member."""
+    source: LeadSource = LeadSource.MANUAL
+    stage: Stage = Stage.KNOCKED
+    lost_reason: LostReason = None
+    system_kw: SystemKw | None = None
+    deal_value: Money | None = None
+    sms_consent: bool = True
+    opted_out_sms: bool = False
+    """True stores an opt-out for `phone`. False never clears one."""
+    opted_out_email: bool = False
+    """True stores an opt-out for `email`. False never clears one."""
+    last_contact_at: ClientTimestamp | None = None
+    """Defaults to `createdAt`."""
+    created_at: ClientTimestamp = Field(default_factory=get_current_time)
+
+
+class LeadUpdate(ContactFields):
+    address: Omittable[Address] = None
+    system_kw: SystemKw | None = None
+    deal_value: Money | None = None
+    sms_consent: Omittable[bool] = None
+    updated_at: ClientTimestamp = Field(default_factory=get_current_time)
+
+
+class StageUpdate(RequestSchema):
+    stage: Stage
+    lost_reason: LostReason = None
+    updated_at: ClientTimestamp = Field(default_factory=get_current_time)
+
+
+class ReassignmentRequest(RequestSchema):
+    to_member_id: UUID
+
+
+class PipelineQuery(ScopeQuery):
+    q: str = Field(default="", max_length=200)
+    """Words that the name, address or phone must contain."""
+
+
+class LeadQuery(PipelineQuery, PageQuery):
+    stage: Stage | None = None
+
+
+class LeadResponse(ResponseSchema):
+    id: UUID
+    team_id: UUID
+    owner_id: UUID
+    name: str
+    phone: str | None
+    email: str | None
+    address: str
+    """Empty for a caller who gave no address."""
+    source: LeadSource
+    stage: Stage
+    stage_changed_at: datetime
+    lost_reason: str | None
+    system_kw: float | None
+    deal_value: float | None
+    last_contact_at: datetime
+    sms_consent: bool
+    opted_out_sms: bool
+    opted_out_email: bool
+    credited_member_id: UUID | None
+    """The member who owned the deal when it was signed."""
+    imported_at: datetime | None
+    created_at: datetime
+    updated_at: datetime
+
+
+class LeadCreateResponse(ResponseSchema):
+    lead: LeadResponse | None = None
+    """Null if there is none, or the caller may not see it."""
+    merged: bool = False
+    owner_name: str | None = None
+    """Set when the lead belongs to another member."""
+
+
+class PipelineStageResponse(ResponseSchema):
+    stage: Stage
+    lead_count: int
+    total_deal_value: DecimalNumber
+    items: list[LeadResponse]
+    next_cursor: str | None
+    """Continues the column in `GET /leads` with the same filters and this `stage`."""
+
+
+class PipelineResponse(ResponseSchema):
+    stages: list[PipelineStageResponse]
+
+
+class ReassignmentResponse(ResponseSchema):
+    lead_count: int

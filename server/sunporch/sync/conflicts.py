@@ -1,0 +1,27 @@
+"""Last-write-wins conflict resolution, per field."""
+
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sunporch.clock import get_current_time
+
+
+class FieldTimestampsMixin:
+    """Stores when each field was last edited. A field that was never edited accepts any write."""
+
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    field_timestamps: Mapped[dict[str, Any]] = mapped_column(default=dict)
+
+    def has_newer_write(self, field_name: str, written_at: datetime) -> bool:
+        timestamp = self.field_timestamps.get(field_name)
+        return timestamp is not None and datetime.fromisoformat(timestamp) > written_at
+
+    def claim_field(self, field_name: str, written_at: datetime) -> bool:
+        """Record a write to `field_name`, or return False if it loses to a newer one."""
+        if self.has_newer_write(field_name, written_at):
+            return False
+        self.field_timestamps = self.field_timestamps | {field_name: written_at.isoformat()}
+        self.updated_at = max(self.updated_at, written_at)
+        return True

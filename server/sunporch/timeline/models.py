@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from sunporch.database import TeamRecord
+from sunporch.leads.models import Lead
+from sunporch.teams.models import Member
+
+
+class TimelineEntryType(StrEnum):
+    CREATED = "created"
+    KNOCK = "knock"
+    NOTE = "note"
+    STAGE_CHANGE = "stage_change"
+    EDIT = "edit"
+    MERGE = "merge"
+    CONSENT = "consent"
+    REASSIGNMENT = "reassignment"
+    APPOINTMENT = "appointment"
+    TASK = "task"
+    MESSAGE = "message"
+    ENROLLMENT = "enrollment"
+    STEP_SKIPPED = "step_skipped"
+    OPT_OUT = "opt_out"
+    CALL = "call"
+
+
+class TimelineEntry(TeamRecord):
+    __tablename__ = "timeline_entries"
+    __table_args__ = (Index(None, "team_id"), Index(None, "lead_id", "at", "id"))
+
+    lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE"), index=True
+    )
+    type: Mapped[TimelineEntryType]
+    at: Mapped[datetime]
+    # The fields that depend on `type`, with the camelCase names that the response uses.
+    payload: Mapped[dict[str, Any]]
+
+    lead: Mapped[Lead] = relationship()
+    actor: Mapped[Member | None] = relationship()

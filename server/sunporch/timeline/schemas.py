@@ -1,0 +1,41 @@
+from datetime import datetime
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import ConfigDict, Field
+
+from sunporch.api.fields import ClientTimestamp, LongText
+from sunporch.api.schemas import RequestSchema, ResponseSchema
+from sunporch.clock import get_current_time
+from sunporch.timeline.models import TimelineEntry, TimelineEntryType
+
+
+class NoteCreate(RequestSchema):
+    id: UUID
+    body: Annotated[LongText, Field(min_length=1)]
+    created_at: ClientTimestamp = Field(default_factory=get_current_time)
+
+
+class TimelineEntryResponse(ResponseSchema):
+    """The other fields depend on `type`; docs/leads.md lists them."""
+
+    model_config = ConfigDict(extra="allow")
+
+    id: UUID
+    lead_id: UUID
+    type: TimelineEntryType
+    at: datetime
+    by_id: UUID | Literal["agent"] | None = Field(validation_alias="byId")
+    by_name: str | None
+
+    @classmethod
+    def from_entry(cls, entry: TimelineEntry) -> Self:
+        common_fields = {
+            "id": entry.id,
+            "lead_id": entry.lead_id,
+            "type": entry.type,
+            "at": entry.at,
+            "byId": entry.actor_id,
+            "by_name": entry.actor.display_name if entry.actor else None,
+        }
+        return cls.model_validate(common_fields | entry.payload)
