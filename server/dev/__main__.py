@@ -31,8 +31,8 @@ LOOPBACK_ADDRESS = "127.0.0.1"
 def main(
     port: int, lan: bool, reload: bool, database_suffix: str | None, reset: bool, seed: bool
 ) -> None:
-    configure_logging()
-    # The application logs each request itself.
+    # A line per request would scroll Expo's QR code out of the shared terminal.
+    configure_logging(logging.WARNING)
     logging.getLogger("werkzeug").setLevel(logging.ERROR)
     database_url = get_database_url(database_suffix)
     bind_host = "0.0.0.0" if lan else LOOPBACK_ADDRESS

@@ -13,7 +13,7 @@ from structlog.typing import Processor
 logger = structlog.get_logger()
 
 
-def configure_logging() -> None:
+def configure_logging(level: int = logging.INFO) -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -23,6 +23,7 @@ def configure_logging() -> None:
     ]
     structlog.configure(
         processors,
+        wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
