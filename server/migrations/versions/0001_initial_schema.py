@@ -442,6 +442,136 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_team_id"), "notifications", ["team_id"], unique=False)
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "done",
+                "cancelled",
+                "no_show",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "booked_by",
+            sa.Enum("rep", "agent", name="bookedby", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_appointments_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rep_id"], ["members.id"], name=op.f("fk_appointments_rep_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_appointments_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(op.f("ix_appointments_lead_id"), "appointments", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_rep_id_start_id"),
+        "appointments",
+        ["rep_id", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_rep_id_sync_version_id"),
+        "appointments",
+        ["rep_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_team_id_created_at"),
+        "appointments",
+        ["team_id", "created_at"],
+        unique=False,
+        postgresql_include=["rep_id", "status"],
+    )
+    op.create_index(
+        op.f("ix_appointments_team_id_start_id"),
+        "appointments",
+        ["team_id", "start", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "knocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "interest",
+            sa.Enum(
+                "not_home",
+                "not_interested",
+                "maybe",
+                "interested",
+                name="interest",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("address_key", sa.Text(), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_knocks_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rep_id"], ["members.id"], name=op.f("fk_knocks_rep_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_knocks_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_knocks")),
+    )
+    op.create_index(
+        op.f("ix_knocks_lead_id"),
+        "knocks",
+        ["lead_id"],
+        unique=False,
+        postgresql_where=sa.text("lead_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_knocks_rep_id_created_at"), "knocks", ["rep_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_knocks_rep_id_sync_version_id"),
+        "knocks",
+        ["rep_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_knocks_team_id_address_key"), "knocks", ["team_id", "address_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_knocks_team_id_created_at"),
+        "knocks",
+        ["team_id", "created_at"],
+        unique=False,
+        postgresql_include=["rep_id", "interest"],
+    )
+    op.create_table(
         "lead_aliases",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -462,6 +592,47 @@ def upgrade() -> None:
         "lead_aliases",
         ["team_id", "member_id", "sync_version", "id"],
         unique=False,
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_tasks_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_tasks_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_due_at_id"),
+        "tasks",
+        ["assignee_id", "due_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_sync_version_id"),
+        "tasks",
+        ["assignee_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_lead_id"), "tasks", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_team_id_due_at_id"), "tasks", ["team_id", "due_at", "id"], unique=False
     )
     op.create_table(
         "timeline_entries",
@@ -525,7 +696,10 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("timeline_entries")
+    op.drop_table("tasks")
     op.drop_table("lead_aliases")
+    op.drop_table("knocks")
+    op.drop_table("appointments")
     op.drop_table("notifications")
     op.drop_table("leads")
     op.drop_table("idempotency_records")
