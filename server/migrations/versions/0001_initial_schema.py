@@ -12,6 +12,21 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("digest", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -79,11 +94,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
     )
     op.create_index(
+        op.f("ix_members_push_token"),
+        "members",
+        ["push_token"],
+        unique=False,
+        postgresql_using="hash",
+    )
+    op.create_index(
         op.f("ix_members_team_id_sync_version"),
         "members",
         ["team_id", "sync_version"],
         unique=False,
     )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_index(
         "uq_members_active_user_id",
         "members",
@@ -211,6 +234,26 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
     )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"], ["members.id"], name=op.f("fk_invites_inviter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_invites_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("team_id", "email", name=op.f("uq_invites_team_id_email")),
+        sa.UniqueConstraint("token_digest", name=op.f("uq_invites_token_digest")),
+    )
+    op.create_index(op.f("ix_invites_inviter_id"), "invites", ["inviter_id"], unique=False)
     op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -702,6 +745,7 @@ def downgrade() -> None:
     op.drop_table("appointments")
     op.drop_table("notifications")
     op.drop_table("leads")
+    op.drop_table("invites")
     op.drop_table("idempotency_records")
     op.drop_table("do_not_knock_addresses")
     op.drop_table("auth_sessions")
@@ -710,3 +754,5 @@ def downgrade() -> None:
     op.drop_table("webhook_receipts")
     op.drop_table("users")
     op.drop_table("teams")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("email_codes")

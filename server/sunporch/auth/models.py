@@ -17,6 +17,10 @@ class User(Base):
     email_verified: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
 
 class AuthSession(Base):
     """One signed-in device. Deleting the row revokes its token."""
@@ -30,3 +34,22 @@ class AuthSession(Base):
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # Server time minus device time.
     clock_offset: Mapped[timedelta] = mapped_column(default=timedelta(0))
+
+
+class EmailCode(Base):
+    """The latest code sent to an address, which need not belong to a user."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    digest: Mapped[str]
+    failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -71,3 +71,8 @@ def revoke_sessions(member: Member, *conditions: ColumnElement[bool]) -> None:
     # The lock's notification makes the realtime process close the revoked sockets.
     lock_team(member.team_id)
     db.session.execute(delete(AuthSession).where(AuthSession.member_id == member.id, *conditions))
+
+
+def log_out_all_devices(member: Member) -> None:
+    revoke_sessions(member)
+    member.push_token = None

@@ -48,6 +48,9 @@ class Member(SynchronizedRecord):
     __table_args__ = (
         Index(None, "team_id", "sync_version"),
         Index("uq_members_active_user_id", "user_id", unique=True, postgresql_where=text("active")),
+        Index(None, "user_id"),
+        # A hash index, because a token can exceed the size limit of a B-tree entry.
+        Index(None, "push_token", postgresql_using="hash"),
     )
 
     # Null after account deletion: the row stays so that the team's past figures do not change.
@@ -73,3 +76,8 @@ class Member(SynchronizedRecord):
     @property
     def is_manager(self) -> bool:
         return self.role == Role.MANAGER
+
+    def get_user(self) -> User:
+        if self.user is None:
+            raise ValueError(f"Member {self.id} has no user, because its account was deleted")
+        return self.user
