@@ -76,8 +76,8 @@ def print_demo_accounts() -> None:
 
 
 def start_realtime_thread(app: Flask, host: str, port: int) -> None:
-    server = RealtimeServer(app)
-    Thread(target=asyncio.run, args=[server.serve_forever(host, port)], daemon=True).start()
+    coroutine = RealtimeServer(app).serve_forever(socket.create_server((host, port)))
+    Thread(target=asyncio.run, args=[coroutine], daemon=True).start()
 
 
 if __name__ == "__main__":

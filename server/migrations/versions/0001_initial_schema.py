@@ -413,78 +413,6 @@ def upgrade() -> None:
         postgresql_include=["deal_value"],
     )
     op.create_table(
-        "notifications",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("team_id", sa.Uuid(), nullable=False),
-        sa.Column("recipient_id", sa.Uuid(), nullable=False),
-        sa.Column("lead_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "new_lead",
-                "reassignment",
-                "appointment",
-                "reply",
-                "teammate_activity",
-                name="notificationkind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column(
-            "push_status",
-            sa.Enum(
-                "pending",
-                "sent",
-                "failed",
-                "muted",
-                name="pushstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
-        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sync_version", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["recipient_id"],
-            ["members.id"],
-            name=op.f("fk_notifications_recipient_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["team_id"], ["teams.id"], name=op.f("fk_notifications_team_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
-    )
-    op.create_index(op.f("ix_notifications_lead_id"), "notifications", ["lead_id"], unique=False)
-    op.create_index(
-        op.f("ix_notifications_push_due_at"),
-        "notifications",
-        ["push_due_at"],
-        unique=False,
-        postgresql_where=sa.text("push_due_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_notifications_recipient_id_created_at_id"),
-        "notifications",
-        ["recipient_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_notifications_recipient_id_sync_version_id"),
-        "notifications",
-        ["recipient_id", "sync_version", "id"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_notifications_team_id"), "notifications", ["team_id"], unique=False)
-    op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -637,6 +565,81 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_lead",
+                "reassignment",
+                "appointment",
+                "reply",
+                "teammate_activity",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "push_status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "muted",
+                name="pushstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_notifications_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_notifications_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_lead_id"), "notifications", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_sync_version_id"),
+        "notifications",
+        ["recipient_id", "sync_version", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_team_id"), "notifications", ["team_id"], unique=False)
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -740,10 +743,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("timeline_entries")
     op.drop_table("tasks")
+    op.drop_table("notifications")
     op.drop_table("lead_aliases")
     op.drop_table("knocks")
     op.drop_table("appointments")
-    op.drop_table("notifications")
     op.drop_table("leads")
     op.drop_table("invites")
     op.drop_table("idempotency_records")

@@ -35,7 +35,9 @@ class Notification(SynchronizedRecord):
     )
 
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
-    lead_id: Mapped[UUID | None] = mapped_column(index=True)
+    lead_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("leads.id", ondelete="CASCADE"), index=True
+    )
     kind: Mapped[NotificationKind]
     title: Mapped[str]
     body: Mapped[str]

@@ -1,4 +1,5 @@
 import asyncio
+import socket
 
 import click
 from flask.cli import ScriptInfo, pass_script_info
@@ -12,4 +13,5 @@ from sunporch.realtime.server import RealtimeServer
 @pass_script_info
 def run_realtime_command(script_info: ScriptInfo, host: str, port: int) -> None:
     """Serve the WebSocket that tells phones when their team's data changes."""
-    asyncio.run(RealtimeServer(script_info.load_app()).serve_forever(host, port))
+    listener = socket.create_server((host, port))
+    asyncio.run(RealtimeServer(script_info.load_app()).serve_forever(listener))

@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import socket
 from contextlib import suppress
 from uuid import UUID
 
@@ -29,39 +30,39 @@ logger = structlog.get_logger()
 class RealtimeServer:
     def __init__(self, app: Flask) -> None:
         self.app = app
-        self.sockets_by_team: dict[UUID, dict[ServerConnection, UUID]] = {}
+        self.sockets_by_team: dict[UUID, dict[ServerConnection, Subscription]] = {}
         self.changed_team_ids: set[UUID] = set()
         self.has_changes = asyncio.Event()
         self.task_group = asyncio.TaskGroup()
 
-    async def serve_forever(self, host: str, port: int) -> None:
+    async def serve_forever(self, listener: socket.socket) -> None:
         async with (
-            serve(self.handle_socket, host, port, compression=None, max_size=MAX_MESSAGE_BYTES),
+            serve(self.handle_socket, sock=listener, compression=None, max_size=MAX_MESSAGE_BYTES),
             self.task_group,
         ):
             self.task_group.create_task(self.listen_for_changes())
             self.task_group.create_task(self.publish_changes())
 
-    async def handle_socket(self, socket: ServerConnection) -> None:
+    async def handle_socket(self, websocket: ServerConnection) -> None:
         # A silent or disconnected client is normal on a weak signal; it reconnects by itself.
         with suppress(TimeoutError, ConnectionClosed):
-            message = await asyncio.wait_for(socket.recv(), AUTHENTICATION_TIMEOUT_SECONDS)
+            message = await asyncio.wait_for(websocket.recv(), AUTHENTICATION_TIMEOUT_SECONDS)
             with self.app.app_context():
                 subscription = parse_subscription(message)
             if subscription:
-                await self.serve_subscription(socket, subscription)
+                await self.serve_subscription(websocket, subscription)
             else:
-                await socket.close(UNAUTHORIZED_CLOSE_CODE)
+                await websocket.close(UNAUTHORIZED_CLOSE_CODE)
 
     async def serve_subscription(
-        self, socket: ServerConnection, subscription: Subscription
+        self, websocket: ServerConnection, subscription: Subscription
     ) -> None:
         team_sockets = self.sockets_by_team.setdefault(subscription.team_id, {})
-        team_sockets[socket] = subscription.session_id
+        team_sockets[websocket] = subscription
         # Publishing validates the session and sends the current version.
         self.mark_teams_changed({subscription.team_id})
-        await socket.wait_closed()
-        del team_sockets[socket]
+        await websocket.wait_closed()
+        del team_sockets[websocket]
         if not team_sockets:
             del self.sockets_by_team[subscription.team_id]
 
@@ -104,16 +105,19 @@ class RealtimeServer:
                 self.mark_teams_changed(team_ids)
 
     async def publish_versions(self, team_ids: set[UUID]) -> None:
-        session_ids_by_socket: dict[ServerConnection, UUID] = {}
+        subscriptions: dict[ServerConnection, Subscription] = {}
         for team_id in team_ids:
-            session_ids_by_socket |= self.sockets_by_team.get(team_id, {})
-        versions = await asyncio.to_thread(self.load_versions, set(session_ids_by_socket.values()))
-        for socket, session_id in session_ids_by_socket.items():
-            if session_id in versions:
+            subscriptions |= self.sockets_by_team.get(team_id, {})
+        session_ids = {subscription.session_id for subscription in subscriptions.values()}
+        versions = await asyncio.to_thread(self.load_versions, session_ids)
+        for websocket, subscription in subscriptions.items():
+            version = versions.get(subscription.session_id)
+            if version is None:
+                self.task_group.create_task(websocket.close(UNAUTHORIZED_CLOSE_CODE))
+            elif version != subscription.sent_version:
+                subscription.sent_version = version
                 # `broadcast` does not wait, so one slow client cannot delay the others.
-                broadcast([socket], json.dumps({"version": versions[session_id]}))
-            else:
-                self.task_group.create_task(socket.close(UNAUTHORIZED_CLOSE_CODE))
+                broadcast([websocket], json.dumps({"version": version}))
 
     def load_versions(self, session_ids: set[UUID]) -> dict[UUID, int]:
         with self.app.app_context():

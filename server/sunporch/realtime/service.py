@@ -19,10 +19,11 @@ class AuthenticationMessage(RequestSchema):
     token: str
 
 
-@dataclass(frozen=True)
+@dataclass
 class Subscription:
     session_id: UUID
     team_id: UUID
+    sent_version: int | None = None
 
 
 def parse_subscription(message: str | bytes) -> Subscription | None:
