@@ -1,0 +1,14 @@
+import { TextInput } from 'react-native';
+
+// Inputs draw their own focus border, and a phone's scroll indicators take no room.
+const PHONE_STYLES = 'input, textarea { outline: none; } * { scrollbar-width: none; }';
+
+/** Covers the differences between react-native-web and React Native that the app runs into. */
+export function configureBrowserPreview() {
+  // BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has its old name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+  const styleElement = document.createElement('style');
+  styleElement.textContent = PHONE_STYLES;
+  document.head.append(styleElement);
+}

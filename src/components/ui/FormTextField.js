@@ -1,0 +1,29 @@
+import { useController } from 'react-hook-form';
+import { TextField } from './TextField';
+
+/** A TextField bound to the react-hook-form field `name`. */
+export function FormTextField({ control, name, onChangeText, onBlur, ...textFieldProps }) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref: registerInput, value } = field;
+
+  function handleChangeText(text) {
+    field.onChange(text);
+    onChangeText?.(text);
+  }
+
+  function handleBlur(event) {
+    field.onBlur();
+    onBlur?.(event);
+  }
+
+  return (
+    <TextField
+      ref={registerInput}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      {...textFieldProps}
+    />
+  );
+}

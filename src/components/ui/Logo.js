@@ -1,0 +1,36 @@
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme';
+
+const RAY_ANGLES = [-75, -45, -15, 15, 45, 75];
+const HOUSE_PATH = 'M50 38 88 65H78V92H60V77a10 10 0 0 0-20 0V92H22V65H12Z';
+
+/** The Sunporch mark: a white house under the sun, for use on the summary gradient. */
+export function Logo({ size = 88, style }) {
+  const { colors } = useTheme();
+
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100" style={style}>
+      {RAY_ANGLES.map((angle) => (
+        <Line
+          key={angle}
+          x1={50}
+          y1={6}
+          x2={50}
+          y2={12}
+          stroke={colors.accent}
+          strokeWidth={4.5}
+          strokeLinecap="round"
+          transform={`rotate(${angle} 50 43)`}
+        />
+      ))}
+      <Circle cx={50} cy={43} r={25} fill={colors.accent} />
+      <Path
+        d={HOUSE_PATH}
+        fill={colors.onSummary}
+        stroke={colors.onSummary}
+        strokeWidth={4}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,118 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
+import { DISCARD_CONFIRMATION, useConfirm } from '../../hooks/useConfirm';
+import { commonStyles } from '../../styles/common';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { SheetHeader } from './SheetHeader';
+
+export const InsideSheetContext = createContext(false);
+
+/**
+ * A bottom sheet that fits its content. Each opening mounts a new modal, so its children start
+ * with fresh state; the library animates the modal out when it unmounts.
+ */
+export function Sheet({ visible, ...sheetProps }) {
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, ...headerProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirm = useConfirm();
+  // The modal renders in a portal outside the screen, so the screen's context is provided again.
+  const navigation = useContext(NavigationContext);
+  const modalRef = useRef(null);
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }, [confirm, hasUnsavedChanges, onClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  // The modal outlives this component while it animates out. It must then ignore touches, and its
+  // onDismiss must not close a sheet that was opened since.
+  const isClosing = () => modalRef.current === null;
+
+  function handleDismiss() {
+    if (!isClosing()) onClose();
+  }
+
+  useBackButton(requestClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+    return () => Keyboard.dismiss();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.lg}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <NavigationContext value={navigation}>
+          <InsideSheetContext value={true}>
+            <View
+              role="dialog"
+              onStartShouldSetResponderCapture={isClosing}
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            >
+              <SheetHeader {...headerProps} />
+              {children}
+              {footer && <View style={commonStyles.row}>{footer}</View>}
+            </View>
+          </InsideSheetContext>
+        </NavigationContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ onPress, style, ...backdropProps }) {
+  const styles = useStyles();
+
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      accessibilityRole="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior="none"
+      style={[style, styles.backdrop]}
+    >
+      <Pressable
+        role="button"
+        accessibilityLabel="Dismiss sheet"
+        onPress={onPress}
+        style={commonStyles.fill}
+      />
+    </BottomSheetBackdrop>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  handle: { width: 44, height: 5, backgroundColor: tones.neutral.border },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { commonStyles } from '../../styles/common';
+import { AppText } from './AppText';
+
+/** The large header of a tab. `children` are its actions. */
+export function TabHeader({ title, subtitle, style, children }) {
+  return (
+    <View style={[commonStyles.row, styles.header, style]}>
+      <View style={commonStyles.fill}>
+        <AppText variant="secondary" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+        <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});

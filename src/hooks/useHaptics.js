@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useHaptics() {
+  return useServices().haptics;
+}

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { LIGHT_THEME } from '../constants/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme() {
+  return useContext(ThemeContext);
+}

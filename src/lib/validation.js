@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { parseAmount } from './amount';
+import { formatNumber } from './formatNumber';
+import { parsePhone } from './phone';
+
+// Each schema takes the text of an input and outputs the value that the API expects. Builders are
+// named as nouns, like zod's own.
+
+export const MAX_NAME_LENGTH = 120;
+export const MAX_SHORT_TEXT_LENGTH = 300;
+export const MAX_LONG_TEXT_LENGTH = 5000;
+const MAX_EMAIL_LENGTH = 254;
+
+const PHONE_MESSAGE = 'Enter a phone number with its area code.';
+const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
+
+const emailFormat = z.email().max(MAX_EMAIL_LENGTH);
+
+function parseEmail(text) {
+  return emailFormat.safeParse(text.toLowerCase()).data ?? null;
+}
+
+/** `parseText` returns null for invalid text. A blank optional input outputs null. */
+function createParsingSchema(parseText, message, { isOptional = false } = {}) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => (isOptional && text === '') || parseText(text) !== null, message)
+    .transform((text) => parseText(text));
+}
+
+export function optionalText(maxLength) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
+}
+
+export function requiredText(message, maxLength) {
+  return optionalText(maxLength).min(1, message);
+}
+
+export function integerInRange(minimum, maximum, message) {
+  return createParsingSchema(parseAmount, message).refine(
+    (value) => Number.isInteger(value) && value >= minimum && value <= maximum,
+    message,
+  );
+}
+
+export function optionalAmount(maximum, message) {
+  return createParsingSchema(parseAmount, message, { isOptional: true }).refine(
+    (amount) => amount === null || amount <= maximum,
+    message,
+  );
+}
+
+export const addressSchema = requiredText('Enter the address.', MAX_SHORT_TEXT_LENGTH);
+export const emailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE);
+export const optionalEmailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE, {
+  isOptional: true,
+});
+export const phoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE);
+export const optionalPhoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE, {
+  isOptional: true,
+});

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { selectIsManager } from '../redux/sessionSlice';
+import { TabNavigator } from './TabNavigator';
+import { SIGNED_OUT_ROUTES, STACK_ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const TABS_ROUTE = { name: 'Tabs', component: TabNavigator };
+// Not `presentation: 'modal'`: on iOS a native modal covers the app's sheets, dialogs and toasts.
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  gestureEnabled: false,
+};
+
+export function RootNavigator({ isSignedIn }) {
+  const isManager = useSelector(selectIsManager);
+  const routes = isSignedIn
+    ? [TABS_ROUTE, ...STACK_ROUTES.filter((route) => isManager || !route.isManagerOnly)]
+    : SIGNED_OUT_ROUTES;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {routes.map(({ name, component, isModal }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={isModal ? MODAL_OPTIONS : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
