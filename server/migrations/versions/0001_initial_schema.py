@@ -12,6 +12,11 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
+        "default_line_opt_outs",
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_default_line_opt_outs")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("digest", sa.Text(), nullable=False),
@@ -58,6 +63,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_webhook_receipts_created_at"), "webhook_receipts", ["created_at"], unique=False
+    )
+    op.create_table(
+        "call_agent_configs",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("line_number", sa.Text(), nullable=True),
+        sa.Column("greeting", sa.Text(), nullable=False),
+        sa.Column("questions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("qualify_rule", sa.Text(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"],
+            ["teams.id"],
+            name=op.f("fk_call_agent_configs_team_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("team_id", name=op.f("pk_call_agent_configs")),
+        sa.UniqueConstraint("line_number", name=op.f("uq_call_agent_configs_line_number")),
     )
     op.create_table(
         "members",
@@ -115,6 +137,49 @@ def upgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.create_table(
+        "opt_outs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_address", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_opt_outs_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_opt_outs")),
+        sa.UniqueConstraint(
+            "team_id", "contact_address", name=op.f("uq_opt_outs_team_id_contact_address")
+        ),
+    )
+    op.create_index(
+        op.f("ix_opt_outs_contact_address"), "opt_outs", ["contact_address"], unique=False
+    )
+    op.create_table(
+        "sequences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "follow_up", "re_engagement", name="sequencekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("quiet_days", sa.Integer(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_sequences_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sequences")),
+    )
+    op.create_index(
+        op.f("ix_sequences_team_id_created_at"),
+        "sequences",
+        ["team_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "tombstones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -146,6 +211,22 @@ def upgrade() -> None:
         "tombstones",
         ["team_id", "member_id", "sync_version", "id"],
         unique=False,
+    )
+    op.create_table(
+        "unsubscribe_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"],
+            ["teams.id"],
+            name=op.f("fk_unsubscribe_tokens_team_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unsubscribe_tokens")),
+        sa.UniqueConstraint("team_id", "email", name=op.f("uq_unsubscribe_tokens_team_id_email")),
+        sa.UniqueConstraint("token", name=op.f("uq_unsubscribe_tokens_token")),
     )
     op.create_table(
         "auth_sessions",
@@ -413,6 +494,30 @@ def upgrade() -> None:
         postgresql_include=["deal_value"],
     )
     op.create_table(
+        "sequence_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("delay_hours", sa.Integer(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sequence_id"],
+            ["sequences.id"],
+            name=op.f("fk_sequence_steps_sequence_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sequence_steps")),
+    )
+    op.create_index(
+        op.f("ix_sequence_steps_sequence_id"), "sequence_steps", ["sequence_id"], unique=False
+    )
+    op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -478,6 +583,91 @@ def upgrade() -> None:
         "appointments",
         ["team_id", "start", "id"],
         unique=False,
+    )
+    op.create_table(
+        "enrollments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "follow_up", "re_engagement", name="sequencekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "completed",
+                "stopped",
+                name="enrollmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stop_reason",
+            sa.Enum(
+                "manual",
+                "replaced",
+                "replied",
+                "opted_out",
+                "stage_changed",
+                "not_interested",
+                "sequence_deleted",
+                name="stopreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_reply", sa.Boolean(), nullable=False),
+        sa.Column("enrolled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("processed_step_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("delay_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_enrollments_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sequence_id"],
+            ["sequences.id"],
+            name=op.f("fk_enrollments_sequence_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_enrollments_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_enrollments")),
+    )
+    op.create_index(
+        op.f("ix_enrollments_lead_id_enrolled_at"),
+        "enrollments",
+        ["lead_id", "enrolled_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_enrollments_sequence_id_status_has_reply"),
+        "enrollments",
+        ["sequence_id", "status", "has_reply"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_enrollments_team_id_status_due_at"),
+        "enrollments",
+        ["team_id", "status", "due_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_enrollments_active_lead_id",
+        "enrollments",
+        ["lead_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
         "knocks",
@@ -738,24 +928,124 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_timeline_entries_team_id"), "timeline_entries", ["team_id"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("enrollment_id", sa.Uuid(), nullable=True),
+        sa.Column("step_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "origin",
+            sa.Enum(
+                "sequence",
+                "member",
+                "help",
+                "homeowner",
+                name="messageorigin",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", name="channel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("contact_address", sa.Text(), nullable=False),
+        sa.Column("line_number", sa.Text(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "sent",
+                "delivered",
+                "failed",
+                name="messagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "temporary",
+                "rejected",
+                "cancelled",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("provider_id", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_ready", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["enrollment_id"],
+            ["enrollments.id"],
+            name=op.f("fk_messages_enrollment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_messages_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_messages_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "enrollment_id", "step_id", name=op.f("uq_messages_enrollment_id_step_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_contact_address_at"), "messages", ["contact_address", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_messages_lead_id_at_id"), "messages", ["lead_id", "at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_messages_ready",
+        "messages",
+        ["team_id"],
+        unique=False,
+        postgresql_where=sa.text("is_ready"),
+    )
+    op.create_index(
+        op.f("ix_messages_team_id_sent_at"), "messages", ["team_id", "sent_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("messages")
     op.drop_table("timeline_entries")
     op.drop_table("tasks")
     op.drop_table("notifications")
     op.drop_table("lead_aliases")
     op.drop_table("knocks")
+    op.drop_table("enrollments")
     op.drop_table("appointments")
+    op.drop_table("sequence_steps")
     op.drop_table("leads")
     op.drop_table("invites")
     op.drop_table("idempotency_records")
     op.drop_table("do_not_knock_addresses")
     op.drop_table("auth_sessions")
+    op.drop_table("unsubscribe_tokens")
     op.drop_table("tombstones")
+    op.drop_table("sequences")
+    op.drop_table("opt_outs")
     op.drop_table("members")
+    op.drop_table("call_agent_configs")
     op.drop_table("webhook_receipts")
     op.drop_table("users")
     op.drop_table("teams")
     op.drop_table("rate_limit_counters")
     op.drop_table("email_codes")
+    op.drop_table("default_line_opt_outs")

@@ -9,6 +9,10 @@ MISSING_FIRST_NAME = "there"
 HONORIFICS = frozenset({"mr", "mrs", "ms", "miss", "dr"})
 
 
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def find_unknown_placeholders(template: str) -> list[str]:
     return [name for name in PLACEHOLDER.findall(template) if name not in (FIRST_NAME, REP_NAME)]
 
@@ -26,5 +30,5 @@ def extract_first_name(lead_name: str) -> str:
 
 def fill_placeholders(template: str, *, lead_name: str, rep_name: str) -> str:
     """Substitute in a single pass, so that braces inside a name are never expanded."""
-    values = {FIRST_NAME: extract_first_name(lead_name), REP_NAME: " ".join(rep_name.split())}
+    values = {FIRST_NAME: extract_first_name(lead_name), REP_NAME: collapse_whitespace(rep_name)}
     return PLACEHOLDER.sub(lambda match: values[match.group()], template)
