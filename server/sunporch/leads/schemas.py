@@ -1,9 +1,9 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo
+from pydantic import AfterValidator, Field, model_validator
 
 from sunporch.addresses.schemas import Address
 from sunporch.api.fields import (
@@ -17,8 +17,8 @@ from sunporch.api.fields import (
 )
 from sunporch.api.pagination import PageQuery
 from sunporch.api.schemas import RequestSchema, ResponseSchema
-from sunporch.api.validation import FieldValueError
 from sunporch.clock import get_current_time
+from sunporch.errors import InvalidFieldError
 from sunporch.leads.models import LeadSource, Stage
 from sunporch.teams.scope import ScopeQuery
 
@@ -27,23 +27,9 @@ def round_to_watts(system_kw: Decimal) -> Decimal:
     return round(system_kw, 3)
 
 
-def validate_lost_reason(lost_reason: str | None, info: ValidationInfo) -> str | None:
-    """Require a reason for Lost, and discard it for any other `stage`."""
-    if info.data.get("stage") != Stage.LOST:
-        return None
-    if not lost_reason:
-        raise FieldValueError(
-            "Say why this deal was lost.", detail="is required when stage is lost"
-        )
-    return lost_reason
-
-
 SystemKw = Annotated[DecimalNumber, Field(ge=0, le=100_000), AfterValidator(round_to_watts)]
 LeadName = Annotated[
     Annotated[str, Field(max_length=120)] | None, AfterValidator(lambda name: name or "")
-]
-LostReason = Annotated[
-    ShortText | None, Field(validate_default=True), AfterValidator(validate_lost_reason)
 ]
 
 
@@ -53,14 +39,31 @@ class ContactFields(RequestSchema):
     email: Email | None = None
 
 
-class LeadCreate(ContactFields):
+class StageFields(RequestSchema):
+    stage: Stage
+    lost_reason: ShortText | None = None
+    """Required when `stage` is `lost`, and ignored otherwise."""
+
+    @model_validator(mode="after")
+    def validate_lost_reason(self) -> Self:
+        if self.stage != Stage.LOST:
+            self.lost_reason = None
+        elif not self.lost_reason:
+            raise InvalidFieldError(
+                "lostReason",
+                "Say why this deal was lost.",
+                detail="lostReason is required when stage is lost",
+            )
+        return self
+
+
+class LeadCreate(ContactFields, StageFields):
     id: UUID
     address: Address
     owner_id: UUID | None = None
     """Defaults to the caller. Only a manager may name another member."""
     source: LeadSource = LeadSource.MANUAL
     stage: Stage = Stage.KNOCKED
-    lost_reason: LostReason = None
     system_kw: SystemKw | None = None
     deal_value: Money | None = None
     sms_consent: bool = True
@@ -81,9 +84,7 @@ class LeadUpdate(ContactFields):
     updated_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 
-class StageUpdate(RequestSchema):
-    stage: Stage
-    lost_reason: LostReason = None
+class StageUpdate(StageFields):
     updated_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 

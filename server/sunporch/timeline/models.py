@@ -8,7 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunporch.database import TeamRecord
 from sunporch.leads.models import Lead
-from sunporch.teams.models import Member
 
 
 class TimelineEntryType(StrEnum):
@@ -43,4 +42,3 @@ class TimelineEntry(TeamRecord):
     payload: Mapped[dict[str, Any]]
 
     lead: Mapped[Lead] = relationship()
-    actor: Mapped[Member | None] = relationship()

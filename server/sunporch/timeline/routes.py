@@ -15,11 +15,12 @@ def list_timeline_entries(
 ) -> Page[TimelineEntryResponse]:
     """List a lead's history, newest first."""
     page = queries.list_timeline_entries(member, lead_id, query)
-    items = [TimelineEntryResponse.from_entry(entry) for entry in page.items]
+    items = queries.build_entry_responses(member.team_id, page.items)
     return Page[TimelineEntryResponse](items=items, next_cursor=page.next_cursor)
 
 
 @blueprint.operation("POST", "/leads/<uuid:lead_id>/notes", Access.MEMBER, status=201)
 def create_lead_note(member: Member, lead_id: UUID, body: NoteCreate) -> TimelineEntryResponse:
     """Add a note to a lead's timeline."""
-    return TimelineEntryResponse.from_entry(notes.create_note(member, lead_id, body))
+    entry = notes.create_note(member, lead_id, body)
+    return queries.build_entry_responses(member.team_id, [entry])[0]

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
@@ -7,7 +7,7 @@ from pydantic import ConfigDict, Field
 from sunporch.api.fields import ClientTimestamp, LongText
 from sunporch.api.schemas import RequestSchema, ResponseSchema
 from sunporch.clock import get_current_time
-from sunporch.timeline.models import TimelineEntry, TimelineEntryType
+from sunporch.timeline.models import TimelineEntryType
 
 
 class NoteCreate(RequestSchema):
@@ -27,15 +27,3 @@ class TimelineEntryResponse(ResponseSchema):
     at: datetime
     by_id: UUID | Literal["agent"] | None = Field(validation_alias="byId")
     by_name: str | None
-
-    @classmethod
-    def from_entry(cls, entry: TimelineEntry) -> Self:
-        common_fields = {
-            "id": entry.id,
-            "lead_id": entry.lead_id,
-            "type": entry.type,
-            "at": entry.at,
-            "byId": entry.actor_id,
-            "by_name": entry.actor.display_name if entry.actor else None,
-        }
-        return cls.model_validate(common_fields | entry.payload)

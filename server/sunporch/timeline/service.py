@@ -6,7 +6,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, func, insert, literal, select, update
+from sqlalchemy.dialects.postgresql import JSONB
 
 from sunporch.clock import get_current_time
 from sunporch.database import db
@@ -34,6 +35,26 @@ def add_timeline_entry(
     )
     db.session.add(entry)
     return entry
+
+
+def add_timeline_entries_where(
+    lead_condition: ColumnElement[bool],
+    entry_type: TimelineEntryType,
+    payload: dict[str, Any],
+    actor_id: UUID,
+) -> None:
+    """Add the same entry to every lead that matches `lead_condition`, with one statement."""
+    rows = select(
+        func.gen_random_uuid(),
+        Lead.team_id,
+        Lead.id,
+        literal(actor_id),
+        literal(entry_type.value),
+        literal(get_current_time()),
+        literal(serialize_payload(payload), JSONB),
+    ).where(lead_condition)
+    column_names = ["id", "team_id", "lead_id", "actor_id", "type", "at", "payload"]
+    db.session.execute(insert(TimelineEntry).from_select(column_names, rows))
 
 
 def update_timeline_payload(entry_id: UUID, changes: dict[str, Any]) -> None:
