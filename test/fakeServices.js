@@ -1,4 +1,5 @@
 import { createFakeAppState } from './fakes/appState';
+import { createFakeDateTimePicker } from './fakes/dateTimePicker';
 import { createFakeFiles } from './fakes/files';
 import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
 import { createFakeLocation } from './fakes/location';
@@ -15,6 +16,7 @@ export function createFakeServices(api, overrides) {
   return {
     apiUrl: 'http://api.test',
     appState: createFakeAppState(),
+    dateTimePicker: createFakeDateTimePicker(),
     externalApps: createRecordingService([
       'openDialer',
       'openMessages',

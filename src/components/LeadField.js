@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useDisclosure } from '../hooks/useDisclosure';
+import { useExternalApps } from '../hooks/useExternalApps';
+import { useLead } from '../hooks/useLead';
+import { LeadPickerSheet } from './LeadPickerSheet';
+import { LeadRow } from './LeadRow';
+import { FieldMessage } from './ui/FieldMessage';
+import { IconButton } from './ui/IconButton';
+import { ListGroup } from './ui/ListGroup';
+import { ListRow } from './ui/ListRow';
+
+/** The `leadId` field of a form. With `isFixed`, it links to the lead instead of changing it. */
+export function LeadField({ control, isOptional = false, isFixed = false }) {
+  const { field, fieldState } = useController({ control, name: 'leadId' });
+  const { lead } = useLead(field.value);
+  const picker = useDisclosure();
+  const openPicker = () => picker.open();
+
+  function selectLead(leadId) {
+    picker.close();
+    field.onChange(leadId);
+  }
+
+  if (isFixed) {
+    return lead ? <LeadLink lead={lead} /> : null;
+  }
+  return (
+    <>
+      <ListGroup>
+        {lead ? (
+          <LeadRow lead={lead} onPress={openPicker} />
+        ) : (
+          <ListRow
+            icon="person-add"
+            title="Choose a lead"
+            subtitle={isOptional ? 'Optional' : 'Who are you visiting?'}
+            onPress={openPicker}
+          />
+        )}
+      </ListGroup>
+      <FieldMessage error={fieldState.error?.message} />
+      <LeadPickerSheet
+        visible={picker.visible}
+        canClear={isOptional && Boolean(field.value)}
+        onSelect={selectLead}
+        onClose={picker.close}
+      />
+    </>
+  );
+}
+
+function LeadLink({ lead }) {
+  const navigation = useNavigation();
+  const { openDialer } = useExternalApps();
+
+  return (
+    <ListGroup>
+      <LeadRow
+        lead={lead}
+        onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
+        action={
+          lead.phone && (
+            <IconButton
+              icon="call"
+              label="Call"
+              variant="tinted"
+              onPress={() => openDialer(lead.phone)}
+            />
+          )
+        }
+      />
+    </ListGroup>
+  );
+}
