@@ -1,0 +1,3 @@
+export const ROLE = { MANAGER: 'manager', REP: 'rep' };
+
+export const ROLE_LABELS = { [ROLE.MANAGER]: 'Manager', [ROLE.REP]: 'Rep' };

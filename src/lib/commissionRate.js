@@ -1,0 +1,19 @@
+import { formatPercent } from './formatNumber';
+import { optionalAmount } from './validation';
+
+const PERCENT_FRACTION_DIGITS = 2;
+const RATE_MESSAGE = 'Enter a percentage from 0 to 100.';
+
+/** Parses the percentage "12.5" as the rate 0.125, and blank text as null. */
+export const optionalRateSchema = optionalAmount(100, RATE_MESSAGE).transform((percentage) =>
+  percentage === null ? null : Number((percentage / 100).toFixed(PERCENT_FRACTION_DIGITS + 2)),
+);
+export const rateSchema = optionalRateSchema.refine((rate) => rate !== null, RATE_MESSAGE);
+
+export function formatRate(rate) {
+  return formatPercent(rate, PERCENT_FRACTION_DIGITS);
+}
+
+export function formatRateInput(rate) {
+  return rate === null ? '' : formatRate(rate).replace('%', '');
+}
