@@ -1,5 +1,6 @@
 import { onlineStatusChanged } from '../src/redux/connectionSlice';
 import { selectPendingMutations } from '../src/redux/outboxSlice';
+import { updateMutation } from '../src/redux/outboxThunks';
 import { preferencesRestored } from '../src/redux/preferencesSlice';
 import { pullCompleted, syncPageReceived } from '../src/redux/recordsSlice';
 import { sessionEnded, sessionStarted } from '../src/redux/sessionSlice';
@@ -45,4 +46,10 @@ export function getQueuedRequests(store) {
     url,
     body,
   }));
+}
+
+/** @param {'failed' | 'rejected'} status */
+export function failFirstQueuedWrite(store, status, errorMessage) {
+  const [mutation] = selectPendingMutations(store.getState());
+  store.dispatch(updateMutation(mutation, { status, errorMessage }));
 }

@@ -1,8 +1,8 @@
 const UNAVAILABLE_STATUSES = [429, 502, 503, 504];
 
-const READ_FAILURE_MESSAGE = "Couldn't reach Sunporch. Check your signal and try again.";
+const READ_FAILURE_MESSAGE = 'Couldn’t reach Sunporch. Check your signal and try again.';
 const WRITE_FAILURE_MESSAGE =
-  "Couldn't reach Sunporch, so this may not have been saved. Check your signal and try again.";
+  'Couldn’t reach Sunporch, so this may not have been saved. Check your signal and try again.';
 
 /**
  * The one error shape of every failed request. `message` and `fields` are in the user's words;

@@ -11,6 +11,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
  * @property {string} [method]
  * @property {object} [params]
  * @property {object | FormData} [body]
+ * @property {string} [token] Defaults to the session's.
  * @property {string} [idempotencyKey] Defaults to a new uuid.
  * @property {string} [mediaType] The expected response type, when it is not JSON.
  * @property {string} [expectedField] A field that identifies a success body as the API's.
@@ -36,7 +37,7 @@ export function createApiClient({ baseUrl, httpAdapter, getToken, onResult, onUn
    */
   async function sendRequest(request, signal) {
     const { url, method = 'GET', params, body, timeout } = request;
-    const token = getToken();
+    const token = request.token ?? getToken();
     const headers = buildHeaders(method, token, request.idempotencyKey);
     const isWrite = method !== 'GET' && token !== null;
 

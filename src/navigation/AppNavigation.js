@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { NotificationBanner } from '../components/NotificationBanner';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { selectSessionStatus } from '../redux/sessionSlice';
@@ -22,9 +23,11 @@ export function AppNavigation() {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const sessionStatus = useSelector(selectSessionStatus);
   const [linking] = useState(createLinkingOptions);
+  const [isReady, setIsReady] = useState(false);
   const isSignedIn = sessionStatus === 'signedIn';
 
   function handleReady() {
+    setIsReady(true);
     systemUi.hideSplashScreen();
   }
 
@@ -33,6 +36,7 @@ export function AppNavigation() {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={handleReady}>
       <RootNavigator isSignedIn={isSignedIn} />
+      {isSignedIn && isReady && <NotificationBanner />}
     </NavigationContainer>
   );
 }

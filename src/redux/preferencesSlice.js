@@ -7,6 +7,7 @@ const initialState = {
   memberId: null,
   lastVisitAt: null,
   lastKnockAddress: null,
+  lastAnnouncedAt: null,
   dismissedPrompts: {},
 };
 
@@ -26,6 +27,9 @@ export const preferencesSlice = createSlice({
     knockAddressRecorded(state, { payload: address }) {
       state.lastKnockAddress = address;
     },
+    notificationsAnnounced(state, { payload: newestCreatedAt }) {
+      state.lastAnnouncedAt = newestCreatedAt;
+    },
     promptDismissed(state, { payload: promptName }) {
       state.dismissedPrompts[promptName] = true;
     },
@@ -44,6 +48,7 @@ export const {
   appearanceChanged,
   visitRecorded,
   knockAddressRecorded,
+  notificationsAnnounced,
   promptDismissed,
 } = preferencesSlice.actions;
 
@@ -51,5 +56,6 @@ export const {
 export const selectAppearance = (state) => state.preferences.appearance;
 export const selectLastVisitAt = (state) => state.preferences.lastVisitAt;
 export const selectLastKnockAddress = (state) => state.preferences.lastKnockAddress;
+export const selectLastAnnouncedAt = (state) => state.preferences.lastAnnouncedAt;
 export const selectIsPromptDismissed = (state, promptName) =>
   promptName in state.preferences.dismissedPrompts;

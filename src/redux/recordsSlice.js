@@ -26,6 +26,7 @@ const initialState = {
   cursor: null,
   lastSyncedAt: null,
   isLoaded: false,
+  hasPullFailed: false,
 };
 
 /** The records that the server has confirmed. Only a pull, or the cache of one, changes them. */
@@ -51,10 +52,12 @@ export const recordsSlice = createSlice({
     },
     pullCompleted(state, { payload: completedAt }) {
       state.lastSyncedAt = completedAt;
+      state.hasPullFailed = false;
       state.isLoaded = true;
     },
-    // Queued writes must stay reachable when the first pull cannot finish.
     pullFailed(state) {
+      state.hasPullFailed = true;
+      // Queued writes must stay reachable when the first pull cannot finish.
       state.isLoaded = true;
     },
     recordsReset: () => initialState,

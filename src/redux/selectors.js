@@ -28,7 +28,6 @@ function compareDisplayNames(first, second) {
 
 /** False while the cache is loading, or the first pull after sign-in is running. */
 export const selectAreRecordsLoaded = (state) => state.records.isLoaded;
-export const selectLastSyncedAt = (state) => state.records.lastSyncedAt;
 
 export const selectResolvedLeadId = (state, leadId) =>
   resolveLeadId(selectLeadAliases(state), leadId);

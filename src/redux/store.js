@@ -4,6 +4,7 @@ import { createApiClient } from '../api/client';
 import { connectionSlice, onlineStatusChanged } from './connectionSlice';
 import { outboxSlice } from './outboxSlice';
 import { preferencesRestored, preferencesSlice } from './preferencesSlice';
+import { pushSlice } from './pushSlice';
 import { recordsSlice } from './recordsSlice';
 import { selectToken, sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
@@ -18,6 +19,7 @@ const rootReducer = combineSlices(
   sessionSlice,
   preferencesSlice,
   connectionSlice,
+  pushSlice,
   recordsSlice,
   outboxSlice,
   baseApi,

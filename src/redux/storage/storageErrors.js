@@ -1,5 +1,5 @@
 const STORAGE_FAILURE_MESSAGE =
-  "Couldn't save on this phone. Free up some storage space and try again.";
+  'Couldn’t save on this phone. Free up some storage space and try again.';
 
 /** For a write that the user is waiting on: rejects with a message in their words. */
 export function throwStorageError(cause) {

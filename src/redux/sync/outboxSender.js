@@ -6,7 +6,7 @@ import { updateMutation } from '../outboxThunks';
 import { createRetryTimer } from './timers';
 
 const MAX_SERVER_ERROR_COUNT = 5;
-const BLOCKED_MESSAGE = "This depends on an earlier change that couldn't be saved.";
+const BLOCKED_MESSAGE = 'This depends on an earlier change that couldn’t be saved.';
 
 /** Sends pending mutations one at a time, in order. `onRetryDue` is called when a backoff ends. */
 export function createOutboxSender({ store, apiClient, signal, onRetryDue }) {

@@ -25,7 +25,7 @@ it('rejects a write that cannot be stored, and neither shows nor sends it', asyn
 
   const save = device.dispatch(createKnock({ address: '12 Elm St', interest: 'maybe' }));
 
-  await expect(save).rejects.toThrow("Couldn't save on this phone");
+  await expect(save).rejects.toThrow('Couldn’t save on this phone');
   expect(device.select(selectKnocks)).toEqual([]);
   expect(listSentAddresses(api)).toEqual([]);
 });

@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsOnline } from '../redux/connectionSlice';
+import { refreshPushRegistration } from '../redux/pushThunks';
+import { synchronize } from '../redux/sessionThunks';
+import { useOpenNotification } from './useOpenNotification';
+import { useServices } from './useServices';
+
+/** Keeps the push token registered, pulls when a push arrives, and opens a tapped push. */
+export function usePushNotifications() {
+  const dispatch = useDispatch();
+  const { appState, notifications } = useServices();
+  const isOnline = useSelector(selectIsOnline);
+  const openNotification = useOpenNotification();
+
+  const handleTap = useEffectEvent(({ notificationId, kind, leadId }) =>
+    openNotification({ id: notificationId, kind, leadId }),
+  );
+
+  useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
+
+  useEffect(
+    () => notifications.subscribeToPushes(() => dispatch(synchronize())),
+    [dispatch, notifications],
+  );
+
+  // `isOnline` repeats a registration that failed offline.
+  useEffect(() => {
+    dispatch(refreshPushRegistration());
+    // The user can change the permission in the system settings while the app is in the background.
+    return appState.subscribeToForeground((isForeground) => {
+      if (isForeground) dispatch(refreshPushRegistration());
+    });
+  }, [appState, dispatch, isOnline]);
+}

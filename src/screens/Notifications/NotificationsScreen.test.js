@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { buildLead, buildNotification } from '../../../test/factories';
+import { renderScreen } from '../../../test/renderScreen';
+import { getQueuedRequests } from '../../../test/testStore';
+import { NotificationsScreen } from './NotificationsScreen';
+
+const renderNotifications = (state) => renderScreen(NotificationsScreen, { state });
+
+it('shows a loading state until the records are loaded', async () => {
+  await renderNotifications({ areRecordsLoaded: false });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+it('shows an empty state', async () => {
+  await renderNotifications();
+
+  expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
+});
+
+it('opens the lead of a pressed notification and queues it as read', async () => {
+  const leadId = buildLead().id;
+  const notification = buildNotification({ leadId });
+  const { store, user, getCurrentRoute } = await renderNotifications({
+    notifications: [notification],
+  });
+
+  await user.press(screen.getByRole('button', { name: /^Unread: New lead from a call/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId } });
+  expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [notification.id] } }]);
+});
+
+it('marks every unread notification read', async () => {
+  const { user } = await renderNotifications({
+    notifications: [buildNotification(), buildNotification()],
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Mark all read' }));
+
+  expect(screen.queryAllByLabelText(/^Unread/)).toEqual([]);
+  expect(screen.getAllByText('New lead from a call')).toHaveLength(2);
+});
