@@ -1,0 +1,133 @@
+"""The caller's response to an offer of appointment times."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from functools import reduce
+from operator import or_
+
+from sunporch.calls.understanding.day_mentions import MONTH
+from sunporch.calls.understanding.mentions import (
+    NONEXISTENT_POSITION,
+    find_mentions,
+    normalize_time_utterance,
+)
+from sunporch.calls.understanding.stance import find_stances
+from sunporch.calls.understanding.text import CORRECTION, DEFERRAL, UNCERTAINTY, compile_phrases
+from sunporch.calls.understanding.time_filter import Mention, TimeFilter
+
+
+@dataclass(frozen=True)
+class SlotRequest:
+    """A request for a new offer. `preferred.starts` is set if several offered slots fit."""
+
+    preferred: TimeFilter = field(default_factory=TimeFilter)
+    rejected: tuple[TimeFilter, ...] = ()
+
+    def matches_slot(self, start: datetime) -> bool:
+        return self.preferred.matches_slot(start) and not self.rejects_slot(start)
+
+    def rejects_slot(self, start: datetime) -> bool:
+        return any(time_filter.matches_slot(start) for time_filter in self.rejected)
+
+    def list_declined_slots(self, offered_slots: Sequence[datetime]) -> list[datetime]:
+        """A request that names no time ("none of those") declines the whole offer."""
+        names_no_time = self == SlotRequest()
+        return [slot for slot in offered_slots if names_no_time or not self.matches_slot(slot)]
+
+
+_KEYPAD_DIGIT = re.compile(r"\s*([0-9])#?\s*")
+_BARE_NUMBER = re.compile(r"(?<!at )(?<!the )[1-3]")
+_PROPOSAL = compile_phrases(r"instead|(?:how|what) about|(?:can|could) you|come|around")
+_CLARIFYING_QUESTION = compile_phrases(
+    r"what (?:time|day|date) (?:was|is|on|did)|did you say|was (?:that|it)|is that (?:this|next)",
+    r"(?:what|when|which) (?:was|is) the|how (?:long|much)|again|^is \w+ the \d+\w\w|am or pm",
+    r"^(?:is|was|what is) (?!there"
+    r"|.*(?:ok|okay|alright|good|open|available|possible|option|free$))\w+",
+    r"at what time|the other one$",
+)
+_OTHER_TIMES_REQUEST = compile_phrases(
+    r"none|neither|no|nope|nah|not|nothing|else|others?|another|different|more (?:options|times)",
+    r"later|earlier|sooner|further out|busy|booked|out of town|away|all (?:bad|too)|working",
+    r"(?:at|during|i|we) work|vacation|traveling",
+    rf"next month|{MONTH}(?! i)|is that all|alternatives?",
+)
+_ALTERNATIVE_REQUEST = compile_phrases(
+    r"else|another|different|(?:any|some) other",
+    r"(?<!the )(?<!that )(?<!or )(?:later|earlier)(?! in| than| one| is)",
+)
+_REASON = re.compile(r"^.+ so\b(?! that| much|,? ?$)|\b(?:because|since|cause) [^,]*")
+_INDIFFERENCE = compile_phrases(
+    r"whichever|whatever|whenever|not (?:really )?(?:matter|care|mind|picky)|no preference",
+    r"you (?:pick|choose|decide)|up to you",
+)
+
+
+def parse_slot_choice(
+    utterance: str, offered_slots: Sequence[datetime], today: date
+) -> datetime | SlotRequest | None:
+    """Return the offered slot that the caller chose, or their request for other times.
+
+    `offered_slots` and `today` must be in the team's time zone.
+    """
+    if keypad_match := _KEYPAD_DIGIT.fullmatch(utterance):
+        return dict(enumerate(offered_slots, start=1)).get(int(keypad_match[1]))
+    text = normalize_time_utterance(utterance)
+    if any(pattern.search(text) for pattern in (UNCERTAINTY, DEFERRAL, _CLARIFYING_QUESTION)):
+        return None
+    corrected_text = CORRECTION.split(text)[-1]
+    if find_mentions(corrected_text, offered_slots, today):
+        text = corrected_text
+    mentions = find_mentions(text, offered_slots, today)
+    if not mentions:
+        is_request = _OTHER_TIMES_REQUEST.search(text) and not _INDIFFERENCE.search(text)
+        return SlotRequest() if is_request else None
+
+    accepted, rejected, unknown = _group_by_stance(text, mentions)
+    if unknown or NONEXISTENT_POSITION in accepted:
+        return None
+    number_match = _BARE_NUMBER.fullmatch(text, mentions[0].start, mentions[-1].end)
+    if number_match and accepted and len(offered_slots) > 1 and not _PROPOSAL.search(text):
+        return _resolve_bare_number(int(number_match[0]), accepted[0], offered_slots)
+    if _ALTERNATIVE_REQUEST.search(text):
+        rejected.append(TimeFilter(starts=frozenset(offered_slots)))
+    return _resolve_filters(accepted, rejected, offered_slots)
+
+
+def _group_by_stance(text: str, mentions: list[Mention]) -> list[list[TimeFilter]]:
+    """Return the accepted, the rejected and the unknown filters.
+
+    A reason ("I get off at five, so Friday") can reject a time but does not choose one.
+    """
+    reason_spans = [range(*match.span()) for match in _REASON.finditer(text)]
+    reasons = [item for item in mentions if any(item.start in span for span in reason_spans)]
+    groups: dict[bool | None, list[TimeFilter]] = {True: [], False: [], None: []}
+    for mention, stance in zip(mentions, find_stances(text, mentions), strict=True):
+        if stance is False or mention not in reasons or reasons == mentions:
+            groups[stance].append(mention.time_filter)
+    return list(groups.values())
+
+
+def _resolve_bare_number(
+    number: int, clock_filter: TimeFilter, offered_slots: Sequence[datetime]
+) -> datetime | None:
+    """Read "two" as the second slot or as 2 PM, unless these are different slots."""
+    starts = {
+        *offered_slots[number - 1 : number],
+        *filter(clock_filter.matches_slot, offered_slots),
+    }
+    return starts.pop() if len(starts) == 1 else None
+
+
+def _resolve_filters(
+    accepted: list[TimeFilter], rejected: list[TimeFilter], offered_slots: Sequence[datetime]
+) -> datetime | SlotRequest | None:
+    request = SlotRequest(reduce(or_, accepted, TimeFilter()), tuple(rejected))
+    starts = list(filter(request.matches_slot, offered_slots)) if accepted else []
+    if len(starts) > 1:
+        return SlotRequest(TimeFilter(starts=frozenset(starts)))
+    if starts and all(time_filter.matches_slot(starts[0]) for time_filter in accepted):
+        return starts[0]
+    # A position that contradicts the rest ("the first one, Thursday") is not a request.
+    return None if request.preferred.starts else request

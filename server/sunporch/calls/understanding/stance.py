@@ -1,0 +1,113 @@
+"""Decides whether the caller accepts or rejects each time that they mention."""
+
+import re
+from collections.abc import Sequence
+
+from sunporch.calls.understanding.text import compile_phrases
+from sunporch.calls.understanding.time_filter import Mention
+
+_GOOD = (
+    r"(?:good|great|fine|perfect(?:ly)?|ok|okay|alright|all right|best|better|ideal|easier|easiest"
+    r"|doable|open|awesome|wonderful|lovely|fantastic|excellent|nice|convenient|free|cool|possible)"
+)
+# "*" stands for the mention. Acceptance must be adjacent to it.
+_ACCEPTANCE = re.compile(
+    r"\*(?: (?:one|slot|option|time|is|are|will|would|should|could|does|be|sounds?|seems|looks"
+    rf"|the|just|pretty|\w+ly))* (?:{_GOOD}|works|(?<=d )work|(?<=ll )(?:work|do)|suits|it is$)\b"
+    r"|\b(?:let us \w+|will (?:take|do)|(?:how|what) about|go (?:with|for)|prefer|down for|book"
+    r"|(?:am|are|is|be) (?:free|available|home|off))(?: (?:me|us|it|for|the|that|on|at|in))* \*"
+)
+_REJECTION = compile_phrases(
+    r"not|never|nothing|neither|nor|no good|no way|no go",
+    r"except|(?:any\w*|every\w*)(?: \w+)? but|besides",
+    r"(?:other|rather) than|instead of|busy|booked|tied up|unavailable|away|gone|travel\w*",
+    r"(?<!come )out|bad|tough|hard|tricky|rough|tight|difficult|impossible|terrible|awful|hate",
+    r"too (?:early|late|soon|far)|a (?:bit|little) (?:early|late|soon)|conflicts?|skip|avoid",
+    r"(?:i|we)(?: both)? work|(?:at|have|to go to) work|(?:have|got) to work|working|vacation",
+    r"(?:i|we) (?:\w+ )?(?:have|got) (?:an?|plans|class|church|school|something|work|company)",
+    r"forget|cancel|scratch|pass|problem|full|packed",
+    r"swamped|slammed|taken|worst|worse|inconvenient",
+    r"doubt\w*|wish|unlikely|hardly|unfortunately|crazy|hectic|iffy|unable",
+)
+# Negative wording with a positive meaning.
+AVAILABILITY_IDIOM = compile_phrases(
+    r"(?:i|we) (?:do not|am not|are not) (?:have to |have )?(?:work|working|busy)|why not",
+    r"why do not (?:we|you)|no (?:problem|worries)|not (?:a problem|bad|mind)|can not wait",
+    r"if (?:\w+ ){1,2}not too much trouble|works out|do not see why not",
+    r"(?:have|got) nothing(?: going on| planned| on)",
+    r"not have (?:anything|plans)(?: else)?(?: going on)?",
+)
+_BARE_NO = compile_phrases(r"no|nope|nah")
+_OTHER_SLOTS = compile_phrases(r"(?<=the )(?:others?|rest)")
+_CLAUSE_BOUNDARY = re.compile(
+    r",|(?<!thing)(?<!day)(?<!time)(?<!any) but\b|\b(?:so|because|since|cause|though|as long as)\b"
+)
+# Where the next clause starts when the transcript has no punctuation.
+_PREDICATE = re.compile(
+    r"(?: (?:one|slot|option|time|really|definitely|probably|just|both))*"
+    r"(?: (?:is|are|does|do|will|would|should|could|sounds?))?(?: not| no)?(?: going to| be)?"
+    rf" (?:{_GOOD}|works?|out|bad|tough|hard|too \w+)(?: (?:for (?:me|us)|{_GOOD}|either))*\b"
+)
+_LIST_SEPARATOR = re.compile(r"(?: one)?,? (?:or|and|nor) (?:on |the |at )?")
+_COMPARISON = re.compile(r"\b(?:than|over|after|before|until|till|past) (?:on |the |at )?$")
+# A clause with any other word may be about something else: "I take my mom to dialysis on Thursday".
+_CHOICE_WORDS = compile_phrases(
+    r"the|that|this|an?|one|ones|it|i|we|me|us|you|your|my|those|them|there|guys|sir|ma'am",
+    r"slots?|options?|choice|times?|appointments?|spots?|openings?|availability|day|bet",
+    r"at|on|in|for|of|with|about|around|to(?= be \*| go| do| take| book| come)|then|and|or|if",
+    r"oh|well|so|yes|yeah|yep|yup|correct|sure|please",
+    r"thanks|thank|sorry|right|hey|gosh|see|know|mean",
+    r"maybe|perhaps|just|only|still|all|either|more|most|instead|ahead|up|by|kind|as",
+    r"(?:probab|definite|actual|real|preferab|ideal|honest|usual|certain|absolute|like|possib)ly",
+    r"whichever|suits?|sounds?|wide|an hour|little|bit|wife's|husband's",
+    r"am|is|are|be|do|does|will|would|can|could|should|might|have|has|got|let|going|go|get",
+    r"think|thinking|guess|suppose|reckon|say|said|mentioned|offered|hoping|leaning|towards?|was",
+    r"take|book|pick|choose|rather|like|love|want|need|schedule|put|pencil|give|sign|set|down",
+    r"make|come|try|swing|manage|work|works|stick|shoot|lock|grab|available|chance|way|off",
+    r"else|another|other|different",
+    rf"any|anything|anytime|something|sometime|early|late|later|earlier|whatever|{_GOOD}",
+)
+
+
+def find_stances(text: str, mentions: Sequence[Mention]) -> list[bool | None]:
+    """Return, for each mention, True if accepted, False if rejected and None if unknown."""
+    boundaries = [0, *(offset for item in mentions for offset in (item.start, item.end)), len(text)]
+    gaps = [text[start:end] for start, end in zip(boundaries[::2], boundaries[1::2], strict=True)]
+    stances: list[bool | None] = []
+    leading_text = _CLAUSE_BOUNDARY.split(gaps[0])[-1]
+    for mention_count, gap in enumerate(gaps[1:], start=1):
+        is_last = mention_count == len(mentions)
+        if not is_last and _LIST_SEPARATOR.fullmatch(gap):
+            continue
+        trailing_text, next_leading_text = (gap, "") if is_last else _split_gap(gap)
+        # The items of a list ("Wednesday or Friday") share one stance.
+        stances += [_read_stance(leading_text, trailing_text)] * (mention_count - len(stances))
+        leading_text = next_leading_text
+    return stances
+
+
+def _split_gap(gap: str) -> tuple[str, str]:
+    """Divide the text between two mentions into the parts that belong to each."""
+    boundaries = list(_CLAUSE_BOUNDARY.finditer(gap))
+    if boundaries:
+        return gap[: boundaries[-1].start()], gap[boundaries[-1].end() :]
+    predicate = _PREDICATE.match(gap)
+    offset = predicate.end() if predicate else 0
+    return gap[:offset], gap[offset:]
+
+
+def _read_stance(leading_text: str, trailing_text: str) -> bool | None:
+    own_clause, *later_clauses = _CLAUSE_BOUNDARY.split(trailing_text)
+    clause = AVAILABILITY_IDIOM.sub("free", f"{leading_text}*{own_clause}")
+    afterthought = AVAILABILITY_IDIOM.sub(
+        "free", ",".join(text for text in later_clauses if not _OTHER_SLOTS.search(text))
+    )
+    if _REJECTION.search(clause) or _COMPARISON.search(leading_text):
+        return False
+    is_accepted = bool(_ACCEPTANCE.search(clause))
+    if _REJECTION.search(afterthought) or _BARE_NO.search(
+        f"{clause},{afterthought}", clause.index("*")
+    ):
+        return None if is_accepted else False
+    is_plain_choice = not re.search(r"\w", _CHOICE_WORDS.sub("", clause))
+    return True if is_accepted or is_plain_choice else None

@@ -1,0 +1,51 @@
+"""What a caller said about when, in a form that can be tested against a slot."""
+
+from dataclasses import dataclass, fields
+from datetime import date, datetime
+from typing import Self
+
+
+@dataclass(frozen=True)
+class TimeFilter:
+    """A slot matches if it satisfies one member of every field that is not empty.
+
+    A range holds minutes after midnight. `day_parts` are vague ("afternoon") and `clock_ranges`
+    are explicit ("at 2", "after 5").
+    """
+
+    starts: frozenset[datetime] = frozenset()
+    dates: frozenset[date] = frozenset()
+    weekdays: frozenset[int] = frozenset()
+    day_parts: frozenset[range] = frozenset()
+    clock_ranges: frozenset[range] = frozenset()
+
+    def matches_slot(self, start: datetime) -> bool:
+        """Test a slot's start, given in the team's time zone."""
+        minute = start.hour * 60 + start.minute
+        return (
+            (not self.starts or start in self.starts)
+            and (not self.dates or start.date() in self.dates)
+            and (not self.weekdays or start.weekday() in self.weekdays)
+            and (not self.day_parts or any(minute in part for part in self.day_parts))
+            and (not self.clock_ranges or any(minute in span for span in self.clock_ranges))
+        )
+
+    def shares_field(self, other: Self) -> bool:
+        """Return whether both filters constrain the same field."""
+        return any(
+            getattr(self, field.name) and getattr(other, field.name) for field in fields(self)
+        )
+
+    def __or__(self, other: Self) -> Self:
+        return type(self)(
+            *(getattr(self, field.name) | getattr(other, field.name) for field in fields(self))
+        )
+
+
+@dataclass(frozen=True)
+class Mention:
+    """A time expression and its character offsets in the text."""
+
+    start: int
+    end: int
+    time_filter: TimeFilter

@@ -1,0 +1,200 @@
+"""Yes-or-no answers.
+
+Evidence is read in order of strength: yes, no and direct statements, then hints, then short
+replies such as "it does". The strongest evidence present decides, and only if all of it agrees.
+"""
+
+import re
+
+from sunporch.calls.understanding.text import (
+    CORRECTION,
+    DEFERRAL,
+    UNCERTAINTY,
+    compile_phrases,
+    normalize_utterance,
+)
+from sunporch.calls.understanding.topics import Lexicon, find_topic
+
+KEYPAD_ANSWERS = {"1": True, "one": True, "2": False, "two": False}
+
+_OPENING_FILLER = re.compile(r"^(?:(?:well|oh|so|okay|ok|alright|honestly|i mean|sorry),? )+(?=\w)")
+_CLAUSE_BOUNDARY = compile_phrases(
+    r"(?<!thing )but|although|though|except|other than|apart from|unless|because",
+    r"good (?:morning|afternoon|evening|grief|lord)(?! sun)|you know|no offense",
+)
+_NON_ANSWER = compile_phrases(
+    UNCERTAINTY.pattern,
+    DEFERRAL.pattern,
+    r"depends|yes and no|half and half|50 50|fifty fifty|so so|what (?:do you mean|counts)|what$",
+    r"^why (?!not)\w+|not comfortable|your concern",
+    r"(?:rather|prefer|want) not (?:to )?(?:say|answer)|your business",
+    r"(?:does|would|will) (?:that|it) (?:count|matter)|not (?:hear|catch|understand|get that)",
+    r"(?:never|not) (?:really )?(?:looked|checked|noticed|thought|been up|paid (?:\w+ )?attention)",
+    r"^(?:do|does|is|am|are|can|will|would|should) (?:i|we|you|it|my|this|that|there|an?|\w+ing)",
+    r"^(?:what|who|how|which|where|when|define)|not (?:want to )?(?:say|answer)\w*(?: that)?$",
+)
+_HEDGE = compile_phrases(
+    r"maybe|perhaps|possibly|might|could be|hope (?!so)\w+",
+    r"sometimes|somewhat|partly|partially|half|if(?! you ask| that is what)",
+    r"(?:kind|sort) of(?=,|$)|(?:parts?|some) of (?:it|the)|one side",
+)
+_AFFIRMING_IDIOM = compile_phrases(
+    r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?)",
+    r"no (?:shortage|lack)|without a doubt",
+    r"(?:do not see )?why not|can not (?:wait|complain)|not (?:too |half )?bad|do not mind",
+    r"yeah,? no,? that is (?:great|fine|perfect)",
+    r"no,? (?:yeah|yes)|last (?:time )?i checked|guilty|not a problem|could not be better",
+)
+_DENYING_IDIOM = compile_phrases(
+    r"^yeah,? (?:i|we|it|that|let us)"
+    r"(?: do| does| is| can| will)? not(?=$| (?:going to )?work| make)",
+    r"yeah,? (?:no|nah)(?=,|$| (?:we|i|it|not|that|sorry|thanks)\b)|yeah,? not (?:really|so much)",
+    r"(?:absolutely|definitely|certainly|of course|probably|afraid|guess|sure) not(?=,|$)",
+    r"(?:yeah,? )?(?:i )?(?:do|would) not (?:really )?(?:think|believe|say) so",
+    r"can not say (?:that )?(?:i|we|it) \w+|no good|(?:less than|next to no)\w*",
+    r"doubt (?:it|that)|far from it|(?:i|we) wish|no,? (?:i am|we are) (?:good|fine|okay|all set)",
+)
+_YES_WORD = compile_phrases(
+    r"yes+|yeah?|yah?|yeh|yep|yup|yessir|yessiree|aye|s[ií]|affirmative|indeed|you bet(?:cha)?",
+    r"^(?:sure(?! is| hope)|absolutely|definitely|certainly|of course|correct)(?!,? (?:\w+ )?not)",
+)
+# In "no trees" the word negates a noun. In "no trees everywhere" it is the answer.
+_NEGATED_NOUN = (
+    r" (?:(?:real|big|tall|direct|major|other) )?"
+    r"(?:shade|shading|shadows?|trees?|obstructions?|buildings?|sun\w*|light|mortgage|landlord)\b"
+    r"(?! (?:everywhere|all over|covers?|blocks?|shade|are|owns|does|most|all day)\b)"
+)
+_NO_WORD = compile_phrases(
+    rf"no+(?!{_NEGATED_NOUN}| longer| one)|nope|nah|naw|negative|negatory|wrong|incorrect"
+)
+_NEGATION = r"(?:not|never|none|nothing(?! but)|hardly|barely|rarely|scarcely|zero|very little)"
+# A pronoun starts a new clause, so nothing negates "shaded" in "not really it is shaded".
+_NEGATION_BEFORE_PHRASE = re.compile(
+    rf"\b(?:{_NEGATION}|without|no longer|anything but|free of|used to|not too"
+    r"|not (?:think|believe|say|call) (?:that )?(?:i|we|it|there))"
+    r"(?: (?!(?:i|we|it|they|there|just|too|lots|mostly|still|yet|since|with|for)\b)\w+){0,5} $"
+)
+_NO_BEFORE_PHRASE = re.compile(r"\bno (?:(?:real|big|tall|direct|major|other) )?$")
+_COMPLETE_NEGATIVE_REPLY = re.compile(
+    r"^ ?(not (?:really|exactly|currently|anymore|me|at all|right now)) "
+    r"(?=(?:my|the|our|rent\w*|leas\w*|trees|big|surrounded|pretty|kind of)\b)"
+)
+_NEGATION_AFTER_PHRASE = re.compile(
+    r" (?:(?:is|are|does|do|can) (?:not|never)|never|hardly|barely|rarely)\b(?! any)"
+)
+_AUXILIARY = r"(?:do|does|am|are|is|have|has|should|will|would|can)"
+_REPLY_START = (
+    rf"(?:^|,) ?(?:(?:i|we|it|that|me|my|and|wife|husband|both|{_AUXILIARY}|be|gets?|sounds|think"
+    r"|say|pretty|very|almost|just|oh|well|sorry|sure"
+    r"|please|afraid|for|rather|better|let us|\w+ly) )*"
+)
+_PRAISE = r"fine|good|great|perfect|excellent"
+_DISPRAISE = r"terrible|poor|bad|awful|lousy|doubtful|used to|only a (?:little|bit)"
+_SHORT_DENIAL = re.compile(rf"{_REPLY_START}(?:{_NEGATION}|{_DISPRAISE})\b[^,]*")
+_SHORT_AGREEMENT = re.compile(
+    rf"{_REPLY_START}(?:{_PRAISE}|sure(?! is)|absolutely|definitely|certainly|of course|totally"
+    r"|exactly|correct|true|naturally|obviously|(?:all )?right(?! now)|alright|ok|okay|decent"
+    r"|roger|you got it|big time|seems to|more than|as far as i know"
+    r"|(?:think|believe|guess|suppose|say|reckon|hope|assume|imagine) so"
+    r"|(?:guess|suppose|probably|mostly)$"
+    r"|much|for the most part|plenty|tons?|lots|a (?:lot|ton)|loads|quite a (?:bit|lot)|always"
+    r"|all (?:day|afternoon|year|the time)|most (?:of the (?:day|time|year)|days|definitely)"
+    r"|(?:100|(?:a|one) hundred) percent|too much|(?:more than )?enough|like crazy|and then some"
+    r"|a (?:good|decent|fair) (?:amount|bit)"
+    rf"|(?<=\w ){_AUXILIARY}(?=,|$| (?:\w+ly|now|since|for)\b))\b"
+)
+_SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
+
+
+_DENIAL_WORDS = compile_phrases(
+    rf"{_NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
+    r"\w+ly|at|all|so|too|as|very|pretty|almost|just|much|lot|whole|ton|any|enough|best|greatest",
+    r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks|sir",
+    r"gets?|say|think|like|want|need|rather|better|let",
+    r"going|to|work|make|sounds?|be|ready|okay|with",
+    r"interested|for|oh|well|sure|ma'am|here|there|up|either",
+)
+
+
+def parse_yes_no(utterance: str, question: str = "") -> bool | None:
+    """Return the answer to a yes-or-no question."""
+    text = normalize_utterance(utterance)
+    if text in KEYPAD_ANSWERS:
+        return KEYPAD_ANSWERS[text]
+    text = _OPENING_FILLER.sub("", text)
+    if _NON_ANSWER.search(text):
+        return None
+    corrected_text = CORRECTION.split(text)[-1].strip(" ,")
+    polarities = _find_polarities(corrected_text, question) or _find_polarities(text, question)
+    return polarities.pop() if len(polarities) == 1 else None
+
+
+def _find_polarities(text: str, question: str) -> set[bool]:
+    topic = find_topic(question)
+    text = topic.ignored.sub(",", text) if topic else text
+    explicit, text = _consume_explicit_answers(_CLAUSE_BOUNDARY.sub(",", text).replace(" ,", ","))
+    stated = _find_lexicon_polarities(text, topic.statements) if topic else set()
+    hinted = _find_lexicon_polarities(text, topic.hints) if topic else set()
+    if not explicit:
+        return set() if _HEDGE.search(text) else stated or hinted or _read_reply(text, question)
+    # "No, that's perfect" is not a refusal, and "Yeah, I don't" is not a yes.
+    if _SHORT_PRAISE.search(text):
+        explicit.add(True)
+    if not (stated or hinted) and _has_short_denial(text, question):
+        explicit.add(False)
+    return explicit | stated
+
+
+def _consume_explicit_answers(text: str) -> tuple[set[bool], str]:
+    """Return the polarities of yes, no and their idioms, and the text without them."""
+    polarities = set()
+    for pattern, polarity in [
+        (_AFFIRMING_IDIOM, True),
+        (_DENYING_IDIOM, False),
+        (_YES_WORD, True),
+        (_NO_WORD, False),
+    ]:
+        text, match_count = pattern.subn(",", text)
+        if match_count:
+            polarities.add(polarity)
+    return polarities, text
+
+
+def _read_reply(text: str, question: str) -> set[bool]:
+    if _SHORT_DENIAL.search(text):
+        has_agreement = _SHORT_AGREEMENT.search(_SHORT_DENIAL.sub(",", text))
+        return {False} if _has_short_denial(text, question) and not has_agreement else set()
+    return {True} if _SHORT_AGREEMENT.search(text) else set()
+
+
+def _has_short_denial(text: str, question: str) -> bool:
+    """A negation with words that are not in the question ("I'm not an expert") denies nothing."""
+    question_words = set(re.findall(r"\w+", question.lower()))
+    return any(
+        set(re.findall(r"\w+", _DENIAL_WORDS.sub("", clause))) <= question_words
+        for clause in _SHORT_DENIAL.findall(text)
+    )
+
+
+def _find_lexicon_polarities(text: str, lexicon: Lexicon) -> set[bool]:
+    pattern = re.compile(f"(?P<denying>{lexicon.denying.pattern})|{lexicon.affirming.pattern}")
+    text = ",".join(_COMPLETE_NEGATIVE_REPLY.sub(r"\1, ", clause) for clause in text.split(","))
+    polarities = set()
+    is_negated = False
+    previous_end = 0
+    for match in pattern.finditer(text):
+        # In "no trees blocking the sun" the first negation also covers the later phrases.
+        continues_phrase = text[previous_end : match.start()].strip() in ("", "or", "to", "the")
+        is_negated = _is_negated(match) or (is_negated and continues_phrase)
+        polarities.add((match["denying"] is None) != is_negated)
+        previous_end = match.end()
+    return polarities
+
+
+def _is_negated(match: re.Match[str]) -> bool:
+    preceding_text = match.string[: match.start()]
+    return bool(
+        _NEGATION_BEFORE_PHRASE.search(preceding_text)
+        or _NO_BEFORE_PHRASE.search(preceding_text)
+        or _NEGATION_AFTER_PHRASE.match(match.string, match.end())
+    )
