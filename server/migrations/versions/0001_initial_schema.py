@@ -929,6 +929,80 @@ def upgrade() -> None:
         op.f("ix_timeline_entries_team_id"), "timeline_entries", ["team_id"], unique=False
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("gateway_call_id", sa.Text(), nullable=False),
+        sa.Column("from_number", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_event_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_ended", sa.Boolean(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "qualified_booked",
+                "qualified_no_slot",
+                "unqualified",
+                "abandoned",
+                name="calloutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("dialogue", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("voicemail_transcript", sa.Text(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("assignment_version", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_calls_appointment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["members.id"], name=op.f("fk_calls_assignee_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_calls_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_calls_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+        sa.UniqueConstraint("gateway_call_id", name=op.f("uq_calls_gateway_call_id")),
+    )
+    op.create_index(op.f("ix_calls_appointment_id"), "calls", ["appointment_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_assignee_id_assignment_version"),
+        "calls",
+        ["assignee_id", "assignment_version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_last_event_at"),
+        "calls",
+        ["last_event_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT has_ended"),
+    )
+    op.create_index(op.f("ix_calls_lead_id"), "calls", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_team_id_outcome_started_at_id"),
+        "calls",
+        ["team_id", "outcome", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_team_id_started_at_id"),
+        "calls",
+        ["team_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -1024,6 +1098,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("messages")
+    op.drop_table("calls")
     op.drop_table("timeline_entries")
     op.drop_table("tasks")
     op.drop_table("notifications")

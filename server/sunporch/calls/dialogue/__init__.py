@@ -1,0 +1,1 @@
+"""The conversation as a state machine, with no HTTP and no database access."""
