@@ -77,6 +77,7 @@ class CallLeadResponse(ResponseSchema):
     id: UUID
     owner_id: UUID
     name: str
+    phone: str | None
     address: str
 
 
