@@ -20,4 +20,8 @@ const calendarApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetCalendarRecordQuery, useListCalendarRecordsQuery } = calendarApi;
+export const {
+  useGetCalendarRecordQuery,
+  useLazyListCalendarRecordsQuery,
+  useListCalendarRecordsQuery,
+} = calendarApi;

@@ -5,7 +5,7 @@ import { getLeadTitle } from './lead';
 
 /** @typedef {import('../api/schema').components['schemas']['AppointmentResponse']} Appointment */
 
-const STATUS_BADGES = {
+export const STATUS_BADGES = {
   [APPOINTMENT_STATUS.DONE]: { label: 'Done', tone: 'success' },
   [APPOINTMENT_STATUS.NO_SHOW]: { label: 'No-show', tone: 'danger' },
   [APPOINTMENT_STATUS.CANCELLED]: { label: 'Cancelled', tone: 'neutral' },

@@ -1,1 +1,7 @@
-export const tasksRoutes = [];
+import { TaskFormScreen } from './TaskFormScreen';
+import { TasksScreen } from './TasksScreen';
+
+export const tasksRoutes = [
+  { name: 'Tasks', component: TasksScreen },
+  { name: 'TaskForm', component: TaskFormScreen, isModal: true },
+];

@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { freezeDate } from '../../../test/clock';
+import { buildAppointment, buildLead, buildMember, buildPage } from '../../../test/factories';
+import { renderScreen } from '../../../test/renderScreen';
+import { getQueuedRequests } from '../../../test/testStore';
+import { AppointmentFormScreen } from './AppointmentFormScreen';
+
+const lead = buildLead({ name: 'Marisol Vega' });
+const otherLead = buildLead({ name: 'Tom Okafor' });
+const appointment = buildAppointment({ leadId: otherLead.id, start: '2027-01-08T22:00:00.000Z' });
+
+async function renderForm(params, options) {
+  const state = { leads: [lead, otherLead], appointments: [appointment] };
+  const result = await renderScreen(AppointmentFormScreen, { params, state, ...options });
+  const pressButton = (name) => result.user.press(screen.getByRole('button', { name }));
+
+  async function chooseValue(rowName, value) {
+    await pressButton(rowName);
+    await result.services.dateTimePicker.chooseValue(new Date(value));
+  }
+
+  return { ...result, pressButton, chooseValue };
+}
+
+describe('AppointmentFormScreen', () => {
+  freezeDate('2027-01-08T10:12');
+
+  it('queues one hour at the next free time for the given lead', async () => {
+    const { pressButton, store, getCurrentRoute } = await renderForm({ leadId: lead.id });
+
+    await pressButton('Book appointment');
+
+    const body = {
+      leadId: lead.id,
+      start: '2027-01-08T18:00:00.000Z',
+      end: '2027-01-08T19:00:00.000Z',
+    };
+    expect(getQueuedRequests(store)).toMatchObject([{ url: '/appointments', body }]);
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  it('requires a lead', async () => {
+    const { pressButton } = await renderForm();
+
+    await pressButton('Book appointment');
+
+    expect(screen.getByText('Choose who the appointment is with.')).toBeOnTheScreen();
+  });
+
+  it('books the lead that was found in the picker', async () => {
+    const { pressButton, store, user } = await renderForm();
+    await pressButton(/^Choose a lead/);
+    await user.type(screen.getByLabelText('Search leads'), 'tom');
+    await pressButton(/Juniper/);
+
+    await pressButton('Book appointment');
+
+    expect(getQueuedRequests(store)[0].body.leadId).toBe(otherLead.id);
+  });
+
+  it('combines the picked date, a free time and the duration', async () => {
+    const { chooseValue, pressButton, store, user } = await renderForm({ leadId: lead.id });
+    await chooseValue(/^Date/, '2027-01-12T11:00');
+    await pressButton('2 PM');
+    await user.press(screen.getByRole('tab', { name: '30 min' }));
+
+    await pressButton('Book appointment');
+
+    const { start, end } = getQueuedRequests(store)[0].body;
+    expect([start, end]).toEqual(['2027-01-12T21:00:00.000Z', '2027-01-12T21:30:00.000Z']);
+  });
+
+  it.each([
+    ['2027-01-08T14:30', /Tom Okafor, 3:00 PM – 4:00 PM/],
+    ['2027-01-08T09:00', 'This time has already passed.'],
+  ])('warns about the time %s', async (time, expectedWarning) => {
+    const { chooseValue } = await renderForm({ leadId: lead.id });
+
+    await chooseValue(/^Time/, time);
+
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
+  });
+
+  it('books in spite of an overlap', async () => {
+    const { chooseValue, pressButton, store } = await renderForm({ leadId: lead.id });
+    await chooseValue(/^Time/, appointment.start);
+
+    await pressButton('Book anyway');
+
+    expect(getQueuedRequests(store)[0].body.start).toBe(appointment.start);
+  });
+
+  it('reschedules without treating the previous time as an overlap', async () => {
+    const { chooseValue, pressButton, store } = await renderForm({ appointmentId: appointment.id });
+    await chooseValue(/^Time/, '2027-01-08T15:30');
+
+    await pressButton('Save appointment');
+
+    expect(getQueuedRequests(store)).toMatchObject([
+      { method: 'PATCH', body: { end: '2027-01-08T23:30:00.000Z' } },
+    ]);
+  });
+
+  it('checks the calendar of the teammate who owns the lead', async () => {
+    const teammate = buildMember({ id: 'teammate-id', displayName: 'Luis Ortega' });
+    const busyAppointment = buildAppointment({ leadId: lead.id, start: '2027-01-08T18:00:00Z' });
+    const routes = {
+      'GET /leads/:id': { ...lead, ownerId: teammate.id },
+      'GET /appointments': ({ params }) =>
+        buildPage(params.memberId === teammate.id ? [busyAppointment] : []),
+    };
+
+    await renderForm({ leadId: lead.id }, { routes, state: { members: [teammate] } });
+
+    expect(await screen.findByRole('button', { name: 'Book anyway' })).toBeOnTheScreen();
+  });
+
+  it('stays open when the write cannot be stored', async () => {
+    const { pressButton, services, getCurrentRoute } = await renderForm({ leadId: lead.id });
+    services.keyValueStorage.failWrites();
+
+    await pressButton('Book appointment');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(getCurrentRoute().name).toBe('Subject');
+  });
+});

@@ -1,0 +1,76 @@
+import { useController } from 'react-hook-form';
+import { CalendarRecordLoader } from '../../components/CalendarRecordLoader';
+import { LeadField } from '../../components/LeadField';
+import { Button } from '../../components/ui/Button';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { FormError } from '../../components/ui/FormError';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { IconButton } from '../../components/ui/IconButton';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { commonStyles } from '../../styles/common';
+import { DueTimeField } from './DueTimeField';
+import { useTaskForm } from './useTaskForm';
+
+const TITLE_SUGGESTIONS = ['Call back', 'Send proposal', 'Get power bill', 'Knock again'].map(
+  (title) => ({ value: title, label: title }),
+);
+
+export function TaskFormScreen({ route }) {
+  const { taskId, leadId } = route.params ?? {};
+  return (
+    <CalendarRecordLoader
+      collection="tasks"
+      id={taskId}
+      header={<StackHeader isModal title="Task" />}
+    >
+      {(task) => <TaskForm task={task} leadId={leadId} />}
+    </CalendarRecordLoader>
+  );
+}
+
+function TaskForm({ task, leadId }) {
+  const { form, submitForm, confirmDeletion } = useTaskForm({ task, leadId });
+  const { control } = form;
+  const { field: titleField } = useController({ control, name: 'title' });
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader isModal title={task ? 'Task' : 'New task'}>
+          {task && (
+            <IconButton icon="trash-outline" label="Delete task" onPress={confirmDeletion} />
+          )}
+        </StackHeader>
+      }
+      footer={
+        <Button
+          variant="accent"
+          label="Save task"
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+          style={commonStyles.fill}
+        />
+      }
+    >
+      <FormError form={form} />
+      <LeadField control={control} isOptional isFixed={Boolean(task)} />
+      <FormTextField
+        control={control}
+        name="title"
+        label="What needs doing?"
+        placeholder="Type it, or pick one below"
+        returnKeyType="done"
+      />
+      {!task && (
+        <ChipGroup
+          isScrollable
+          options={TITLE_SUGGESTIONS}
+          value={titleField.value}
+          onChange={titleField.onChange}
+        />
+      )}
+      <DueTimeField control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { freezeDate } from '../../../test/clock';
+import { buildLead, buildTask } from '../../../test/factories';
+import { renderScreen } from '../../../test/renderScreen';
+import { getQueuedRequests } from '../../../test/testStore';
+import { TaskFormScreen } from './TaskFormScreen';
+
+const lead = buildLead();
+const task = buildTask({ title: 'Send proposal', leadId: lead.id, dueAt: '2027-01-08T17:00:00Z' });
+
+const getButton = (name) => screen.getByRole('button', { name });
+const renderForm = (params) =>
+  renderScreen(TaskFormScreen, { params, state: { leads: [lead], tasks: [task] } });
+
+describe('TaskFormScreen', () => {
+  freezeDate('2027-01-08T16:12');
+
+  it('queues a task for the given lead without typing', async () => {
+    const { store, user } = await renderForm({ leadId: lead.id });
+    await user.press(getButton('Call back'));
+    await user.press(getButton('Tomorrow'));
+
+    await user.press(getButton('Save task'));
+
+    const body = { leadId: lead.id, title: 'Call back', dueAt: '2027-01-10T03:00:00.000Z' };
+    expect(getQueuedRequests(store)).toMatchObject([{ url: '/tasks', body }]);
+  });
+
+  it('requires a title', async () => {
+    const { user } = await renderForm();
+
+    await user.press(getButton('Save task'));
+
+    expect(screen.getByText('Say what needs doing.')).toBeOnTheScreen();
+  });
+
+  it('sends only the changed fields of an existing task', async () => {
+    const { store, user } = await renderForm({ taskId: task.id });
+    await user.press(getButton('In a week'));
+
+    await user.press(getButton('Save task'));
+
+    expect(getQueuedRequests(store)[0].body).toEqual({
+      dueAt: '2027-01-15T17:00:00.000Z',
+      updatedAt: expect.any(String),
+    });
+  });
+
+  it('deletes a task after confirmation', async () => {
+    const { store, user, getCurrentRoute } = await renderForm({ taskId: task.id });
+    await user.press(getButton('Delete task'));
+
+    await user.press(getButton('Delete'));
+
+    expect(getQueuedRequests(store)).toMatchObject([
+      { method: 'DELETE', url: `/tasks/${task.id}` },
+    ]);
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  it('calls the lead of an existing task', async () => {
+    const { services, user } = await renderForm({ taskId: task.id });
+
+    await user.press(getButton('Call'));
+
+    expect(services.externalApps.openDialer).toHaveBeenCalledWith(lead.phone);
+  });
+
+  it('fetches a task that is not on the device', async () => {
+    await renderScreen(TaskFormScreen, {
+      params: { taskId: task.id },
+      routes: { 'GET /tasks/:id': task },
+    });
+
+    expect(await screen.findByDisplayValue('Send proposal')).toBeOnTheScreen();
+  });
+});
