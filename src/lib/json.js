@@ -7,3 +7,8 @@ export function parseJsonObject(text) {
     return null;
   }
 }
+
+/** Compares two values parsed from the API, which serializes fields in a fixed order. */
+export function hasEqualJson(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { hasEqualJson } from '../lib/json';
 import { sessionEnded } from './sessionSlice';
 
 const COLLECTION_BY_TOMBSTONE_TYPE = {
@@ -21,6 +22,14 @@ export function createEmptyCollections() {
   return Object.fromEntries(COLLECTIONS.map((collection) => [collection, {}]));
 }
 
+// Sync pages repeat the roster. An equal record keeps its reference, so its shard is not rewritten.
+function upsertRecords(recordsById, records) {
+  for (const record of records) {
+    const current = recordsById[record.id];
+    if (!current || !hasEqualJson(current, record)) recordsById[record.id] = record;
+  }
+}
+
 const initialState = {
   collections: createEmptyCollections(),
   cursor: null,
@@ -37,9 +46,7 @@ export const recordsSlice = createSlice({
     cacheRestored: (state, { payload: cache }) => ({ ...state, ...cache }),
     syncPageReceived(state, { payload: page }) {
       for (const collection of COLLECTIONS) {
-        for (const record of page[collection]) {
-          state.collections[collection][record.id] = record;
-        }
+        upsertRecords(state.collections[collection], page[collection]);
       }
       for (const { type, id } of page.tombstones) {
         // A newer server may send a type that this version of the app does not store.

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { hasEqualJson } from '../lib/json';
 
 const initialState = {
   status: 'restoring',
@@ -24,11 +25,13 @@ export const sessionSlice = createSlice({
         capabilities: capabilities ?? initialState.capabilities,
       };
     },
-    sessionUpdated(state, { payload: { member, team, capabilities } }) {
-      if (member) state.member = member;
-      if (team) state.team = team;
-      // Every sync page repeats the capabilities; assigning by field keeps an equal object stable.
-      Object.assign(state.capabilities, capabilities);
+    sessionUpdated(state, { payload }) {
+      for (const field of ['member', 'team', 'capabilities']) {
+        // Sync pages repeat these objects, and a new reference would re-render every screen.
+        if (payload[field] && !hasEqualJson(payload[field], state[field])) {
+          state[field] = payload[field];
+        }
+      }
     },
     sessionEnded(_state, { payload: { isExpired } }) {
       return { ...initialState, status: 'signedOut', isExpired };

@@ -1,5 +1,11 @@
 import dayjs from 'dayjs';
-import { buildAppointment, buildKnock, buildLead, buildSyncPage } from '../../../test/factories';
+import {
+  buildAppointment,
+  buildKnock,
+  buildLead,
+  buildMember,
+  buildSyncPage,
+} from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
 import {
   dispatchAndSettle,
@@ -56,6 +62,16 @@ it('writes only the shard of a changed record', async () => {
   await dispatchAndSettle(device, synchronize());
 
   expect(listWrittenKeys(device, 'cache:shard:')).toHaveLength(1);
+});
+
+it('writes no shard for records that a page repeats unchanged', async () => {
+  const members = [buildMember()];
+  const { api, device } = await signInWithRecords({ members });
+  api.setRoute('GET /sync', buildSyncPage({ members }));
+
+  await dispatchAndSettle(device, synchronize());
+
+  expect(listWrittenKeys(device, 'cache:shard:')).toEqual([]);
 });
 
 it("opens with today's records before the other shards are read", async () => {
