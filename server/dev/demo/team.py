@@ -6,12 +6,16 @@ from decimal import Decimal
 
 from werkzeug.security import generate_password_hash
 
+from sunporch.auth.digests import compute_digest
 from sunporch.auth.models import User
 from sunporch.clock import get_current_time
 from sunporch.database import db
+from sunporch.invites.models import Invite
+from sunporch.invites.service import INVITE_LIFETIME
 from sunporch.teams.models import Member, Role, Team
 
 DEMO_PASSWORD = "sunny-porch"
+DEMO_INVITE_TOKEN = "0123456789abcdef0123456789abcdef"
 
 
 @dataclass(frozen=True)
@@ -58,9 +62,25 @@ def create_demo_team() -> DemoTeam:
             display_name=account.display_name,
             role=account.role,
             commission_rate=account.commission_rate,
+            created_at=team.created_at + timedelta(days=index),
+            last_synced_at=get_current_time() - timedelta(minutes=17 * index),
         )
-        for account in DEMO_ACCOUNTS
+        for index, account in enumerate(DEMO_ACCOUNTS)
     ]
     db.session.add_all(members)
     db.session.flush()
-    return DemoTeam(team, members)
+    demo = DemoTeam(team, members)
+    create_pending_invite(demo)
+    return demo
+
+
+def create_pending_invite(demo: DemoTeam) -> None:
+    db.session.add(
+        Invite(
+            team_id=demo.team.id,
+            inviter_id=demo.manager.id,
+            email="sam@example.com",
+            token_digest=compute_digest(DEMO_INVITE_TOKEN),
+            expires_at=get_current_time() + INVITE_LIFETIME,
+        )
+    )

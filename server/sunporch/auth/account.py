@@ -3,16 +3,24 @@
 A wrong password or code is a 422 here, because a 401 would end the caller's valid session.
 """
 
+from sqlalchemy import delete, select
 from werkzeug.security import generate_password_hash
 
+from sunporch.api.models import IdempotencyRecord
 from sunporch.auth.codes import InvalidCodeError, consume_code, verify_code
-from sunporch.auth.models import AuthSession
+from sunporch.auth.models import AuthSession, EmailCode, User
 from sunporch.auth.passwords import InvalidPasswordError, verify_password
 from sunporch.auth.schemas import EmailVerificationRequest, PasswordUpdate
 from sunporch.auth.sessions import revoke_sessions
+from sunporch.database import db
 from sunporch.errors import InvalidFieldError
 from sunporch.sync.versioning import lock_team
+from sunporch.teams.members import find_longest_serving_teammate
 from sunporch.teams.models import Member
+from sunporch.teams.removal import leave_team
+from sunporch.teams.schemas import DepartureQuery
+
+DELETED_MEMBER_NAME = "Former member"
 
 
 def check_current_password(member: Member, body: PasswordUpdate) -> None:
@@ -52,3 +60,19 @@ def verify_email(member: Member, code: str) -> None:
 def publish_user_change(member: Member) -> None:
     """Make `GET /sync` deliver the member again, since its response includes fields of the user."""
     member.sync_version = lock_team(member.team_id)
+
+
+def delete_account(member: Member, query: DepartureQuery) -> None:
+    user = member.get_user()
+    # Precedes the reassignment, whose alerts would copy the name.
+    anonymize_memberships(user)
+    is_only_member = find_longest_serving_teammate(member) is None
+    leave_team(member, query.successor_id, may_delete_team=query.delete_team or is_only_member)
+    db.session.execute(delete(EmailCode).filter_by(email=user.email))
+    db.session.execute(delete(User).filter_by(id=user.id))
+
+
+def anonymize_memberships(user: User) -> None:
+    for membership in db.session.scalars(select(Member).filter_by(user_id=user.id)).all():
+        membership.display_name = DELETED_MEMBER_NAME
+        db.session.execute(delete(IdempotencyRecord).filter_by(member_id=membership.id))

@@ -12,7 +12,7 @@ from sunporch.auth.schemas import (
     SignupRequest,
 )
 from sunporch.teams.models import Member
-from sunporch.teams.schemas import AccountResponse
+from sunporch.teams.schemas import AccountResponse, DepartureQuery
 
 blueprint = ApiBlueprint("auth", __name__)
 
@@ -65,3 +65,9 @@ def verify_email(member: Member, body: EmailVerificationRequest) -> AccountRespo
     """Verify the caller's email with a code from `POST /auth/code`."""
     account.verify_email(member, body.code)
     return AccountResponse.from_member(member)
+
+
+@blueprint.operation("DELETE", "/me", Access.MEMBER)
+def delete_account(member: Member, query: DepartureQuery) -> None:
+    """Leave the team and erase the caller's personal details. A one-person team is deleted."""
+    account.delete_account(member, query)

@@ -3,13 +3,16 @@ from uuid import UUID
 from sunporch.api.pagination import Page, PageQuery
 from sunporch.api.routing import Access, ApiBlueprint
 from sunporch.database import assign_attributes
-from sunporch.teams import members, time_zones
+from sunporch.teams import members, overview, removal, time_zones
 from sunporch.teams.models import Member
 from sunporch.teams.schemas import (
     AccountResponse,
+    DepartureQuery,
+    MemberRemovalQuery,
     MemberResponse,
     MemberUpdate,
     ProfileUpdate,
+    TeamOverviewResponse,
     TeamResponse,
     TeamUpdate,
     TimeZoneListResponse,
@@ -31,11 +34,23 @@ def update_profile(member: Member, body: ProfileUpdate) -> AccountResponse:
     return AccountResponse.from_member(member)
 
 
+@blueprint.operation("DELETE", "/me/membership", Access.MEMBER)
+def leave_team(member: Member, query: DepartureQuery) -> None:
+    """Leave the team and keep the account. The caller's records go to a manager."""
+    removal.leave_team(member, query.successor_id, may_delete_team=query.delete_team)
+
+
 @blueprint.operation("PATCH", "/team", Access.MANAGER)
 def update_team(member: Member, body: TeamUpdate) -> TeamResponse:
     """Change the team's settings."""
     assign_attributes(member.team, body.get_changes())
     return TeamResponse.model_validate(member.team)
+
+
+@blueprint.operation("GET", "/team/overview", Access.MANAGER)
+def get_team_overview(member: Member) -> TeamOverviewResponse:
+    """Count the team's members, invites, sequences and today's calls."""
+    return overview.get_team_overview(member.team)
 
 
 @blueprint.operation("GET", "/time-zones", Access.MEMBER)
@@ -54,3 +69,9 @@ def list_members(member: Member, query: PageQuery) -> Page[MemberResponse]:
 def update_member(member: Member, member_id: UUID, body: MemberUpdate) -> MemberResponse:
     """Change a member's role or commission rate."""
     return MemberResponse.model_validate(members.update_member(member, member_id, body))
+
+
+@blueprint.operation("DELETE", "/members/<uuid:member_id>", Access.MANAGER)
+def remove_member(member: Member, member_id: UUID, query: MemberRemovalQuery) -> None:
+    """Remove a member, and reassign their leads, open tasks and appointments."""
+    removal.remove_member(member, member_id, query.to_member_id)

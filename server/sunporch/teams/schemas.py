@@ -72,6 +72,16 @@ class AccountResponse(ResponseSchema):
         return cls.model_validate({"member": member, "team": member.team})
 
 
+class TeamOverviewResponse(ResponseSchema):
+    member_count: int
+    pending_invite_count: int
+    active_sequence_count: int
+    active_enrollment_count: int
+    today_call_count: int
+    call_agent_enabled: bool
+    call_agent_line_number: str | None
+
+
 class TimeZoneResponse(ResponseSchema):
     name: str
     utc_offset_minutes: int

@@ -11,8 +11,8 @@
     </p>
     <a class="button" href="sunporch://join/{{ invite_token }}">Open Sunporch</a>
     <p class="secondary">
-      Nothing happened? Install Sunporch on your phone, tap <b>Join with an invite</b> and paste
-      this link:
+      Nothing happened? Install Sunporch on your phone, or sign out if you already use it. Then tap
+      <b>Start or join a team</b>, choose <b>I have an invite</b> and paste this link:
     </p>
     <code>{{ join_url }}</code>
   {% else %}

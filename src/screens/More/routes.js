@@ -1,1 +1,3 @@
-export const moreRoutes = [];
+import { MoreScreen } from './MoreScreen';
+
+export const moreRoutes = [{ name: 'More', component: MoreScreen }];
