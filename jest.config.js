@@ -21,7 +21,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testPathIgnorePatterns: ['<rootDir>/test/integration/'],
+    testPathIgnorePatterns: ['<rootDir>/test/integration/', '<rootDir>/test/release/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transformIgnorePatterns: [

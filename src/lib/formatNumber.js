@@ -46,7 +46,7 @@ export function formatCompactCurrency(amount) {
 /** Formats the ratio 0.033 as "3.3%". */
 export function formatPercent(ratio, maximumFractionDigits = 1) {
   if (ratio === null) return MISSING_VALUE;
-  return `${formatNumber(Number((ratio * 100).toFixed(maximumFractionDigits)))}%`;
+  return `${Number((ratio * 100).toFixed(maximumFractionDigits))}%`;
 }
 
 export function formatKilowatts(kilowatts) {

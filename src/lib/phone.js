@@ -2,6 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 const DEFAULT_COUNTRY = 'US';
 const DEFAULT_CALLING_CODE = '1';
+// The library accepts seven digits that start with 310, as a Canadian service number.
+const LOCAL_NUMBER_PATTERN = /^\+1\d{7}$/;
 
 /**
  * Returns `text` in E.164 format, or null. It checks the length and not the area code, because
@@ -9,7 +11,8 @@ const DEFAULT_CALLING_CODE = '1';
  */
 export function parsePhone(text) {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY);
-  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+  if (!phoneNumber?.isPossible()) return null;
+  return LOCAL_NUMBER_PATTERN.test(phoneNumber.number) ? null : phoneNumber.number;
 }
 
 export function formatPhone(phone) {

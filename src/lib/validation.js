@@ -10,6 +10,9 @@ export const MAX_NAME_LENGTH = 120;
 export const MAX_SHORT_TEXT_LENGTH = 300;
 export const MAX_LONG_TEXT_LENGTH = 5000;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_DEAL_VALUE = 100_000_000;
+const MAX_SYSTEM_KW = 100_000;
+const SYSTEM_KW_FRACTION_DIGITS = 3;
 
 const PHONE_MESSAGE = 'Enter a phone number with its area code.';
 const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
@@ -47,8 +50,9 @@ export function integerInRange(minimum, maximum, message) {
   );
 }
 
-export function optionalAmount(maximum, message) {
-  return createParsingSchema(parseAmount, message, { isOptional: true }).refine(
+export function optionalAmount(maximum, message, maxFractionDigits) {
+  const parseText = (text) => parseAmount(text, maxFractionDigits);
+  return createParsingSchema(parseText, message, { isOptional: true }).refine(
     (amount) => amount === null || amount <= maximum,
     message,
   );
@@ -63,3 +67,9 @@ export const phoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE);
 export const optionalPhoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE, {
   isOptional: true,
 });
+export const dealValueSchema = optionalAmount(MAX_DEAL_VALUE, 'Enter an amount like $30,000.');
+export const systemKwSchema = optionalAmount(
+  MAX_SYSTEM_KW,
+  'Enter a size like 8.4.',
+  SYSTEM_KW_FRACTION_DIGITS,
+);

@@ -7,4 +7,10 @@ function useSharedValue(initialValue) {
   return sharedValue;
 }
 
-module.exports = { ...reanimatedMock, __esModule: true, useSharedValue };
+module.exports = {
+  ...reanimatedMock,
+  __esModule: true,
+  useSharedValue,
+  useFrameCallback: jest.fn(),
+  useReducedMotion: () => false,
+};

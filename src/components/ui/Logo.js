@@ -1,7 +1,8 @@
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 
 const RAY_ANGLES = [-75, -45, -15, 15, 45, 75];
+const SUN_PATH = 'M25.3 47 50 29.5 74.7 47A25 25 0 1 0 25.3 47Z';
 const HOUSE_PATH = 'M50 38 88 65H78V92H60V77a10 10 0 0 0-20 0V92H22V65H12Z';
 
 /** The Sunporch mark: a white house under the sun, for use on the summary gradient. */
@@ -23,7 +24,7 @@ export function Logo({ size = 88, style }) {
           transform={`rotate(${angle} 50 43)`}
         />
       ))}
-      <Circle cx={50} cy={43} r={25} fill={colors.accent} />
+      <Path d={SUN_PATH} fill={colors.accent} />
       <Path
         d={HOUSE_PATH}
         fill={colors.onSummary}

@@ -11,7 +11,7 @@ export function QueryView({ query, skeleton, children }) {
     return (
       <>
         {error && <StaleDataBanner error={error} onRetry={refetch} />}
-        {children(currentData)}
+        {children?.(currentData)}
       </>
     );
   }

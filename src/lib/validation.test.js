@@ -1,0 +1,55 @@
+import {
+  addressSchema,
+  dealValueSchema,
+  emailSchema,
+  integerInRange,
+  optionalEmailSchema,
+  optionalPhoneSchema,
+  phoneSchema,
+  systemKwSchema,
+} from './validation';
+
+const SCHEMAS = {
+  addressSchema,
+  dealValueSchema,
+  emailSchema,
+  optionalEmailSchema,
+  optionalPhoneSchema,
+  phoneSchema,
+  systemKwSchema,
+  integerInRange: integerInRange(0, 720, 'Enter 0 to 720.'),
+};
+
+it.each([
+  ['addressSchema', ' 12 Oak St ', '12 Oak St'],
+  ['dealValueSchema', '$30,000', 30000],
+  ['dealValueSchema', '30000.50', 30000.5],
+  ['dealValueSchema', '0', 0],
+  ['dealValueSchema', ' ', null],
+  ['systemKwSchema', '8.415', 8.415],
+  ['emailSchema', ' Dana@Example.com ', 'dana@example.com'],
+  ['optionalEmailSchema', '', null],
+  ['optionalPhoneSchema', '480-555-0142', '+14805550142'],
+  ['optionalPhoneSchema', '', null],
+  ['integerInRange', '720', 720],
+])('%s parses %p as %p', (schemaName, text, expected) => {
+  expect(SCHEMAS[schemaName].parse(text)).toBe(expected);
+});
+
+it.each([
+  ['addressSchema', '  '],
+  ['dealValueSchema', '-5'],
+  ['dealValueSchema', '30.000'],
+  ['dealValueSchema', '1e5'],
+  ['dealValueSchema', '$'],
+  ['dealValueSchema', '100000001'],
+  ['systemKwSchema', '8,4'],
+  ['emailSchema', ''],
+  ['optionalEmailSchema', 'dana@example'],
+  ['phoneSchema', ''],
+  ['integerInRange', '721'],
+  ['integerInRange', '1.5'],
+  ['integerInRange', ''],
+])('%s rejects %p', (schemaName, text) => {
+  expect(SCHEMAS[schemaName].safeParse(text).success).toBe(false);
+});
