@@ -7,6 +7,8 @@ import { Sheet } from './ui/Sheet';
 export function FormSheet({
   form,
   submitLabel = 'Save',
+  submitVariant = 'accent',
+  cancelLabel = 'Cancel',
   onSubmit,
   onClose,
   children,
@@ -15,10 +17,10 @@ export function FormSheet({
   const { isDirty, isSubmitting } = form.formState;
   const footer = (
     <>
-      <Button label="Cancel" variant="outline" onPress={onClose} />
+      <Button label={cancelLabel} variant="outline" onPress={onClose} />
       <Button
         label={submitLabel}
-        variant="accent"
+        variant={submitVariant}
         isLoading={isSubmitting}
         onPress={onSubmit}
         style={commonStyles.fill}
