@@ -11,7 +11,8 @@ from sunporch.clock import get_current_time
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError
 
 SMTP_TIMEOUT_SECONDS = 10
-MIN_PERMANENT_REPLY_CODE = 500
+# Lower 5xx codes, such as 530 (authentication required), report this server's configuration.
+MIN_PERMANENT_REPLY_CODE = 550
 
 
 class SmtpMailer:
@@ -28,9 +29,9 @@ class SmtpMailer:
                 connection.send_message(message)
         except smtplib.SMTPRecipientsRefused as error:
             reply_code = min(code for code, _ in error.recipients.values())
-            is_permanent = reply_code >= MIN_PERMANENT_REPLY_CODE
-            error_class = PermanentGatewayError if is_permanent else GatewayError
-            raise error_class(f"RCPT TO was refused with reply code {reply_code}") from error
+            raise build_refusal_error("RCPT TO", reply_code) from error
+        except smtplib.SMTPDataError as error:
+            raise build_refusal_error("DATA", error.smtp_code) from error
         except OSError as error:
             raise GatewayError(f"SMTP delivery failed with {error!r}") from error
 
@@ -61,3 +62,8 @@ class SmtpMailer:
         if self.url.scheme == "smtp":
             connection.starttls(context=self.tls_context)
         connection.login(unquote(self.url.username), unquote(self.url.password or ""))
+
+
+def build_refusal_error(command: str, reply_code: int) -> GatewayError:
+    error_class = PermanentGatewayError if reply_code >= MIN_PERMANENT_REPLY_CODE else GatewayError
+    return error_class(f"{command} was refused with reply code {reply_code}")

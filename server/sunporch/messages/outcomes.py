@@ -2,26 +2,17 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from sunporch.clock import get_current_time
 from sunporch.database import db
 from sunporch.leads.contact import record_contact
-from sunporch.leads.models import Lead
-from sunporch.messages.channels import Channel
 from sunporch.messages.entries import update_message_entry
-from sunporch.messages.models import FailureReason, Message, MessageStatus
+from sunporch.messages.models import FailureReason, Message, MessageOrigin, MessageStatus
 from sunporch.messages.schemas import DeliveryReceipt
+from sunporch.messages.tasks import complete_reply_task, create_rejection_task
 from sunporch.sequences.progress import SkipReason, advance_enrollment, skip_step
 from sunporch.sync.versioning import lock_team
-from sunporch.tasks.models import Task
-from sunporch.tasks.service import create_lead_task
-
-ADDRESS_LABELS = {Channel.SMS: "phone number", Channel.EMAIL: "email address"}
-REJECTION_NOTES = {
-    Channel.SMS: "A text couldn’t be delivered",
-    Channel.EMAIL: "An email couldn’t be delivered",
-}
 
 
 def record_acceptance(message: Message, now: datetime) -> None:
@@ -34,6 +25,8 @@ def record_acceptance(message: Message, now: datetime) -> None:
     message.failure_reason = None
     if message.lead:
         record_contact(message.lead, now)
+        if message.origin is MessageOrigin.MEMBER:
+            complete_reply_task(message.lead, now)
     if message.enrollment and message.step_id:
         advance_enrollment(message.enrollment, message.step_id, now)
 
@@ -45,19 +38,10 @@ def record_failure(message: Message, reason: FailureReason, now: datetime) -> No
     message.failure_reason = reason
     if reason is not FailureReason.REJECTED or message.lead is None:
         return
-    title = f"Check the {ADDRESS_LABELS[message.channel]} for {message.lead.display_name}"
-    ensure_open_task(message.lead, title, REJECTION_NOTES[message.channel])
+    create_rejection_task(message.lead, message.channel)
     enrollment = message.enrollment
     if enrollment and (step := enrollment.next_step) and step.id == message.step_id:
         skip_step(enrollment, step, SkipReason.REJECTED, now)
-
-
-def ensure_open_task(lead: Lead, title: str, note: str) -> None:
-    has_open_task = exists().where(
-        Task.lead_id == lead.id, Task.note == note, Task.completed_at.is_(None)
-    )
-    if not db.session.scalar(select(has_open_task)):
-        create_lead_task(lead, title, note)
 
 
 def record_receipt(receipt: DeliveryReceipt) -> None:

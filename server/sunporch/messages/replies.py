@@ -12,7 +12,7 @@ from sunporch.messages.channels import Channel
 from sunporch.messages.entries import add_message_entry
 from sunporch.messages.intents import Intent
 from sunporch.messages.models import Message, MessageOrigin, MessageStatus
-from sunporch.messages.outcomes import ensure_open_task
+from sunporch.messages.tasks import create_reply_task
 from sunporch.notifications.models import NotificationKind
 from sunporch.notifications.service import create_notifications
 from sunporch.sequences.models import StopReason
@@ -69,7 +69,7 @@ def record_reply(lead: Lead, channel: Channel, address: str, body: str, intent: 
     elif intent is not Intent.OPT_IN:
         attribute_reply(lead)
         stop_enrollment(lead, StopReason.REPLIED)
-        ensure_open_task(lead, f"Reply to {lead.display_name}", "They wrote back")
+        create_reply_task(lead)
 
 
 def attribute_reply(lead: Lead) -> None:
