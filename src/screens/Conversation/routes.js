@@ -1,1 +1,3 @@
-export const conversationRoutes = [];
+import { ConversationScreen } from './ConversationScreen';
+
+export const conversationRoutes = [{ name: 'Conversation', component: ConversationScreen }];

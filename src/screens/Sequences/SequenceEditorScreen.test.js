@@ -1,0 +1,190 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildTeam } from '../../../test/factories';
+import { NETWORK_FAILURE } from '../../../test/fakeApi';
+import { buildSequence, buildStep } from '../../../test/messagingFactories';
+import { renderScreen } from '../../../test/renderScreen';
+import { STARTER_SEQUENCES } from '../../constants/starterSequences';
+import { SequenceEditorScreen } from './SequenceEditorScreen';
+
+const EMAIL_STEP = buildStep({ channel: 'email', subject: 'Hello', body: 'Your quote' });
+
+async function renderEditor(overrides, params = { sequenceId: 'sequence-1' }) {
+  const sequence = buildSequence(overrides);
+  const view = await renderScreen(SequenceEditorScreen, {
+    params,
+    routes: {
+      'GET /sequences/:id': sequence,
+      'POST /sequences': sequence,
+      'PATCH /sequences/:id': sequence,
+      'DELETE /sequences/:id': undefined,
+      'GET /re-engagement/audience': { leadCount: 40, reachableCount: 37 },
+      'PATCH /team': ({ body }) => buildTeam(body),
+    },
+  });
+  await screen.findByLabelText('Sequence name');
+
+  async function pressButtons(...names) {
+    for (const name of names) {
+      await view.user.press(await screen.findByRole('button', { name }));
+    }
+  }
+
+  async function saveSequence(route = 'PATCH /sequences/:id') {
+    await pressButtons('Save sequence');
+    await screen.findByText('Sequence saved');
+    return view.api.getRequests(route)[0].body;
+  }
+
+  return { ...view, pressButtons, saveSequence };
+}
+
+describe('SequenceEditorScreen', () => {
+  it('creates a sequence from a blank form', async () => {
+    const { user, saveSequence } = await renderEditor({}, {});
+    await user.paste(screen.getByLabelText('Sequence name'), 'Welcome');
+    await user.paste(screen.getByLabelText('Step 1 message'), 'It’s {repName}');
+
+    expect(await saveSequence('POST /sequences')).toMatchObject({
+      name: 'Welcome',
+      kind: 'follow_up',
+      active: true,
+      steps: [{ channel: 'sms', delayHours: 0, body: "It's {repName}" }],
+    });
+  });
+
+  it('saves a starter template', async () => {
+    const { saveSequence } = await renderEditor({}, { starterKey: 'afterKnock' });
+
+    const { steps } = await saveSequence('POST /sequences');
+
+    expect(steps).toMatchObject(STARTER_SEQUENCES.afterKnock.steps);
+  });
+
+  it('names an unknown placeholder beside its step', async () => {
+    const { pressButtons } = await renderEditor({ steps: [buildStep({ body: 'Hi {city}' })] });
+
+    await pressButtons('Save sequence');
+
+    expect(await screen.findByText(/^\{city\} can’t be filled in/)).toBeOnTheScreen();
+  });
+
+  it('inserts a placeholder at the cursor', async () => {
+    const { pressButtons } = await renderEditor({ steps: [buildStep({ body: 'Hi, welcome' })] });
+    await pressButtons(/^Edit step 1/);
+    const input = screen.getByLabelText('Step 1 message');
+    fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 2, end: 2 } } });
+
+    await pressButtons('+ First name');
+
+    expect(input).toHaveDisplayValue('Hi {firstName}, welcome');
+  });
+
+  it('shows the segment count of a text', async () => {
+    await renderEditor({ steps: [buildStep({ body: 'a'.repeat(161) })] });
+
+    expect(screen.getByText('2 texts · 161 characters')).toBeOnTheScreen();
+  });
+
+  it('previews a text with a name and the opt-out notice', async () => {
+    const { pressButtons } = await renderEditor();
+
+    await pressButtons('Preview');
+
+    expect(screen.getByText('Hi Jordan Mesa Solar: Reply STOP to opt out.')).toBeOnTheScreen();
+  });
+
+  it('keeps step ids when a step moves', async () => {
+    const textStep = buildStep();
+    const { pressButtons, saveSequence } = await renderEditor({ steps: [textStep, EMAIL_STEP] });
+
+    await pressButtons('Step 2 options', 'Move up');
+
+    expect((await saveSequence()).steps).toMatchObject([
+      { id: EMAIL_STEP.id },
+      { id: textStep.id },
+    ]);
+  });
+
+  it.each([1, 2])('removes step %i after confirmation', async (stepOrder) => {
+    const steps = [buildStep(), EMAIL_STEP];
+    const { pressButtons, saveSequence } = await renderEditor({ steps });
+
+    await pressButtons(`Step ${stepOrder} options`, 'Remove step', 'Remove');
+
+    expect((await saveSequence()).steps).toMatchObject([{ id: steps[2 - stepOrder].id }]);
+  });
+
+  it('stops offering new steps at ten', async () => {
+    const { pressButtons } = await renderEditor({ steps: Array.from({ length: 9 }, buildStep) });
+
+    await pressButtons('Add step', 'Email');
+
+    expect(screen.getByLabelText('Step 10 subject')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add step' })).toBeNull();
+  });
+
+  it('saves a preset delay in hours', async () => {
+    const { pressButtons, saveSequence } = await renderEditor();
+
+    await pressButtons(/^Step 1 timing/, '3 days');
+
+    expect((await saveSequence()).steps[0].delayHours).toBe(72);
+  });
+
+  it('rejects a delay over 720 hours', async () => {
+    const { user, pressButtons } = await renderEditor();
+    await pressButtons(/^Step 1 timing/);
+    await user.paste(screen.getByLabelText('Hours to wait'), '721');
+
+    await pressButtons('Set wait');
+
+    expect(await screen.findByText(/^Choose a wait of 30 days/)).toBeOnTheScreen();
+  });
+
+  it('rejects quiet days over 180', async () => {
+    const { pressButtons } = await renderEditor({ kind: 're_engagement', quietDays: 181 });
+
+    await pressButtons('Save sequence');
+
+    expect(await screen.findByText('Choose 1 to 180 days.')).toBeOnTheScreen();
+  });
+
+  it('says how many leads a re-engagement sequence reaches before saving it', async () => {
+    const { api, pressButtons } = await renderEditor({ kind: 're_engagement', quietDays: 14 });
+
+    await pressButtons('Save sequence');
+
+    expect(await screen.findByText('This will reach 37 leads now')).toBeOnTheScreen();
+    expect(api.getRequests('PATCH /sequences/:id')).toEqual([]);
+  });
+
+  it('asks for the postal address when a step is an email', async () => {
+    const { api, user, saveSequence } = await renderEditor({ steps: [EMAIL_STEP] });
+    await user.paste(screen.getByLabelText('Your business address'), '1 Main St, Mesa, AZ');
+
+    await saveSequence();
+
+    expect(api.getRequests('PATCH /team')[0].body).toEqual({
+      postalAddress: '1 Main St, Mesa, AZ',
+    });
+  });
+
+  it('stays open with the error when saving fails', async () => {
+    const { api, pressButtons, getCurrentRoute } = await renderEditor();
+    api.setRoute('PATCH /sequences/:id', NETWORK_FAILURE);
+
+    await pressButtons('Save sequence');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(getCurrentRoute().name).toBe('Subject');
+  });
+
+  it('deletes the sequence after confirmation', async () => {
+    const { api, pressButtons, getCurrentRoute } = await renderEditor();
+
+    await pressButtons('Delete sequence', 'Delete');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+    expect(api.getRequests('DELETE /sequences/:id')).toHaveLength(1);
+  });
+});
