@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { SendButton } from '../../components/SendButton';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
-import { Icon } from '../../components/ui/Icon';
 import { TextField } from '../../components/ui/TextField';
-import { Touchable } from '../../components/ui/Touchable';
-import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { countSmsSegments, MAX_BODY_LENGTHS } from '../../lib/messageTemplates';
 import { describeTextRestriction } from '../../lib/sequences';
 import { selectIsOnline } from '../../redux/connectionSlice';
 import { commonStyles } from '../../styles/common';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 
 export function Composer({ lead, draft }) {
   const navigation = useNavigation();
@@ -34,7 +31,6 @@ export function Composer({ lead, draft }) {
 }
 
 function DraftEditor({ draft }) {
-  const styles = useStyles();
   const isOnline = useSelector(selectIsOnline);
   const segmentCount = countSmsSegments(draft.text);
 
@@ -56,42 +52,18 @@ function DraftEditor({ draft }) {
           inputStyle={styles.input}
           style={commonStyles.fill}
         />
-        <SendButton draft={draft} />
+        <SendButton
+          disabled={!draft.canSend}
+          isSending={draft.isSending}
+          onPress={draft.sendText}
+        />
       </View>
     </View>
   );
 }
 
-function SendButton({ draft }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-
-  return (
-    <Touchable
-      accessibilityLabel="Send"
-      disabled={!draft.canSend}
-      onPress={draft.sendText}
-      style={styles.sendButton}
-    >
-      {draft.isSending ? (
-        <ActivityIndicator color={colors.onAccent} />
-      ) : (
-        <Icon name="arrow-up" size={24} color="onAccent" />
-      )}
-    </Touchable>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   editor: { flex: 1, gap: SPACING.xs },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   input: { minHeight: MIN_TOUCH_SIZE, maxHeight: 120 },
-  sendButton: {
-    width: CONTROL_HEIGHT,
-    height: CONTROL_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accent,
-  },
-}));
+});
