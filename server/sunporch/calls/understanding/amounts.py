@@ -41,7 +41,7 @@ _IDIOM_RULES = compile_rules(
     (r"\b((?:one|two|three|four) \w+ty) (?=\w+ hundred)", r"\1 to "),
     (r"\b(?:a )?couple(?: of)? (?=hundred|thousand|grand|years)", "two "),
     (r"\b(?:few|several|many) (?:hundred|thousand)\b", ""),
-    (r"\b(buck|hundred) and a quarter\b", r"\1 twenty five"),
+    (r"\b(\w+) and a quarter\b", r"\1 twenty five"),
     (r"\ba buck (?=\w+ty|ten|\w+teen)", "one "),
     (r"\b(?:last|recent|this|that|the|which|no|good|big|\w+est) one\b(?! hundred| \w+ty)", ""),
     (r"\bone (?:of|sec|second|moment|minute)\b", ""),
@@ -73,7 +73,7 @@ _IRRELEVANT_NUMBER = compile_phrases(
 )
 _TYPICAL_AMOUNT = compile_phrases(
     r"averag\w+|usually|normally|typically|most months|now|these days|call it|say|more like",
-    r"(?:comes|works) out",
+    r"(?:comes|works) out|a month$",
 )
 _BOUND_PATTERNS = [
     (compile_phrases(r"(?:no|not|never|rarely)(?: \w+)? (?:\w+ than|over|under) \d+"), Bound.EXACT),

@@ -29,7 +29,8 @@ _CONSENT = compile_phrases(
     r"will be (?:here|there|home)|that is (?:it|the one|what i want)|looking forward|awesome|cool",
     r"wonderful|lovely|fantastic|super|terrific",
     r"by all means|let us go|suits me|can make (?:it|that)",
-    r"would (?:like|love) that|(?:put|get) it (?:on|in) the (?:calendar|books)|make it happen",
+    r"would (?:like|love|appreciate) that|go on",
+    r"(?:put|get) it (?:on|in) the (?:calendar|books)|make it happen",
 )
 _OBJECTION = compile_phrases(
     r"stop(?! by)|hang up|cancel|change|reschedule|switch|(?:move|push) (?:it|that)|different",
@@ -40,8 +41,12 @@ _OBJECTION = compile_phrases(
 )
 _RESERVATION = compile_phrases(
     r"not|never|but|wait|unless|only if|as long as|although|though|except|probably|maybe|might",
-    r"before (?:that|you|we)|forgot|how|what|who|question|^right, \w+",
+    r"before (?:that|you|we)|forgot|how|what|who|question",
+    r"(?<!is )(?<!all )(?<!go )right,? (?:my|i|we|so)",
     r"(?:is|does|will) (?:it|this|there) (?:free|cost|a|any)",
+)
+_QUESTION = compile_phrases(
+    r"what|how (?!about)\w+|can i (?:cancel|reschedule|change it) (?:later|if)"
 )
 _NEGATED_TEXT = re.compile(r"\b(?:not|never)\b[^,]*$")
 _REFUSAL = compile_phrases(r"no|nope|nah")
@@ -56,7 +61,7 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
     has_objection = bool(_OBJECTION.search(literal_text))
     has_doubt = has_objection or bool(_RESERVATION.search(literal_text))
 
-    mentions = find_mentions(normalize_time_utterance(utterance), [], today)
+    mentions = find_mentions(normalize_time_utterance(text), [], today)
     # A position ("I meant the first one") refers to the earlier offer, and never to `slot`.
     if any(mention.time_filter == NONEXISTENT_POSITION for mention in mentions):
         return False if _REFUSAL.search(full_text) or text != full_text else None
@@ -69,7 +74,9 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
     answer = parse_yes_no(consent_text, CONFIRMATION_QUESTION)
     if answer:
         return None if has_doubt else True
-    return False if has_objection and not DEFERRAL.search(text) else answer
+    if DEFERRAL.search(text) or _QUESTION.match(text):
+        return False if _REFUSAL.search(text) else None
+    return False if has_objection else answer
 
 
 def _replace_consent(match: re.Match[str]) -> str:

@@ -5,7 +5,7 @@ from sunporch.calls.understanding.text import compile_phrases, normalize_utteran
 _EMPLOYEE = r"(?:person|rep|representative|agent|manager|supervisor|sales\w*|receptionist)"
 _PERSON = (
     rf"(?:{_EMPLOYEE}|someone|somebody|anyone|anybody|staff|employee|boss|front desk|office"
-    r"|specialist|consultant)"
+    r"|associate|whoever|specialist|consultant)"
 )
 _PERSON_REQUEST = compile_phrases(
     rf"(?:talk|speak|chat|deal) (?:to|with) (?:(?!my )\w+ ){{0,3}}(?:{_PERSON}|people|guy|lady)",

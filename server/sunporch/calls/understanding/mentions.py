@@ -33,7 +33,7 @@ _REWRITE_RULES = compile_rules(
     (
         r"\b((?:the|that|this|which|whichever|either|neither|any|another|a|1st|2nd|3rd|last"
         rf"|middle|{WEEKDAY})"
-        rf"(?: (?!{_WORD_BEFORE_NUMBER})[\w:']+){{0,3}}) 1\b"
+        rf"(?: (?!{_WORD_BEFORE_NUMBER})[\w:']+){{0,3}}?) 1\b"
         r"(?![: ]\d\d| pm| oclock)",
         r"\1 one",
     ),
@@ -111,7 +111,7 @@ def _join_adjacent(mentions: list[Mention], text: str) -> list[Mention]:
         if (
             previous
             and _CONNECTOR.fullmatch(text[previous.end : mention.start])
-            and not previous.time_filter.shares_field(mention.time_filter)
+            and previous.time_filter.is_complement_of(mention.time_filter)
         ):
             time_filter = previous.time_filter | mention.time_filter
             joined[-1] = Mention(previous.start, mention.end, time_filter)

@@ -29,7 +29,7 @@ _INTRODUCTIONS = [
     compile_phrases(
         r"(?:this(?: here)?|it|that) (?:is|would be|will be)|(?:speaking|talking) (?:with|to)"
     ),
-    compile_phrases(r"i am|we are|under|down(?: as)?|put|you (?:have )?got|i said"),
+    compile_phrases(r"i am(?: called)?|we are|under|down(?: as)?|put|you (?:have )?got|i said"),
 ]
 _NICKNAME_INTRODUCTION = compile_phrases(r"calls? me|go by")
 _LEADING_FILLER = re.compile(

@@ -14,7 +14,13 @@ from sunporch.calls.understanding.mentions import (
     normalize_time_utterance,
 )
 from sunporch.calls.understanding.stance import find_stances
-from sunporch.calls.understanding.text import CORRECTION, DEFERRAL, UNCERTAINTY, compile_phrases
+from sunporch.calls.understanding.text import (
+    CORRECTION,
+    DEFERRAL,
+    OPENING_FILLER,
+    UNCERTAINTY,
+    compile_phrases,
+)
 from sunporch.calls.understanding.time_filter import Mention, TimeFilter
 
 
@@ -45,11 +51,12 @@ _CLARIFYING_QUESTION = compile_phrases(
     r"(?:what|when|which) (?:was|is) the|how (?:long|much)|again|^is \w+ the \d+\w\w|am or pm",
     r"^(?:is|was|what is) (?!there"
     r"|.*(?:ok|okay|alright|good|open|available|possible|option|free$))\w+",
-    r"at what time|the other one$",
+    r"at what time|when$|the other one$",
 )
 _OTHER_TIMES_REQUEST = compile_phrases(
     r"none|neither|no|nope|nah|not|nothing|else|others?|another|different|more (?:options|times)",
-    r"later|earlier|sooner|further out|busy|booked|out of town|away|all (?:bad|too)|working",
+    r"besides|later|earlier|sooner|further out|busy",
+    r"booked|out of town|away|all (?:bad|too)|working",
     r"(?:at|during|i|we) work|vacation|traveling",
     rf"next month|{MONTH}(?! i)|is that all|alternatives?",
 )
@@ -73,7 +80,7 @@ def parse_slot_choice(
     """
     if keypad_match := _KEYPAD_DIGIT.fullmatch(utterance):
         return dict(enumerate(offered_slots, start=1)).get(int(keypad_match[1]))
-    text = normalize_time_utterance(utterance)
+    text = OPENING_FILLER.sub("", normalize_time_utterance(utterance))
     if any(pattern.search(text) for pattern in (UNCERTAINTY, DEFERRAL, _CLARIFYING_QUESTION)):
         return None
     corrected_text = CORRECTION.split(text)[-1]

@@ -13,9 +13,11 @@ _GOOD = (
 # "*" stands for the mention. Acceptance must be adjacent to it.
 _ACCEPTANCE = re.compile(
     r"\*(?: (?:one|slot|option|time|is|are|will|would|should|could|does|be|sounds?|seems|looks"
-    rf"|the|just|pretty|\w+ly))* (?:{_GOOD}|works|(?<=d )work|(?<=ll )(?:work|do)|suits|it is$)\b"
+    rf"|the|just|pretty|\w+ly))* (?:{_GOOD}|works"
+    r"|(?<=d )work|(?<=ll )(?:work|do)|suits|fits|it is$)\b"
     r"|\b(?:let us \w+|will (?:take|do)|(?:how|what) about|go (?:with|for)|prefer|down for|book"
-    r"|(?:am|are|is|be) (?:free|available|home|off))(?: (?:me|us|it|for|the|that|on|at|in))* \*"
+    r"|(?:am|are|is|be)(?: both| all| \w+ly)? "
+    r"(?:free|available|home|off))(?: (?:me|us|it|for|the|that|on|at|in))* \*"
 )
 _REJECTION = compile_phrases(
     r"not|never|nothing|neither|nor|no good|no way|no go",
@@ -40,7 +42,8 @@ AVAILABILITY_IDIOM = compile_phrases(
 _BARE_NO = compile_phrases(r"no|nope|nah")
 _OTHER_SLOTS = compile_phrases(r"(?<=the )(?:others?|rest)")
 _CLAUSE_BOUNDARY = re.compile(
-    r",|(?<!thing)(?<!day)(?<!time)(?<!any) but\b|\b(?:so|because|since|cause|though|as long as)\b"
+    r",|(?<!thing)(?<!day)(?<!time)(?<!any) but\b"
+    r"|\b(?:so|because|since|cause|though|as long as|that way|when)\b"
 )
 # Where the next clause starts when the transcript has no punctuation.
 _PREDICATE = re.compile(
@@ -48,6 +51,7 @@ _PREDICATE = re.compile(
     r"(?: (?:is|are|does|do|will|would|should|could|sounds?))?(?: not| no)?(?: going to| be)?"
     rf" (?:{_GOOD}|works?|out|bad|tough|hard|too \w+)(?: (?:for (?:me|us)|{_GOOD}|either))*\b"
 )
+_CONTRAST = re.compile(r"(?: one)? (?:not|rather than|instead of) (?:on |the |at )?")
 _LIST_SEPARATOR = re.compile(r"(?: one)?,? (?:or|and|nor) (?:on |the |at )?")
 _COMPARISON = re.compile(r"\b(?:than|over|after|before|until|till|past) (?:on |the |at )?$")
 # A clause with any other word may be about something else: "I take my mom to dialysis on Thursday".
@@ -59,6 +63,7 @@ _CHOICE_WORDS = compile_phrases(
     r"thanks|thank|sorry|right|hey|gosh|see|know|mean",
     r"maybe|perhaps|just|only|still|all|either|more|most|instead|ahead|up|by|kind|as",
     r"(?:probab|definite|actual|real|preferab|ideal|honest|usual|certain|absolute|like|possib)ly",
+    r"no(?= (?:i|let|the|make|how|can)\b)",
     r"whichever|suits?|sounds?|wide|an hour|little|bit|wife's|husband's",
     r"am|is|are|be|do|does|will|would|can|could|should|might|have|has|got|let|going|go|get",
     r"think|thinking|guess|suppose|reckon|say|said|mentioned|offered|hoping|leaning|towards?|was",
@@ -90,10 +95,14 @@ def _split_gap(gap: str) -> tuple[str, str]:
     """Divide the text between two mentions into the parts that belong to each."""
     boundaries = list(_CLAUSE_BOUNDARY.finditer(gap))
     if boundaries:
-        return gap[: boundaries[-1].start()], gap[boundaries[-1].end() :]
-    predicate = _PREDICATE.match(gap)
-    offset = predicate.end() if predicate else 0
-    return gap[:offset], gap[offset:]
+        next_leading_text = gap[boundaries[-1].end() :]
+        # In "Friday is fine but I'm away until Monday" the objection also concerns Friday.
+        is_objection = "but" in boundaries[-1][0] and not _CONTRAST.fullmatch(next_leading_text)
+        return gap if is_objection else gap[: boundaries[-1].start()], next_leading_text
+    if predicate := _PREDICATE.match(gap):
+        return predicate[0], gap[predicate.end() :]
+    # In "Thursday I'm busy Friday" the rejection could belong to either mention.
+    return "" if _CONTRAST.fullmatch(gap) else f",{gap}", gap
 
 
 def _read_stance(leading_text: str, trailing_text: str) -> bool | None:

@@ -65,6 +65,9 @@ _REWRITE_RULES = compile_rules(
     (r" +", " "),
 )
 
+OPENING_FILLER = re.compile(
+    r"^(?:(?:well|oh|so|okay|ok|alright|honestly|i mean|sorry),? )+(?=\w)(?!then$)"
+)
 UNCERTAINTY = compile_phrases(
     r"not (?:\w+ ){0,3}(?:sure|certain|positive)|unsure|(?:no|any) (?:idea|clue)|beats me",
     r"not (?:really |even |actually |honestly )?(?:know|remember|recall|tell)",

@@ -30,9 +30,12 @@ class TimeFilter:
             and (not self.clock_ranges or any(minute in span for span in self.clock_ranges))
         )
 
-    def shares_field(self, other: Self) -> bool:
-        """Return whether both filters constrain the same field."""
-        return any(
+    def is_complement_of(self, other: Self) -> bool:
+        """Return whether both can be parts of one expression, as "Friday" and "next week" can."""
+        dates, weekdays = self.dates | other.dates, self.weekdays | other.weekdays
+        if dates and weekdays and weekdays.isdisjoint(day.weekday() for day in dates):
+            return False
+        return not any(
             getattr(self, field.name) and getattr(other, field.name) for field in fields(self)
         )
 

@@ -99,7 +99,8 @@ SUN = Topic(
             rf"only (?:\w+ ){{1,5}}hours?(?:(?: \w+){{0,3}} {_SUNLIGHT})?|more shade than sun",
             rf"(?:{_MUCH}|mostly|all|heavy|total)(?: in(?: the)?)? {_SHADE}",
             r"(?:mostly|totally|completely|heavily|really|very|pretty|too|all) shad(?:y|ed)",
-            r"(?:it|roof) is shad(?:y|ed)(?! in| for| after| around| a (?:little|bit))",
+            r"(?:(?<=it is )|(?<=roof is ))shad(?:y|ed)"
+            r"(?! in| for| after| around| a (?:little|bit))",
         ),
     ),
     hints=Lexicon(
@@ -111,7 +112,7 @@ SUN = Topic(
             r"bright|unobstructed|unshaded|exposed|open|clear|south\w*|desert|hot",
             r"bak(?:es|ed|ing)|blast(?:ed|s)|blazing|beats? down|scorch\w+|roast\w+|cook(?:s|ed)",
             r"morning (?:to|till|until)|(?:[6-9]|1[0-4]|six|seven|eight|nine|ten|twelve) hours",
-            r"hammered|pounded|sun ?(?:up|rise)|dawn|oven|fry an egg",
+            r"brutal|intense|hammered|pounded|sun ?(?:up|rise)|dawn|oven|fry an egg",
         ),
         denying=compile_phrases(
             rf"(?:only|block\w*|cover\w*|hid\w*) (?:\w+ ){{0,4}}{_SUNLIGHT}",

@@ -6,18 +6,23 @@ replies such as "it does". The strongest evidence present decides, and only if a
 
 import re
 
+from sunporch.calls.understanding.negation import NEGATION, find_lexicon_polarities
 from sunporch.calls.understanding.text import (
     CORRECTION,
     DEFERRAL,
+    OPENING_FILLER,
     UNCERTAINTY,
     compile_phrases,
     normalize_utterance,
 )
-from sunporch.calls.understanding.topics import Lexicon, find_topic
+from sunporch.calls.understanding.topics import find_topic
 
 KEYPAD_ANSWERS = {"1": True, "one": True, "2": False, "two": False}
 
-_OPENING_FILLER = re.compile(r"^(?:(?:well|oh|so|okay|ok|alright|honestly|i mean|sorry),? )+(?=\w)")
+# "Yeah, no" opens both a yes and a no. It means no only if nothing after it decides.
+_MIXED_OPENER = re.compile(
+    r"^yeah,? (?:no|nah)(?=,|$| (?:we|i|it|not|that|there|my|sorry|thanks|for sure|\w+ly)\b)"
+)
 _CLAUSE_BOUNDARY = compile_phrases(
     r"(?<!thing )but|although|though|except|other than|apart from|unless|because",
     r"good (?:morning|afternoon|evening|grief|lord)(?! sun)|you know|no offense",
@@ -35,23 +40,25 @@ _NON_ANSWER = compile_phrases(
 )
 _HEDGE = compile_phrases(
     r"maybe|perhaps|possibly|might|could be|hope (?!so)\w+",
-    r"sometimes|somewhat|partly|partially|half|if(?! you ask| that is what)",
+    r"sometimes|somewhat|partly|partially|half|if(?! you ask| that is what| that counts)",
     r"(?:kind|sort) of(?=,|$)|(?:parts?|some) of (?:it|the)|one side",
 )
 _AFFIRMING_IDIOM = compile_phrases(
-    r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?)",
+    r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?|conflicts?)",
     r"no (?:shortage|lack)|without a doubt",
     r"(?:do not see )?why not|can not (?:wait|complain)|not (?:too |half )?bad|do not mind",
-    r"yeah,? no,? that is (?:great|fine|perfect)",
     r"no,? (?:yeah|yes)|last (?:time )?i checked|guilty|not a problem|could not be better",
 )
 _DENYING_IDIOM = compile_phrases(
-    r"^yeah,? (?:i|we|it|that|let us)"
-    r"(?: do| does| is| can| will)? not(?=$| (?:going to )?work| make)",
-    r"yeah,? (?:no|nah)(?=,|$| (?:we|i|it|not|that|sorry|thanks)\b)|yeah,? not (?:really|so much)",
+    r"^yeah,? (?:i|we|it|that|let us)(?: do| does| is| can| will)? not"
+    r"(?=$| (?:going to )?work| make)",
+    # The lookahead tells the reply "not really, lots of shade" from "not really sunny".
+    r"^(?:yeah,? |no,? )*not (?:really|exactly|currently|anymore|yet|me|quite|at all|right now"
+    r"|(?:so |very |too )?much|a (?:whole )?(?:lot|ton)|great|good|enough|particularly)"
+    r"(?=,|$| (?:i|we|it|there|my|the|our|rent\w*|leas\w*|big|pretty|lots|too|mostly|just)\b)",
     r"(?:absolutely|definitely|certainly|of course|probably|afraid|guess|sure) not(?=,|$)",
     r"(?:yeah,? )?(?:i )?(?:do|would) not (?:really )?(?:think|believe|say) so",
-    r"can not say (?:that )?(?:i|we|it) \w+|no good|(?:less than|next to no)\w*",
+    r"can not say (?:that )?(?:i|we|it) \w+|no good|less than|next to no\w*|not in the \w+st",
     r"doubt (?:it|that)|far from it|(?:i|we) wish|no,? (?:i am|we are) (?:good|fine|okay|all set)",
 )
 _YES_WORD = compile_phrases(
@@ -61,26 +68,12 @@ _YES_WORD = compile_phrases(
 # In "no trees" the word negates a noun. In "no trees everywhere" it is the answer.
 _NEGATED_NOUN = (
     r" (?:(?:real|big|tall|direct|major|other) )?"
-    r"(?:shade|shading|shadows?|trees?|obstructions?|buildings?|sun\w*|light|mortgage|landlord)\b"
+    r"(?:shade|shading|shadows?|trees?|obstructions?"
+    r"|buildings?|sun\w*|light|mortgage|landlord|renters)\b"
     r"(?! (?:everywhere|all over|covers?|blocks?|shade|are|owns|does|most|all day)\b)"
 )
 _NO_WORD = compile_phrases(
     rf"no+(?!{_NEGATED_NOUN}| longer| one)|nope|nah|naw|negative|negatory|wrong|incorrect"
-)
-_NEGATION = r"(?:not|never|none|nothing(?! but)|hardly|barely|rarely|scarcely|zero|very little)"
-# A pronoun starts a new clause, so nothing negates "shaded" in "not really it is shaded".
-_NEGATION_BEFORE_PHRASE = re.compile(
-    rf"\b(?:{_NEGATION}|without|no longer|anything but|free of|used to|not too"
-    r"|not (?:think|believe|say|call) (?:that )?(?:i|we|it|there))"
-    r"(?: (?!(?:i|we|it|they|there|just|too|lots|mostly|still|yet|since|with|for)\b)\w+){0,5} $"
-)
-_NO_BEFORE_PHRASE = re.compile(r"\bno (?:(?:real|big|tall|direct|major|other) )?$")
-_COMPLETE_NEGATIVE_REPLY = re.compile(
-    r"^ ?(not (?:really|exactly|currently|anymore|me|at all|right now)) "
-    r"(?=(?:my|the|our|rent\w*|leas\w*|trees|big|surrounded|pretty|kind of)\b)"
-)
-_NEGATION_AFTER_PHRASE = re.compile(
-    r" (?:(?:is|are|does|do|can) (?:not|never)|never|hardly|barely|rarely)\b(?! any)"
 )
 _AUXILIARY = r"(?:do|does|am|are|is|have|has|should|will|would|can)"
 _REPLY_START = (
@@ -90,12 +83,13 @@ _REPLY_START = (
 )
 _PRAISE = r"fine|good|great|perfect|excellent"
 _DISPRAISE = r"terrible|poor|bad|awful|lousy|doubtful|used to|only a (?:little|bit)"
-_SHORT_DENIAL = re.compile(rf"{_REPLY_START}(?:{_NEGATION}|{_DISPRAISE})\b[^,]*")
+_SHORT_DENIAL = re.compile(rf"{_REPLY_START}(?:{NEGATION}|{_DISPRAISE})\b[^,]*")
 _SHORT_AGREEMENT = re.compile(
     rf"{_REPLY_START}(?:{_PRAISE}|sure(?! is)|absolutely|definitely|certainly|of course|totally"
-    r"|exactly|correct|true|naturally|obviously|(?:all )?right(?! now)|alright|ok|okay|decent"
+    r"|exactly|correct|true|naturally|obviously"
+    r"|(?:all )?right(?! now)|alright|ok|okay|decent|pretty well"
     r"|roger|you got it|big time|seems to|more than|as far as i know"
-    r"|(?:think|believe|guess|suppose|say|reckon|hope|assume|imagine) so"
+    r"|(?:think|believe|guess|suppose|say|reckon|hope|assume|imagine|afraid) so"
     r"|(?:guess|suppose|probably|mostly)$"
     r"|much|for the most part|plenty|tons?|lots|a (?:lot|ton)|loads|quite a (?:bit|lot)|always"
     r"|all (?:day|afternoon|year|the time)|most (?:of the (?:day|time|year)|days|definitely)"
@@ -107,10 +101,10 @@ _SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
 
 
 _DENIAL_WORDS = compile_phrases(
-    rf"{_NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
+    rf"{NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
     r"\w+ly|at|all|so|too|as|very|pretty|almost|just|much|lot|whole|ton|any|enough|best|greatest",
     r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks|sir",
-    r"gets?|say|think|like|want|need|rather|better|let",
+    r"works|gets?|say|think|like|want|need|rather|better|let",
     r"going|to|work|make|sounds?|be|ready|okay|with",
     r"interested|for|oh|well|sure|ma'am|here|there|up|either",
 )
@@ -121,11 +115,13 @@ def parse_yes_no(utterance: str, question: str = "") -> bool | None:
     text = normalize_utterance(utterance)
     if text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[text]
-    text = _OPENING_FILLER.sub("", text)
+    text = OPENING_FILLER.sub("", text)
     if _NON_ANSWER.search(text):
         return None
-    corrected_text = CORRECTION.split(text)[-1].strip(" ,")
-    polarities = _find_polarities(corrected_text, question) or _find_polarities(text, question)
+    corrected_text = _MIXED_OPENER.sub("", CORRECTION.split(text)[-1]).strip(" ,")
+    polarities = _find_polarities(corrected_text, question) or _find_polarities(
+        _MIXED_OPENER.sub("no", text), question
+    )
     return polarities.pop() if len(polarities) == 1 else None
 
 
@@ -133,8 +129,8 @@ def _find_polarities(text: str, question: str) -> set[bool]:
     topic = find_topic(question)
     text = topic.ignored.sub(",", text) if topic else text
     explicit, text = _consume_explicit_answers(_CLAUSE_BOUNDARY.sub(",", text).replace(" ,", ","))
-    stated = _find_lexicon_polarities(text, topic.statements) if topic else set()
-    hinted = _find_lexicon_polarities(text, topic.hints) if topic else set()
+    stated = find_lexicon_polarities(text, topic.statements) if topic else set()
+    hinted = find_lexicon_polarities(text, topic.hints) if topic else set()
     if not explicit:
         return set() if _HEDGE.search(text) else stated or hinted or _read_reply(text, question)
     # "No, that's perfect" is not a refusal, and "Yeah, I don't" is not a yes.
@@ -173,28 +169,4 @@ def _has_short_denial(text: str, question: str) -> bool:
     return any(
         set(re.findall(r"\w+", _DENIAL_WORDS.sub("", clause))) <= question_words
         for clause in _SHORT_DENIAL.findall(text)
-    )
-
-
-def _find_lexicon_polarities(text: str, lexicon: Lexicon) -> set[bool]:
-    pattern = re.compile(f"(?P<denying>{lexicon.denying.pattern})|{lexicon.affirming.pattern}")
-    text = ",".join(_COMPLETE_NEGATIVE_REPLY.sub(r"\1, ", clause) for clause in text.split(","))
-    polarities = set()
-    is_negated = False
-    previous_end = 0
-    for match in pattern.finditer(text):
-        # In "no trees blocking the sun" the first negation also covers the later phrases.
-        continues_phrase = text[previous_end : match.start()].strip() in ("", "or", "to", "the")
-        is_negated = _is_negated(match) or (is_negated and continues_phrase)
-        polarities.add((match["denying"] is None) != is_negated)
-        previous_end = match.end()
-    return polarities
-
-
-def _is_negated(match: re.Match[str]) -> bool:
-    preceding_text = match.string[: match.start()]
-    return bool(
-        _NEGATION_BEFORE_PHRASE.search(preceding_text)
-        or _NO_BEFORE_PHRASE.search(preceding_text)
-        or _NEGATION_AFTER_PHRASE.match(match.string, match.end())
     )

@@ -1,6 +1,9 @@
+import re
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
+import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
@@ -11,8 +14,10 @@ from benchmarks.understanding import (
     OFFERED_SLOTS,
     TODAY,
     Utterance,
+    Verdict,
     load_utterances,
     parse_utterance,
+    score_utterance,
 )
 from sunporch.calls.configuration import DEFAULT_QUESTIONS
 from sunporch.calls.dialogue.phrases import format_slot
@@ -81,3 +86,14 @@ def test_yes_with_another_time_does_not_confirm(other_slot):
     utterance = f"Yes, {format_slot(other_slot, TODAY)}"
 
     assert parse_confirmation(utterance, OFFERED_SLOTS[0], TODAY) is not True
+
+
+@pytest.mark.parametrize("template", ["{}", "um well {}"])
+def test_dropping_punctuation_never_reverses_an_answer(template):
+    variants = [
+        replace(utterance, text=template.format(re.sub(r"[.,?!]", "", utterance.text)))
+        for utterance in PROBES
+        if utterance.type in ("yes_no", "slot") and not utterance.text.isdecimal()
+    ]
+
+    assert [item.text for item in variants if score_utterance(item) is Verdict.WRONG] == []
