@@ -1,5 +1,6 @@
 import { getInterest } from '../constants/interests';
 import { STAGE_LABELS } from '../constants/stages';
+import { STATUS_BADGES } from './appointments';
 import { formatDayAndTime } from './formatDate';
 import { formatCurrency, formatKilowatts } from './formatNumber';
 import { formatPhone } from './phone';
@@ -23,7 +24,7 @@ const SUMMARY_BY_TYPE = {
 };
 
 // In display order. Request fields that are not listed, such as ids, are not shown.
-const FIELD_FORMATS = [
+export const FIELD_FORMATS = [
   ['name', 'Name', String],
   ['address', 'Address', String],
   ['interest', 'Interest', (interest) => getInterest(interest).label],
@@ -39,6 +40,7 @@ const FIELD_FORMATS = [
   ['completedAt', 'Done', formatDayAndTime],
   ['start', 'Starts', formatDayAndTime],
   ['end', 'Ends', formatDayAndTime],
+  ['status', 'Status', (status) => STATUS_BADGES[status]?.label ?? 'Scheduled'],
   ['note', 'Note', String],
   ['body', 'Note', String],
 ];

@@ -40,9 +40,16 @@ export function createOutboxStorage(storage) {
 
     /** Returns the mutation as a restart would load it: numbered, with no undefined field. */
     appendMutation: (memberId, mutation) =>
-      enqueueTask(() => {
+      enqueueTask(async () => {
         lastSequenceNumber += 1;
-        return writeMutation(memberId, { ...mutation, sequenceNumber: lastSequenceNumber });
+        try {
+          return await writeMutation(memberId, { ...mutation, sequenceNumber: lastSequenceNumber });
+        } catch (error) {
+          // iOS keeps a failed write in memory and stores it with the next one, which would
+          // duplicate a knock that the user saves again.
+          await storage.removeItem(buildKey(memberId, mutation.id));
+          throw error;
+        }
       }),
 
     saveMutation: (memberId, mutation) => enqueueTask(() => writeMutation(memberId, mutation)),

@@ -30,6 +30,20 @@ it('rejects a write that cannot be stored, and neither shows nor sends it', asyn
   expect(listSentAddresses(api)).toEqual([]);
 });
 
+it('does not send, after a restart, a write that was reported as not saved', async () => {
+  const { api, device } = await signInDevice();
+  device.keyValueStorage.setItem = async (key, value) => {
+    device.keyValueStorage.entries.set(key, value);
+    throw new Error('Failed to write manifest file.');
+  };
+  const save = device.dispatch(createKnock({ address: '12 Elm St', interest: 'maybe' }));
+  await expect(save).rejects.toThrow();
+
+  await restartAndSettle(device);
+
+  expect(listSentAddresses(api)).toEqual([]);
+});
+
 it('sends the next write only after the previous response', async () => {
   const response = createDeferred();
   const { api, device } = await signInDevice({ 'POST /knocks': () => response.promise });

@@ -50,8 +50,10 @@ export function startSyncSession(store, dependencies, signal) {
     if (signal.aborted) return;
     // Only the writes acknowledged before these reads start are certain to be in their results.
     const acknowledged = selectAcknowledgedMutations(store.getState());
-    const [isPulled] = await Promise.all([pullWithRetry(), store.dispatch(refetchLiveQueries())]);
-    if (isPulled && acknowledged.length > 0 && !signal.aborted) {
+    // Refetching evicts unused query results, which are all that a screen has while offline.
+    if (!(await pullWithRetry()) || signal.aborted) return;
+    await store.dispatch(refetchLiveQueries());
+    if (acknowledged.length > 0 && !signal.aborted) {
       await store.dispatch(removeMutations(acknowledged)).catch(logStorageFailure);
     }
   }

@@ -2,6 +2,7 @@ import { buildCapabilities, buildPage, buildSyncPage } from '../../../test/facto
 import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
 import {
   advanceTime,
+  createDeferred,
   dispatchAndSettle,
   installFakeTimers,
   KNOCK_RESPONSE,
@@ -11,7 +12,7 @@ import {
 } from '../../../test/syncHarness';
 import { baseApi, definePagedQuery, getPageItems } from '../../api/baseApi';
 import { selectIsOnline } from '../connectionSlice';
-import { selectPendingMutationCount } from '../outboxSlice';
+import { selectAcknowledgedMutations, selectPendingMutationCount } from '../outboxSlice';
 import { selectSessionStatus } from '../sessionSlice';
 import { signOut } from '../sessionThunks';
 
@@ -88,6 +89,35 @@ it('appends the next page of a paged query', async () => {
   );
 
   expect(getPageItems(data)).toEqual([{ id: 1 }, { id: 2 }]);
+});
+
+it('does not refetch live queries while pulls fail', async () => {
+  const { api, device } = await signInDevice({
+    'GET /sync': NETWORK_FAILURE,
+    'GET /items': buildPage([]),
+  });
+  await dispatchAndSettle(device, listItems.initiate());
+
+  await advanceTime(RETRY_WINDOW_MS);
+
+  expect(api.getRequests('GET /items')).toHaveLength(1);
+});
+
+it('keeps an acknowledged write applied until a query that was running has been refetched', async () => {
+  const responses = [createDeferred(), createDeferred()];
+  const listHandler = jest.fn(() => responses[listHandler.mock.calls.length - 1].promise);
+  const { device } = await signInDevice({ 'GET /items': listHandler });
+  device.dispatch(listItems.initiate());
+  await saveKnock(device);
+
+  const acknowledgedCounts = [];
+  for (const response of responses) {
+    response.resolve(buildPage([]));
+    await advanceTime();
+    acknowledgedCounts.push(device.select(selectAcknowledgedMutations).length);
+  }
+
+  expect(acknowledgedCounts).toEqual([1, 0]);
 });
 
 describe('with a realtime socket', () => {

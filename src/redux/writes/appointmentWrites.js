@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
+import { DEFAULT_APPOINTMENT_MINUTES } from '../../constants/appointments';
 import { buildCreateEffect, buildUpdateEffect } from '../effects';
 import { enqueueMutation } from '../outboxThunks';
 import { selectAppointmentById, selectLeadById } from '../selectors';
 import { buildStageEffect, selectLeadSubject } from './leadEffects';
 
-const DEFAULT_DURATION_MINUTES = 60;
 const STAGES_BEFORE_BOOKING = ['knocked', 'interested'];
 
 export function createAppointment({ leadId, start, end }) {
@@ -16,7 +16,7 @@ export function createAppointment({ leadId, start, end }) {
       id: randomUUID(),
       leadId,
       start,
-      end: end ?? dayjs(start).add(DEFAULT_DURATION_MINUTES, 'minute').toISOString(),
+      end: end ?? dayjs(start).add(DEFAULT_APPOINTMENT_MINUTES, 'minute').toISOString(),
       createdAt,
     };
 
