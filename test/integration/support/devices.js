@@ -1,5 +1,6 @@
 import { API_URL } from '../../../e2e/support/environment';
 import { selectAppliedMutations } from '../../../src/redux/outboxSlice';
+import { selectSessionStatus } from '../../../src/redux/sessionSlice';
 import { startSession } from '../../../src/redux/sessionThunks';
 import { selectLastSyncedAt } from '../../../src/redux/syncStatusSelectors';
 import { createDevice } from '../../device';
@@ -8,6 +9,8 @@ import { createFaultyNetwork } from './faultyNetwork';
 import { waitUntil } from './waitUntil';
 
 const runningDevices = [];
+
+export const isSignedIn = (device) => device.select(selectSessionStatus) === 'signedIn';
 
 export async function signIn(device) {
   await device.dispatch(startSession(await createSession(device.account)));

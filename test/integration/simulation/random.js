@@ -1,0 +1,17 @@
+import { createHash } from 'node:crypto';
+
+export function createRandom(seed) {
+  let drawCount = 0;
+
+  function drawFraction() {
+    drawCount += 1;
+    return createHash('sha256').update(`${seed}:${drawCount}`).digest().readUInt32BE() / 2 ** 32;
+  }
+
+  const drawInteger = (upperBound) => Math.floor(drawFraction() * upperBound);
+  return {
+    drawInteger,
+    drawBoolean: (probability) => drawFraction() < probability,
+    drawItem: (items) => items[drawInteger(items.length)],
+  };
+}
