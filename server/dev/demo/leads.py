@@ -87,7 +87,7 @@ def choose_answer_count(member: Member, age_days: int, random: Random) -> int:
     if age_days == 0:
         return MANAGER_ANSWER_COUNT_TODAY if member.is_manager else 3
     return (
-        random.randint(1, 2) if member.is_manager or age_days < 7 else random.choice([0, 1, 1, 2])
+        random.randint(1, 2) if member.is_manager or age_days < 7 else random.choice([1, 1, 1, 2])
     )
 
 

@@ -137,10 +137,10 @@ class LeadCreateResponse(ResponseSchema):
 
 class PipelineStageResponse(ResponseSchema):
     stage: Stage
-    lead_count: int
-    total_deal_value: DecimalNumber
-    items: list[LeadResponse]
-    next_cursor: str | None
+    lead_count: int = 0
+    total_deal_value: DecimalNumber = Decimal(0)
+    items: list[LeadResponse] = Field(default_factory=list)
+    next_cursor: str | None = None
     """Continues the column in `GET /leads` with the same filters and this `stage`."""
 
 

@@ -8,6 +8,7 @@ from sunporch.auth.sessions import load_session
 from sunporch.clock import get_current_time
 from sunporch.context import get_gateways, get_settings
 from sunporch.database import begin_snapshot, db
+from sunporch.errors import InvalidFieldError
 from sunporch.sync.changes import fetch_changes
 from sunporch.sync.schemas import CapabilitiesResponse, SyncCursor, SyncQuery, SyncResponse
 from sunporch.teams.models import Member
@@ -22,9 +23,13 @@ def pull_changes(session_id: UUID, member: Member, query: SyncQuery) -> SyncResp
     update_last_synced_at(member)
     if cursor == SyncCursor(version=member.team.sync_version):
         return SyncResponse(cursor=encode_cursor(cursor), capabilities=get_capabilities())
-    # A cursor from before a database restore would otherwise skip the next versions.
+    # After a database restore, the error makes the phone drop its cache and pull everything.
     if cursor.version > member.team.sync_version:
-        cursor = FULL_PULL_CURSOR
+        raise InvalidFieldError(
+            "cursor",
+            "Refresh and try again.",
+            detail=f"cursor version {cursor.version} is ahead of team {member.team_id}",
+        )
     return read_snapshot_page(session_id, cursor, query.limit)
 
 

@@ -167,14 +167,8 @@ def test_pull_records_last_synced_at_without_a_new_version(rep, team, rep_client
     assert (rep.last_synced_at, team.sync_version) == (get_current_time(), version)
 
 
-def test_cursor_ahead_of_the_team_version_starts_a_full_pull(rep, rep_client):
-    lead = create_lead(rep)
-
-    page = pull_page(rep_client, cursor=encode_cursor(SyncCursor(version=1_000_000)))
-
-    assert list_ids("leads", page) == [str(lead.id)]
-
-
-@pytest.mark.parametrize("cursor", ["not a cursor", "é", "e30"])
-def test_malformed_cursor_returns_422(rep_client, cursor):
+@pytest.mark.parametrize(
+    "cursor", ["not a cursor", "é", "e30", encode_cursor(SyncCursor(version=1_000_000))]
+)
+def test_malformed_or_future_cursor_returns_422(rep_client, cursor):
     assert rep_client.get("/sync", query_string={"cursor": cursor}).status_code == 422
