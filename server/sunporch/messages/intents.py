@@ -45,14 +45,17 @@ def compile_opt_out_request(channel_word: str) -> re.Pattern[str]:
     noun = rf"(?:{channel_word}|message|msg|communication|contact|spam)s?"
     determiners = r"(?:(?:with|all|any|of|the|these|those|this|your|more|further|future) ){0,3}"
     other_verb = r"(?:\w+ (?:me |us )?(?:or |and )|call(?:ing)? )?"
-    no_time_limit = (
-        r"(?!(?: me| us)? (?:before|after|until|till|during|while|when|at work|so|today|tonight)\b)"
+    recipient = r"(?:me|us|(?:my|our|this) (?:phone number|number|phone|name|email|address|info))"
+    time_limit = r"(?:before|after|until|till|during|while|when|at work|so|today|tonight)"
+    # Excludes "don't contact my HOA", "stop sending money to APS" and "don't text me before 9".
+    target = (
+        rf"(?:$| (?:{recipient}|{determiners}{noun}|these|those|them|this|again|any ?more)\b"
+        rf"(?! {time_limit}\b))"
     )
-    recipient = r"(?:me|us|(?:my|our|this) (?:phone )?(?:number|name|email|address|info))"
     requests = [
-        rf"(?<!dont )(?<!not )(?:stop|quit|cease) {other_verb}{gerund}{no_time_limit}",
+        rf"(?<!dont )(?<!not )(?:stop|quit|cease) {other_verb}{gerund}{target}",
         rf"(?<!dont )(?<!not )(?:stop|quit|cease|end|cancel|discontinue) {determiners}{noun}",
-        rf"(?<!you )(?<!i )(?:dont|do not|never) (?:ever )?{other_verb}{verb}{no_time_limit}",
+        rf"(?<!you )(?<!i )(?:dont|do not|never) (?:ever )?{other_verb}{verb}{target}",
         rf"(?:dont|do not|never) send (?:me |us )?(?:{determiners}{noun}|anything|any ?more)",
         rf"(?:dont|do not|no longer) (?:want|wish) (?:to (?:get|receive) )?{determiners}{noun}",
         rf"(?:dont|do not|no longer) (?:want|wish) (?:you to {verb}|you {gerund})",

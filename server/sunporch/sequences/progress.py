@@ -5,14 +5,13 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import all_, select, update
-from sqlalchemy.orm import joinedload
 
 from sunporch.database import db
 from sunporch.leads.models import Lead
 from sunporch.messages.channels import Channel
 from sunporch.messages.opt_outs import has_opted_out
 from sunporch.sequences.models import Enrollment, EnrollmentStatus, Sequence, SequenceStep
-from sunporch.sequences.stopping import add_enrollment_entry
+from sunporch.sequences.stopping import add_enrollment_entry, end_enrollments
 from sunporch.timeline.models import TimelineEntryType
 from sunporch.timeline.service import add_timeline_entry
 
@@ -69,13 +68,9 @@ def advance_enrollment(enrollment: Enrollment, step_id: UUID, now: datetime) -> 
     if next_step := enrollment.next_step:
         enrollment.due_at = now + timedelta(hours=next_step.delay_hours)
     else:
+        enrollment.status = EnrollmentStatus.COMPLETED
         # The offset sorts this timeline entry after the last step's.
-        complete_enrollment(enrollment, now + timedelta(milliseconds=1))
-
-
-def complete_enrollment(enrollment: Enrollment, at: datetime | None = None) -> None:
-    enrollment.status = EnrollmentStatus.COMPLETED
-    add_enrollment_entry(enrollment, at)
+        add_enrollment_entry(enrollment, now + timedelta(milliseconds=1))
 
 
 def skip_step(
@@ -95,9 +90,6 @@ def skip_step(
 
 def reschedule_enrollments(sequence: Sequence) -> None:
     """Apply edited steps to the active enrollments, in SQL because there can be thousands."""
-    is_active = (Enrollment.sequence_id == sequence.id) & (
-        Enrollment.status == EnrollmentStatus.ACTIVE
-    )
     remaining_delays = (
         select(SequenceStep.delay_hours)
         .where(
@@ -109,14 +101,9 @@ def reschedule_enrollments(sequence: Sequence) -> None:
     next_delay_hours = remaining_delays.order_by(SequenceStep.order).limit(1).scalar_subquery()
     db.session.execute(
         update(Enrollment)
-        .where(is_active, remaining_delays.exists())
+        .filter_by(sequence_id=sequence.id, status=EnrollmentStatus.ACTIVE)
+        .where(remaining_delays.exists())
         .values(due_at=Enrollment.delay_started_at + next_delay_hours * timedelta(hours=1))
         .execution_options(synchronize_session=False)
     )
-    finished_enrollments = db.session.scalars(
-        select(Enrollment)
-        .where(is_active, ~remaining_delays.exists())
-        .options(joinedload(Enrollment.lead))
-    )
-    for enrollment in finished_enrollments.all():
-        complete_enrollment(enrollment)
+    end_enrollments(sequence, ~remaining_delays.exists(), stop_reason=None)

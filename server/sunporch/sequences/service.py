@@ -4,7 +4,6 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import joinedload
 
 from sunporch.api.pagination import Page, PageQuery, fetch_page
 from sunporch.clock import get_current_time
@@ -20,7 +19,7 @@ from sunporch.sequences.models import (
 from sunporch.sequences.progress import reschedule_enrollments
 from sunporch.sequences.schemas import SequenceCreate, SequenceResponse, SequenceUpdate
 from sunporch.sequences.steps import replace_steps
-from sunporch.sequences.stopping import mark_enrollment_stopped
+from sunporch.sequences.stopping import end_enrollments
 from sunporch.teams.models import Member
 
 MAX_SEQUENCE_COUNT = 100
@@ -74,13 +73,7 @@ def delete_sequence(member: Member, sequence_id: UUID) -> None:
     sequence = get_sequence(member, sequence_id)
     sequence.deleted_at = get_current_time()
     sequence.active = False
-    enrollments = db.session.scalars(
-        select(Enrollment)
-        .filter_by(sequence_id=sequence.id, status=EnrollmentStatus.ACTIVE)
-        .options(joinedload(Enrollment.lead))
-    )
-    for enrollment in enrollments.all():
-        mark_enrollment_stopped(enrollment, StopReason.SEQUENCE_DELETED)
+    end_enrollments(sequence, stop_reason=StopReason.SEQUENCE_DELETED)
 
 
 def check_sequence_limit(team_id: UUID) -> None:

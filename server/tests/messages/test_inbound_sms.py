@@ -2,7 +2,6 @@ import json
 from datetime import timedelta
 
 import pytest
-from tests.factories.calls import LINE_NUMBER, create_call_agent
 
 from sunporch.clock import get_current_time
 from sunporch.gateways.signatures import build_signature_headers
@@ -11,6 +10,7 @@ from sunporch.notifications.models import Notification
 from sunporch.sequences.models import EnrollmentStatus, StopReason
 from sunporch.tasks.models import Task
 from tests.client import GATEWAY_SECRET
+from tests.factories.calls import LINE_NUMBER, create_call_agent
 from tests.factories.leads import create_lead, list_timeline_payloads
 from tests.factories.sequences import PHONE, enroll_new_lead
 from tests.factories.teams import create_member, create_team

@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from tests.factories.calls import LINE_NUMBER, create_call_agent
 
 from sunporch.sequences.models import StopReason
 from sunporch.tasks.models import Task
+from tests.factories.calls import LINE_NUMBER, create_call_agent
 from tests.factories.leads import build_lead_body, create_lead, list_timeline_payloads
 from tests.factories.sequences import PHONE, enroll_new_lead
 from tests.factories.teams import create_member, create_team

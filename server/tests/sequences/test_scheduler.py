@@ -1,13 +1,13 @@
 from datetime import datetime, timedelta
 
 import pytest
-from tests.factories.calls import LINE_NUMBER, create_call_agent
 
 from sunporch.context import get_settings
 from sunporch.messages.channels import Channel
 from sunporch.messages.opt_outs import store_opt_outs
 from sunporch.sequences.models import EnrollmentStatus
 from sunporch.sequences.scheduler import run_scheduler
+from tests.factories.calls import LINE_NUMBER, create_call_agent
 from tests.factories.leads import list_timeline_payloads
 from tests.factories.sequences import (
     EMAIL,

@@ -4,6 +4,7 @@ import pytest
 
 from sunporch.sequences import service
 from sunporch.sequences.models import EnrollmentStatus, Sequence, StopReason
+from tests.factories.leads import list_timeline_payloads
 from tests.factories.sequences import (
     build_sms_step,
     create_sequence,
@@ -113,6 +114,16 @@ def test_delete_sequence_stops_its_enrollments(rep, manager_client):
 
     assert enrollment.status is EnrollmentStatus.STOPPED
     assert enrollment.stop_reason is StopReason.SEQUENCE_DELETED
+
+
+def test_delete_sequence_writes_a_timeline_entry(rep, manager_client, clock):
+    enrollment = enroll_new_lead(rep)
+    clock.shift(1)
+
+    manager_client.delete(f"/sequences/{enrollment.sequence_id}")
+
+    entry = list_timeline_payloads(enrollment.lead, "enrollment")[-1]
+    assert (entry["event"], entry["stopReason"]) == ("stopped", "sequence_deleted")
 
 
 def test_deleted_sequence_is_not_readable(team, manager_client):
