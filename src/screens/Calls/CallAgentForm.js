@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { FormError } from '../../components/ui/FormError';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { CONTROL_HEIGHT } from '../../constants/theme';
+import { commonStyles } from '../../styles/common';
+import { AgentLineCard } from './AgentLineCard';
+import { BookingRules } from './BookingRules';
+import { QuestionList } from './QuestionList';
+import { useCallAgentForm } from './useCallAgentForm';
+
+export function CallAgentForm({ header, config }) {
+  const { form, submitForm, startSimulation } = useCallAgentForm(config);
+
+  return (
+    <FormScreen
+      header={header}
+      footer={
+        <>
+          <Button label="Test your agent" onPress={startSimulation} />
+          <Button
+            label="Save"
+            variant="accent"
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
+            style={commonStyles.fill}
+          />
+        </>
+      }
+    >
+      <FormError form={form} />
+      <AgentLineCard control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="greeting"
+        label="Greeting"
+        hint="The agent then says that it’s automated and that the call is transcribed."
+        multiline
+        inputStyle={styles.greetingInput}
+      />
+      <QuestionList control={form.control} />
+      <BookingRules />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  greetingInput: { minHeight: CONTROL_HEIGHT },
+});

@@ -1,0 +1,87 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { SPACING } from '../../constants/theme';
+import { commonStyles } from '../../styles/common';
+import { CallerComposer } from './CallerComposer';
+import { SimulationResult } from './SimulationResult';
+import { Transcript } from './Transcript';
+import { useCallSimulation } from './useCallSimulation';
+
+export function CallSimulationScreen({ route }) {
+  const { query, turns, isAwaitingReply, sayUtterance, restartCall } = useCallSimulation(
+    route.params.script,
+  );
+  const simulation = query.data;
+  const scrollViewRef = useRef(null);
+  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd();
+
+  const footer = simulation?.outcome ? (
+    <Button
+      label="Call again"
+      icon="call"
+      variant="accent"
+      onPress={restartCall}
+      style={commonStyles.fill}
+    />
+  ) : (
+    simulation && (
+      <CallerComposer
+        step={simulation.step}
+        disabled={isAwaitingReply}
+        isSending={query.isFetching}
+        onSend={sayUtterance}
+      />
+    )
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader title="Test your agent">
+          <IconButton icon="refresh" label="Start over" onPress={restartCall} />
+        </StackHeader>
+      }
+      footer={footer}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={[commonStyles.screenContent, styles.content]}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
+      >
+        <Banner
+          tone="primary"
+          icon="flask-outline"
+          title="You’re the homeowner."
+          message="Answer as you would on the phone. Nothing is saved or booked."
+        />
+        {simulation ? (
+          <Transcript turns={turns} outgoingSpeaker="caller" />
+        ) : (
+          <QueryView query={query} />
+        )}
+        {simulation && query.isError && (
+          <Banner
+            tone="danger"
+            icon="alert-circle"
+            message={query.error.message}
+            actionLabel="Retry"
+            onAction={query.refetch}
+          />
+        )}
+        {simulation?.outcome && <SimulationResult simulation={simulation} />}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+});

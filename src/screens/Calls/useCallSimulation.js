@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { useSimulateCallQuery } from '../../api/callsApi';
+
+/** The server keeps no state for a simulation, so each request carries every utterance so far. */
+export function useCallSimulation(script) {
+  const [utterances, setUtterances] = useState([]);
+  const query = useSimulateCallQuery({ ...script, utterances });
+  const isAwaitingReply = query.currentData === undefined;
+  const unansweredTurns = isAwaitingReply
+    ? utterances.slice(-1).map((text) => ({ speaker: 'caller', text }))
+    : [];
+
+  return {
+    query,
+    isAwaitingReply,
+    turns: [...(query.data?.turns ?? []), ...unansweredTurns],
+    sayUtterance: (text) => setUtterances([...utterances, text]),
+    restartCall: () => setUtterances([]),
+  };
+}
