@@ -1,0 +1,109 @@
+"""Finds the header and the data rows of an uploaded file."""
+
+import re
+from dataclasses import dataclass
+from statistics import median_high
+
+from openpyxl.utils import get_column_letter
+
+from sunporch.exports.formulas import unescape_formula
+from sunporch.imports.column_mapping import count_known_headers
+from sunporch.imports.errors import NotATableError, TableTooLargeError, UnreadableTableError
+from sunporch.imports.file_formats import read_rows
+
+MAX_ROW_COUNT = 50_000
+MAX_COLUMN_COUNT = 1_000
+# Empty cells take almost no space in a file, so its size does not bound their number.
+MAX_CELL_COUNT = 5_000_000
+
+_HEADER_SEARCH_ROW_COUNT = 20
+_DATA_VALUE = re.compile(r"^[(+]?\d|\S@\S")
+
+
+@dataclass(frozen=True)
+class Table:
+    """Every row has one cell per column. `row_numbers` are those that a spreadsheet shows."""
+
+    columns: list[str]
+    rows: list[list[str]]
+    row_numbers: list[int]
+
+
+def read_table(content: bytes) -> Table:
+    """Read a CSV or XLSX file, or raise UnreadableTableError with the cause."""
+    rows_by_number = _read_nonempty_rows(content)
+    header_number = _find_header_number(rows_by_number)
+    header = rows_by_number.get(header_number, [])
+    # Concatenated exports repeat their header.
+    data_rows = {
+        number: row
+        for number, row in rows_by_number.items()
+        if number > header_number and row != header
+    }
+    if not data_rows:
+        raise UnreadableTableError("This file has no rows to import.", "file has no data rows")
+
+    column_count = max(map(len, [header, *data_rows.values()]))
+    _check_size(len(data_rows), column_count, len(data_rows) * column_count)
+    return Table(
+        columns=[
+            name or f"Column {get_column_letter(number)}"
+            for number, name in enumerate(_pad_row(header, column_count), start=1)
+        ],
+        rows=[_pad_row(row, column_count) for row in data_rows.values()],
+        row_numbers=list(data_rows),
+    )
+
+
+def _read_nonempty_rows(content: bytes) -> dict[int, list[str]]:
+    rows_by_number = {}
+    cell_count = 0
+    for number, raw_row in enumerate(read_rows(content), start=1):
+        if row := _clean_row(raw_row):
+            rows_by_number[number] = row
+        cell_count += len(raw_row) or 1
+        _check_size(len(rows_by_number) - _HEADER_SEARCH_ROW_COUNT, len(row), cell_count)
+    return rows_by_number
+
+
+def _clean_row(raw_row: list[str]) -> list[str]:
+    row = [unescape_formula(cell.strip()).replace("\r\n", "\n").strip() for cell in raw_row]
+    while row and not row[-1]:
+        row.pop()
+    return row
+
+
+def _pad_row(row: list[str], column_count: int) -> list[str]:
+    return row + [""] * (column_count - len(row))
+
+
+def _check_size(row_count: int, column_count: int, cell_count: int) -> None:
+    for unit, count, limit in (
+        ("rows", row_count, MAX_ROW_COUNT),
+        ("columns", column_count, MAX_COLUMN_COUNT),
+        ("cells", cell_count, MAX_CELL_COUNT),
+    ):
+        if count > limit:
+            raise TableTooLargeError(f"more than {limit:,} {unit}", f"file exceeds {limit} {unit}")
+
+
+def _find_header_number(rows_by_number: dict[int, list[str]]) -> int:
+    """Return the row number of the header, or 0 if the table starts with data."""
+    sample = dict(list(rows_by_number.items())[:_HEADER_SEARCH_ROW_COUNT])
+    if not sample:
+        return 0
+    scores = {number: _score_header(row) for number, row in sample.items()}
+    best_number = max(scores, key=lambda number: scores[number])
+    if scores[best_number] > 0:
+        return best_number
+
+    typical_width = median_high(map(len, sample.values()))
+    if typical_width < 2 or len(sample) < 2:
+        raise NotATableError("file has neither a recognized header nor delimited columns")
+    first_number = next(number for number, row in sample.items() if len(row) >= typical_width)
+    return first_number if scores[first_number] == 0 else 0
+
+
+def _score_header(row: list[str]) -> int:
+    """Count the recognized headers in `row`, less its addresses, phones and emails."""
+    return count_known_headers(row) - sum(bool(_DATA_VALUE.search(cell)) for cell in row)
