@@ -36,10 +36,13 @@ export function getStreetLine(address) {
   return splitAddress(address).streetLine;
 }
 
+export function getCity(address) {
+  return splitAddress(address).locality.split(',')[0];
+}
+
 /** Returns the street line and city, as in "418 Juniper Ct, Gilbert". */
 export function getShortAddress(address) {
-  const { streetLine, locality } = splitAddress(address);
-  return joinParts([streetLine, locality.split(',')[0]], ', ');
+  return joinParts([getStreetLine(address), getCity(address)], ', ');
 }
 
 /** Splits "12B Oak St, Apt 4" into "12B", "Oak St" and "4". A missing part is empty. */

@@ -1,4 +1,4 @@
-import { getStreetLine, splitStreetLine } from './address';
+import { getStreetLine, joinAddress, splitAddress, splitStreetLine } from './address';
 import { isSameStreet, parseDoor } from './doors';
 
 // A larger difference between two house numbers is a move along the street, not the next door.
@@ -16,19 +16,24 @@ function findDoorNumber(address) {
   if (unitMatch) {
     return { prefix: unitMatch[1], value: Number(unitMatch[2]), suffix: '', isUnit: true };
   }
-  const [, blockPrefix = '', digits] = houseNumber.match(/^(\d+-)?(\d+)/);
+  const [, blockPrefix = '', digits] = houseNumber.match(/^(\d+-)?(\d{1,6})/);
   return { prefix: blockPrefix, value: Number(digits), suffix: ` ${streetName}`, isUnit: false };
 }
 
-function formatStreetLine(doorNumber, value) {
-  return `${doorNumber.prefix}${value}${doorNumber.suffix}`;
+function replaceStreetLine(address, streetLine) {
+  return joinAddress({ ...splitAddress(address), streetLine });
 }
 
-/** Lists the door numbers of those `otherAddresses` that share the street or the building. */
-function listNumbersNearby(address, otherAddresses) {
+function replaceDoorNumber(address, value) {
+  const { prefix, suffix } = findDoorNumber(address);
+  return replaceStreetLine(address, `${prefix}${value}${suffix}`);
+}
+
+/** Lists the number of `address`, then those of `visitedAddresses` on its street or building. */
+function listVisitedNumbers(address, visitedAddresses) {
   const door = parseDoor(address);
   const { isUnit } = findDoorNumber(address);
-  return otherAddresses.flatMap((otherAddress) => {
+  return [address, ...visitedAddresses].flatMap((otherAddress) => {
     const otherDoor = parseDoor(otherAddress);
     const otherNumber = findDoorNumber(otherAddress);
     const isNearby =
@@ -60,38 +65,57 @@ function inferStep(numbers, isUnit) {
 }
 
 /**
- * Suggests the street line of the door after `address`, in the rep's walking direction and past
- * the `visitedAddresses` (newest first). Returns null when no number can follow.
+ * Suggests the door after `address`, in the rep's walking direction and past the
+ * `visitedAddresses` (newest first). Returns an empty address when no number can follow.
  */
-export function suggestNextStreetLine(address, visitedAddresses) {
+export function suggestNextAddress(address, visitedAddresses) {
   const doorNumber = findDoorNumber(address);
   if (!doorNumber) {
-    return null;
+    return '';
   }
-  const visitedNumbers = [doorNumber.value, ...listNumbersNearby(address, visitedAddresses)];
+  const visitedNumbers = listVisitedNumbers(address, visitedAddresses);
   const step = inferStep(visitedNumbers, doorNumber.isUnit);
   let value = doorNumber.value + step;
-  while (Number.isSafeInteger(value) && visitedNumbers.includes(value)) {
+  while (visitedNumbers.includes(value)) {
     value += step;
   }
-  return value > 0 && Number.isSafeInteger(value) ? formatStreetLine(doorNumber, value) : null;
+  return value > 0 ? replaceDoorNumber(address, value) : '';
 }
 
-/** Lists the doors on both sides of `address` and the one opposite, as `{label, streetLine}`. */
-export function listNeighboringDoors(address, visitedAddresses) {
+/** Lists the doors on both sides of `address` and the one opposite, in ascending order. */
+export function listNeighboringAddresses(address, visitedAddresses) {
   const doorNumber = findDoorNumber(address);
   if (!doorNumber) {
     return [];
   }
-  const visitedNumbers = [doorNumber.value, ...listNumbersNearby(address, visitedAddresses)];
-  const step = inferStep(visitedNumbers, doorNumber.isUnit);
-  const offsets = Math.abs(step) === 1 ? [-step, step, 2 * step] : [-step, Math.sign(step), step];
+  const step = inferStep(listVisitedNumbers(address, visitedAddresses), doorNumber.isUnit);
+  // The opposite door is one back, which also faces the last door when a side of the street ends.
+  const offsets = Math.abs(step) === 1 ? [-step, step, 2 * step] : [-step, -Math.sign(step), step];
   return offsets
     .map((offset) => doorNumber.value + offset)
-    .filter((value) => value > 0 && Number.isSafeInteger(value))
+    .filter((value) => value > 0)
     .sort((first, second) => first - second)
-    .map((value) => ({
-      label: doorNumber.isUnit ? `#${value}` : `${doorNumber.prefix}${value}`,
-      streetLine: formatStreetLine(doorNumber, value),
-    }));
+    .map((value) => replaceDoorNumber(address, value));
+}
+
+/**
+ * Completes a `partialAddress` that is empty, or only a house number, with the street of
+ * `previousAddress`. Returns an empty address once a street has been typed.
+ */
+export function continuePreviousStreet(partialAddress, previousAddress, visitedAddresses) {
+  const { houseNumber, streetName } = splitStreetLine(getStreetLine(partialAddress));
+  if (streetName) {
+    return '';
+  }
+  if (!houseNumber) {
+    return suggestNextAddress(previousAddress, visitedAddresses);
+  }
+  const previousStreetName = splitStreetLine(getStreetLine(previousAddress)).streetName;
+  return replaceStreetLine(previousAddress, `${houseNumber} ${previousStreetName}`);
+}
+
+/** Returns the shortest text that identifies a door on its street: "1426" or "#4". */
+export function getDoorLabel(address) {
+  const { houseNumber, streetName, unit } = splitStreetLine(getStreetLine(address));
+  return unit ? `#${unit}` : houseNumber || streetName;
 }

@@ -1,1 +1,3 @@
-export const doNotKnockRoutes = [];
+import { DoNotKnockScreen } from './DoNotKnockScreen';
+
+export const doNotKnockRoutes = [{ name: 'DoNotKnock', component: DoNotKnockScreen }];

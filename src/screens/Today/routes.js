@@ -1,1 +1,3 @@
-export const todayRoutes = [];
+import { TodayScreen } from './TodayScreen';
+
+export const todayRoutes = [{ name: 'Today', component: TodayScreen }];

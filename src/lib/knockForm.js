@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { joinAddress, splitAddress } from './address';
+import { joinDetails } from './formatText';
+import { formatPhone } from './phone';
+import {
+  MAX_LONG_TEXT_LENGTH,
+  MAX_NAME_LENGTH,
+  optionalEmailSchema,
+  optionalPhoneSchema,
+  optionalText,
+  requiredText,
+} from './validation';
+
+// The two parts together stay within the server's limit for an address.
+const MAX_STREET_LINE_LENGTH = 190;
+const MAX_LOCALITY_LENGTH = 100;
+// Leaves room for the contact details that a Not home knock adds to its note.
+const MAX_NOTE_LENGTH = MAX_LONG_TEXT_LENGTH - 500;
+
+export const knockFormSchema = z.object({
+  streetLine: requiredText('Enter the address.', MAX_STREET_LINE_LENGTH),
+  locality: optionalText(MAX_LOCALITY_LENGTH),
+  interest: z.string().min(1, 'Choose what happened at the door.'),
+  name: optionalText(MAX_NAME_LENGTH),
+  phone: optionalPhoneSchema,
+  smsConsent: z.boolean().nullable(),
+  email: optionalEmailSchema,
+  note: optionalText(MAX_NOTE_LENGTH),
+});
+
+export function buildKnockFormValues(address = '') {
+  const homeowner = { name: '', phone: '', smsConsent: null, email: '' };
+  return { ...splitAddress(address), interest: '', ...homeowner, note: '' };
+}
+
+/** `smsConsent` is null until the rep sets the switch, and follows `interest` until then. */
+export function resolveSmsConsent({ smsConsent, interest }) {
+  return smsConsent ?? interest !== 'not_interested';
+}
+
+/** Converts validated form values into the fields of `POST /knocks`. */
+export function buildKnockFields(values) {
+  const { interest, name, phone, email, note } = values;
+  const address = joinAddress(values);
+  if (interest === 'not_home') {
+    // No lead is created, so details from a neighbour or a mailbox are kept in the note.
+    return {
+      address,
+      interest,
+      note: joinDetails([name, phone && formatPhone(phone), email, note]),
+    };
+  }
+  return { address, interest, name, phone, email, note, smsConsent: resolveSmsConsent(values) };
+}

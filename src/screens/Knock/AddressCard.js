@@ -1,0 +1,123 @@
+import { useController, useFormState } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { FieldMessage } from '../../components/ui/FieldMessage';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { getStreetLine } from '../../lib/address';
+import { commonStyles } from '../../styles/common';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { LocationButton } from './LocationButton';
+
+export function AddressCard({ control, doorLocation, suggestions, onSelectAddress }) {
+  const styles = useStyles();
+  const { errors } = useFormState({ control, name: ['streetLine', 'locality'] });
+  const error = errors.streetLine ?? errors.locality;
+  // Typing cancels the lookup, so that its result never replaces the rep's text.
+  const inputProps = { control, onEdit: doorLocation.cancelLookup };
+
+  return (
+    <Card style={[styles.card, error && styles.invalidCard]}>
+      <View style={commonStyles.rowBetween}>
+        <AppText variant="label">Address</AppText>
+        <LocationButton doorLocation={doorLocation} />
+      </View>
+      <AddressInput
+        {...inputProps}
+        name="streetLine"
+        accessibilityLabel="Address"
+        placeholder="Number and street"
+        style={styles.streetLine}
+      />
+      <AddressInput
+        {...inputProps}
+        name="locality"
+        accessibilityLabel="City, state and ZIP"
+        placeholder="City, state and ZIP (optional)"
+        style={styles.locality}
+      />
+      <FieldMessage error={error?.message} />
+      {suggestions.doors.length > 0 && (
+        <DoorSuggestions {...suggestions} onSelect={onSelectAddress} />
+      )}
+    </Card>
+  );
+}
+
+function AddressInput({ control, name, onEdit, ...textInputProps }) {
+  const { colors } = useTheme();
+  const { ref: registerInput, value, onChange, onBlur } = useController({ control, name }).field;
+
+  function handleChangeText(text) {
+    onEdit();
+    onChange(text);
+  }
+
+  return (
+    <TextInput
+      ref={registerInput}
+      value={value}
+      onChangeText={handleChangeText}
+      onBlur={onBlur}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+      cursorColor={colors.primary}
+      placeholderTextColor={colors.textSecondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textInputProps}
+    />
+  );
+}
+
+function DoorSuggestions({ title, doors, onSelect }) {
+  const styles = useStyles();
+  return (
+    <View style={[commonStyles.wrap, styles.suggestions]}>
+      <AppText variant="secondary" style={styles.suggestionsTitle}>
+        {title}
+      </AppText>
+      {doors.map(({ address, label }) => (
+        <Chip
+          key={address}
+          label={label}
+          accessibilityLabel={`Use ${getStreetLine(address)}`}
+          onPress={() => onSelect(address)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingBottom: SPACING.md },
+  invalidCard: { borderColor: colors.danger },
+  streetLine: {
+    // Above the locality input, whose touch target overlaps this one.
+    zIndex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.text,
+    fontSize: TYPOGRAPHY.metric.fontSize,
+    fontWeight: TYPOGRAPHY.metric.fontWeight,
+  },
+  locality: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -SPACING.lg,
+    marginBottom: -SPACING.sm,
+    padding: 0,
+    color: colors.textSecondary,
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+  suggestions: {
+    alignItems: 'center',
+    marginTop: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  suggestionsTitle: { flexGrow: 1 },
+}));

@@ -1,0 +1,61 @@
+import { DoNotKnockSheet } from '../../components/DoNotKnockSheet';
+import { Badge } from '../../components/ui/Badge';
+import { FormError } from '../../components/ui/FormError';
+import { FormScreen } from '../../components/ui/FormScreen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { TextButton } from '../../components/ui/TextButton';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { AddressCard } from './AddressCard';
+import { DoorHistory } from './DoorHistory';
+import { HomeownerFields } from './HomeownerFields';
+import { InterestPicker } from './InterestPicker';
+import { SaveButtons } from './SaveButtons';
+import { useKnockActions } from './useKnockActions';
+import { useKnockCapture } from './useKnockCapture';
+
+/** Route params: an optional `address`, and for return visits a `returnRoute` that includes it. */
+export function KnockCaptureScreen({ route }) {
+  const capture = useKnockCapture(route.params ?? {});
+  const actions = useKnockActions(capture);
+  const doNotKnockSheet = useDisclosure();
+  const { form, address, doorLocation, history, sequence } = capture;
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader isModal title="Log knock" subtitle={sequence.routePosition}>
+          {actions.canUndo && <TextButton label="Undo" onPress={actions.undoPreviousKnock} />}
+          <Badge tone="primary" label={`#${sequence.knockNumber}`} />
+        </StackHeader>
+      }
+      footer={
+        <SaveButtons
+          control={form.control}
+          actions={actions}
+          hasNextDoor={sequence.nextAddress !== null}
+        />
+      }
+    >
+      <FormError form={form} />
+      <AddressCard
+        control={form.control}
+        doorLocation={doorLocation}
+        suggestions={sequence.suggestions}
+        onSelectAddress={capture.selectAddress}
+      />
+      <DoorHistory key={address} history={history} />
+      <InterestPicker control={form.control} onSelect={doorLocation.refreshPosition} />
+      <HomeownerFields form={form} />
+      {Boolean(address) && !history.isDoNotKnock && (
+        <TextButton
+          label="Add to do-not-knock list"
+          color="danger"
+          onPress={() => doNotKnockSheet.open()}
+        />
+      )}
+      {doNotKnockSheet.visible && (
+        <DoNotKnockSheet address={address} onClose={doNotKnockSheet.close} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Badge } from '../../components/ui/Badge';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { getInterest } from '../../constants/interests';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { getStreetLine } from '../../lib/address';
+import { groupKnocksByDay } from '../../lib/dailyActivity';
+import { formatDay, formatTime } from '../../lib/formatDate';
+import { formatCount } from '../../lib/formatNumber';
+import { joinDetails } from '../../lib/formatText';
+import { GroupedList } from './GroupedList';
+import { KnockActionsSheet } from './KnockActionsSheet';
+
+function buildDayGroup(knocks) {
+  return {
+    title: formatDay(knocks[0].createdAt),
+    summary: formatCount(knocks.length, 'knock'),
+    rows: knocks,
+  };
+}
+
+export function KnockList({ knocks, ...listProps }) {
+  const navigation = useNavigation();
+  const sheet = useDisclosure();
+  const groups = useMemo(() => groupKnocksByDay(knocks).map(buildDayGroup), [knocks]);
+
+  return (
+    <>
+      <GroupedList
+        {...listProps}
+        groups={groups}
+        renderRow={(knock) => <KnockRow knock={knock} onPress={() => sheet.open(knock)} />}
+        emptyState={
+          <EmptyState
+            title="No knocks yet"
+            message="Every door you log shows here, with or without signal."
+            actionLabel="Log your first knock"
+            onAction={() => navigation.navigate('KnockCapture')}
+          />
+        }
+      />
+      {sheet.visible && <KnockActionsSheet knock={sheet.value} onClose={sheet.close} />}
+    </>
+  );
+}
+
+function KnockRow({ knock, onPress }) {
+  const { label, icon, tone } = getInterest(knock.interest);
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={getStreetLine(knock.address)}
+      subtitle={joinDetails([label, formatTime(knock.createdAt), knock.note])}
+      trailing={knock.isPending && <Badge label="Queued" icon="cloud-upload-outline" />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { formatNumber } from '../../lib/formatNumber';
+import { listReturnStreets } from '../../lib/returnVisits';
+import {
+  selectAreRecordsLoaded,
+  selectDoNotKnockAddresses,
+  selectKnocks,
+} from '../../redux/selectors';
+import { KnockList } from './KnockList';
+import { ReturnVisitList } from './ReturnVisitList';
+
+export function KnockLogScreen() {
+  const [tab, setTab] = useState('log');
+  const isLoading = !useSelector(selectAreRecordsLoaded);
+  const knocks = useSelector(selectKnocks);
+  const doNotKnockAddresses = useSelector(selectDoNotKnockAddresses);
+  const streets = useMemo(
+    () => listReturnStreets(knocks, doNotKnockAddresses),
+    [knocks, doNotKnockAddresses],
+  );
+  const visitCount = streets.reduce((total, street) => total + street.visits.length, 0);
+
+  const tabs = [
+    { value: 'log', label: 'All knocks' },
+    { value: 'returnVisits', label: `Go back (${formatNumber(visitCount)})` },
+  ];
+  const header = (
+    <>
+      <SegmentedControl options={tabs} value={tab} onChange={setTab} />
+      <OfflineBanner />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title="Knock log" subtitle="Last 30 days" />}>
+      {tab === 'log' ? (
+        <KnockList knocks={knocks} header={header} isLoading={isLoading} />
+      ) : (
+        <ReturnVisitList streets={streets} header={header} isLoading={isLoading} />
+      )}
+    </Screen>
+  );
+}

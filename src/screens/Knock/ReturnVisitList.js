@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { Badge } from '../../components/ui/Badge';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { getCity, getStreetLine } from '../../lib/address';
+import { formatTime } from '../../lib/formatDate';
+import { formatCount } from '../../lib/formatNumber';
+import { joinDetails } from '../../lib/formatText';
+import { buildReturnRoute, suggestDayPart } from '../../lib/returnVisits';
+import { GroupedList } from './GroupedList';
+
+function buildStreetGroup({ name, visits }) {
+  return {
+    title: joinDetails([name, getCity(visits[0].address)]),
+    summary: formatCount(visits.length, 'door'),
+    rows: visits,
+  };
+}
+
+export function ReturnVisitList({ streets, ...listProps }) {
+  const navigation = useNavigation();
+
+  function renderRow(visit, index, visits) {
+    const startKnock = () =>
+      navigation.navigate('KnockCapture', {
+        address: visit.address,
+        returnRoute: buildReturnRoute(visits, index),
+      });
+    return <ReturnVisitRow visit={visit} onPress={startKnock} />;
+  }
+
+  return (
+    <GroupedList
+      {...listProps}
+      groups={streets.map(buildStreetGroup)}
+      renderRow={renderRow}
+      emptyState={
+        <EmptyState
+          icon="walk"
+          title="No doors to go back to"
+          message="Doors you mark Not home wait here, by street, until someone answers."
+        />
+      }
+    />
+  );
+}
+
+function ReturnVisitRow({ visit: { address, attemptTimes }, onPress }) {
+  const dayPart = suggestDayPart(attemptTimes);
+  return (
+    <ListRow
+      title={getStreetLine(address)}
+      subtitle={joinDetails([
+        formatCount(attemptTimes.length, 'try', 'tries'),
+        attemptTimes.map((time) => formatTime(time)).join(', '),
+      ])}
+      trailing={dayPart && <Badge tone="primary" label={`Try ${dayPart}`} />}
+      hasChevron
+      accessibilityHint="Starts a knock at this door"
+      onPress={onPress}
+    />
+  );
+}

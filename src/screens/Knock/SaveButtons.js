@@ -1,0 +1,22 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import { Button } from '../../components/ui/Button';
+import { commonStyles } from '../../styles/common';
+
+export function SaveButtons({ control, actions, hasNextDoor }) {
+  const isInterested = useWatch({ control, name: 'interest' }) === 'interested';
+  const { isSubmitting } = useFormState({ control });
+  const primaryProps = { variant: 'accent', disabled: isSubmitting, style: commonStyles.fill };
+
+  if (!isInterested && !hasNextDoor) {
+    return <Button {...primaryProps} label="Save" onPress={actions.saveAndClose} />;
+  }
+  const primaryAction = isInterested
+    ? { label: 'Book appointment', icon: 'calendar', onPress: actions.saveAndBook }
+    : { label: 'Save & next door', icon: 'walk', onPress: actions.saveAndContinue };
+  return (
+    <>
+      <Button label="Save" disabled={isSubmitting} onPress={actions.saveAndClose} />
+      <Button {...primaryProps} {...primaryAction} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useSelector } from 'react-redux';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { getStreetLine } from '../../lib/address';
+import { listKnocksOfDay } from '../../lib/dailyActivity';
+import { findRecordsAtAddress } from '../../lib/doors';
+import {
+  continuePreviousStreet,
+  getDoorLabel,
+  listNeighboringAddresses,
+  suggestNextAddress,
+} from '../../lib/nextDoor';
+import { selectKnocks } from '../../redux/selectors';
+
+const MAX_SUGGESTION_COUNT = 3;
+
+function buildSuggestions(title, addresses, getLabel) {
+  return { title, doors: addresses.map((address) => ({ address, label: getLabel(address) })) };
+}
+
+/**
+ * Determines the doors around `address`: along `returnRoute` during return visits, otherwise from
+ * today's knocks. `nextAddress` is null at the end of the route.
+ */
+export function useDoorSequence(address, returnRoute) {
+  const knocks = useSelector(selectKnocks);
+  const knocksToday = listKnocksOfDay(knocks, useCurrentTime());
+  const visitedAddresses = knocksToday.map((knock) => knock.address);
+  const routeStops = returnRoute.map((stopAddress, index) => ({ address: stopAddress, index }));
+  const [currentStop] = findRecordsAtAddress(routeStops, address);
+  const knockNumber = knocksToday.length + 1;
+
+  if (currentStop) {
+    const upcoming = returnRoute.slice(currentStop.index + 1).slice(0, MAX_SUGGESTION_COUNT);
+    return {
+      knockNumber,
+      routePosition: `Going back · ${currentStop.index + 1} of ${returnRoute.length}`,
+      nextAddress: upcoming[0] ?? null,
+      suggestions: buildSuggestions('Skip to', upcoming, getDoorLabel),
+    };
+  }
+
+  const previousStreetAddress =
+    knocks.length > 0 && continuePreviousStreet(address, knocks[0].address, visitedAddresses);
+  const neighbors = listNeighboringAddresses(address, visitedAddresses);
+  return {
+    knockNumber,
+    nextAddress: suggestNextAddress(address, visitedAddresses),
+    suggestions: previousStreetAddress
+      ? buildSuggestions('Same street', [previousStreetAddress], getStreetLine)
+      : buildSuggestions('Next door', neighbors, getDoorLabel),
+  };
+}
