@@ -1,0 +1,43 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { openTab } from './session';
+
+/** An opt-out on the default line binds every team, so tests must not share a number. */
+export function createUniquePhone() {
+  return `+16232${randomInt(200_000, 1_000_000)}`;
+}
+
+export function createSequence(account, overrides = {}) {
+  return account.api.post('/sequences', {
+    id: randomUUID(),
+    name: 'Welcome',
+    kind: 'follow_up',
+    steps: [
+      { channel: 'sms', delayHours: 0, body: 'Hi {firstName}, good to meet you.' },
+      { channel: 'sms', delayHours: 168, body: 'Any questions, {firstName}?' },
+    ],
+    ...overrides,
+  });
+}
+
+export function enrollLead(account, lead, sequence) {
+  const body = { id: randomUUID(), leadId: lead.id, sequenceId: sequence.id };
+  return account.api.post('/enrollments', body);
+}
+
+export async function listEnrollments(account, lead) {
+  const { items } = await account.api.get('/enrollments', { params: { leadId: lead.id } });
+  return items;
+}
+
+export async function openSequences(page) {
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: /Sequences/ }).click();
+}
+
+/** Opens a blank editor and writes a sequence of one text with no delay. */
+export async function draftSequence(page, name, text) {
+  await openSequences(page);
+  await page.getByRole('button', { name: 'New sequence' }).click();
+  await page.getByLabel('Sequence name').fill(name);
+  await page.getByLabel('Step 1 message').fill(text);
+}
