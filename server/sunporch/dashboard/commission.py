@@ -1,6 +1,8 @@
 """The commission statement: one line per deal that was signed in the period."""
 
-from sqlalchemy import ColumnElement, func
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, func
 
 from sunporch.api.pagination import fetch_page
 from sunporch.dashboard.schemas import (
@@ -44,7 +46,7 @@ def get_commission_statement(
     member: Member, query: CommissionStatementQuery
 ) -> CommissionStatementResponse:
     report_filter = resolve_report_filter(member, query)
-    signed_deals = select_source_rows(SIGNED_DEALS, report_filter)
+    signed_deals = select_signed_deals(report_filter)
     # A deal signed between two queries would otherwise be in the totals but not in the lines.
     begin_snapshot()
     page = fetch_page(signed_deals.add_columns(Lead), SIGNED_DEALS.time_column, query)
@@ -63,9 +65,19 @@ def fetch_lines(
     report_filter: ReportFilter, *conditions: ColumnElement[bool]
 ) -> list[CommissionLine]:
     statement = (
-        select_source_rows(SIGNED_DEALS, report_filter)
+        select_signed_deals(report_filter)
         .add_columns(*LINE_COLUMNS)
         .where(*conditions)
         .order_by(Lead.credited_at.desc(), Lead.id.desc())
     )
     return [CommissionLine.model_validate(row) for row in db.session.execute(statement)]
+
+
+def select_signed_deals(report_filter: ReportFilter) -> Select[*tuple[Any, ...]]:
+    return select_source_rows(
+        SIGNED_DEALS,
+        team_id=report_filter.team_id,
+        member_id=report_filter.member_id,
+        start=report_filter.period_range.start,
+        end=report_filter.period_range.end,
+    )

@@ -1,8 +1,9 @@
 from collections import defaultdict
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, func, literal, select, tuple_
+from sqlalchemy import ARRAY, DateTime, Select, bindparam, func, select, true, tuple_
 
 from sunporch.dashboard.periods import Period
 from sunporch.dashboard.schemas import (
@@ -13,6 +14,7 @@ from sunporch.dashboard.schemas import (
 )
 from sunporch.dashboard.sources import (
     METRIC_SOURCES,
+    MetricSource,
     ReportFilter,
     resolve_report_filter,
     select_source_rows,
@@ -50,23 +52,59 @@ def get_dashboard(member: Member, query: DashboardQuery) -> DashboardResponse:
 
 
 def aggregate_metrics(report_filter: ReportFilter) -> MetricsByGroup:
-    """Scan each source once, so that its totals, time series and per-member figures agree."""
-    bucket_starts = literal(
-        report_filter.period_range.bucket_starts, ARRAY(DateTime(timezone=True))
-    )
+    """Query each source once, so that its totals, time series and per-member figures agree."""
+    period_range = report_filter.period_range
+    parameters = {
+        "team_id": report_filter.team_id,
+        "member_id": report_filter.member_id,
+        "starts": period_range.bucket_starts,
+        "ends": [*period_range.bucket_starts[1:], period_range.end],
+    }
     metrics_by_group: MetricsByGroup = defaultdict(dict)
     for source in METRIC_SOURCES:
-        key_columns = [source.member_column, func.width_bucket(source.time_column, bucket_starts)]
-        statement = (
-            select_source_rows(source, report_filter)
-            .add_columns(*key_columns, *source.aggregates)
-            .group_by(func.grouping_sets(*key_columns, tuple_()))
-        )
+        statement = build_aggregate_statement(source, is_team=report_filter.member_id is None)
         field_names = [aggregate.name for aggregate in source.aggregates]
-        for member_id, bucket_number, *values in db.session.execute(statement):
+        for member_id, bucket_number, *values in db.session.execute(statement, parameters).all():
             metrics = metrics_by_group[GroupKey(member_id, bucket_number)]
             metrics.update(zip(field_names, values, strict=True))
     return metrics_by_group
+
+
+@cache
+def build_aggregate_statement(source: MetricSource, *, is_team: bool) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `GroupKey`, then the source's aggregates.
+
+    Each bucket is one index range. Grouping by an expression of the time column is slower: the
+    planner expects one group per row, and sorts a large team's knocks on disk.
+    """
+    timestamp_array = ARRAY(DateTime(timezone=True))
+    buckets = (
+        func.unnest(
+            bindparam("starts", type_=timestamp_array), bindparam("ends", type_=timestamp_array)
+        )
+        .table_valued("start", "end", with_ordinality="number")
+        .render_derived()
+    )
+    subtotals = (
+        select_source_rows(
+            source,
+            team_id=bindparam("team_id"),
+            member_id=None if is_team else bindparam("member_id"),
+            start=buckets.c.start,
+            end=buckets.c.end,
+        )
+        .add_columns(source.member_column, *source.aggregates)
+        .group_by(source.member_column)
+        .lateral()
+    )
+    member_id, *values = subtotals.c
+    return (
+        select(
+            member_id, buckets.c.number, *(func.coalesce(func.sum(value), 0) for value in values)
+        )
+        .select_from(buckets.join(subtotals, true()))
+        .group_by(func.grouping_sets(member_id, buckets.c.number, tuple_()))
+    )
 
 
 def list_rep_metrics(

@@ -1,6 +1,7 @@
 """Which rows each figure counts, for whom, and at what time."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -28,7 +29,7 @@ class ReportFilter:
     period_range: PeriodRange
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class MetricSource:
     table: FromClause
     member_column: InstrumentedAttribute[Any]
@@ -67,9 +68,8 @@ BOOKED_APPOINTMENTS = MetricSource(
 )
 
 SIGNED_DEALS = MetricSource(
-    table=join(Lead, Member, Lead.credited_member_id == Member.id).join(
-        Team, Member.team_id == Team.id
-    ),
+    # With an inner join to members, PostgreSQL also scans the index of every credited lead.
+    table=join(Lead, Team).outerjoin(Member, Lead.credited_member_id == Member.id),
     member_column=Lead.credited_member_id,
     time_column=Lead.credited_at,
     condition=Lead.credit_suspended_at.is_(None),
@@ -91,19 +91,22 @@ def resolve_report_filter(member: Member, query: DashboardQuery) -> ReportFilter
 
 
 def select_source_rows(
-    source: MetricSource, report_filter: ReportFilter
+    source: MetricSource,
+    *,
+    team_id: UUID | ColumnElement[UUID],
+    member_id: UUID | ColumnElement[UUID] | None,
+    start: datetime | ColumnElement[datetime],
+    end: datetime | ColumnElement[datetime],
 ) -> Select[*tuple[Any, ...]]:
     """Return the FROM and WHERE clauses. The caller adds the columns."""
     statement = (
         select()
         .select_from(source.table)
         .where(
-            source.time_column.parent.entity.team_id == report_filter.team_id,
-            source.time_column >= report_filter.period_range.start,
-            source.time_column < report_filter.period_range.end,
+            source.time_column.parent.entity.team_id == team_id,
+            source.time_column >= start,
+            source.time_column < end,
             source.condition,
         )
     )
-    if report_filter.member_id:
-        return statement.where(source.member_column == report_filter.member_id)
-    return statement
+    return statement if member_id is None else statement.where(source.member_column == member_id)
