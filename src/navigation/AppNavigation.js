@@ -6,7 +6,7 @@ import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { RootNavigator } from './RootNavigator';
-import { createLinkingOptions } from './linking';
+import { useLinkingOptions } from './useLinkingOptions';
 
 function buildNavigationTheme({ isDark, colors }) {
   return {
@@ -22,9 +22,9 @@ export function AppNavigation() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const sessionStatus = useSelector(selectSessionStatus);
-  const [linking] = useState(createLinkingOptions);
   const [isReady, setIsReady] = useState(false);
   const isSignedIn = sessionStatus === 'signedIn';
+  const linking = useLinkingOptions(isSignedIn);
 
   function handleReady() {
     setIsReady(true);

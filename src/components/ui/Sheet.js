@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -28,18 +28,26 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
   const navigation = useContext(NavigationContext);
   const modalRef = useRef(null);
 
-  const requestClose = useCallback(async () => {
-    if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }, [confirm, hasUnsavedChanges, onClose]);
-
-  const renderBackdrop = useCallback(
-    (backdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
-    [requestClose],
-  );
-
   // The modal outlives this component while it animates out. It must then ignore touches, and its
   // onDismiss must not close a sheet that was opened since.
   const isClosing = () => modalRef.current === null;
+
+  async function requestClose() {
+    if (isClosing()) return;
+    if (!hasUnsavedChanges || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  // The library remounts the backdrop whenever its render function changes.
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  const renderBackdrop = useCallback(
+    (backdropProps) => (
+      <SheetBackdrop {...backdropProps} onPress={() => requestCloseRef.current()} />
+    ),
+    [],
+  );
 
   function handleDismiss() {
     if (!isClosing()) onClose();
@@ -61,6 +69,7 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={!hasUnsavedChanges}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -83,6 +92,16 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
         </NavigationContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -111,6 +130,7 @@ function SheetBackdrop({ onPress, style, ...backdropProps }) {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   handle: { width: 44, height: 5, backgroundColor: tones.neutral.border },
