@@ -1,16 +1,20 @@
 const { useState } = require('react');
 const reanimatedMock = require('react-native-reanimated/mock');
 
-/** The library's mock returns a new shared value on every render; the real hook does not. */
-function useSharedValue(initialValue) {
-  const [sharedValue] = useState(reanimatedMock.useSharedValue(initialValue));
-  return sharedValue;
+/** The library's mocks return a new object on every render; the real hooks do not. */
+function stabilizeHook(useMockHook) {
+  return function useStableHook(argument) {
+    const [firstResult] = useState(useMockHook(argument));
+    return firstResult;
+  };
 }
 
 module.exports = {
   ...reanimatedMock,
   __esModule: true,
-  useSharedValue,
+  useAnimatedRef: stabilizeHook(reanimatedMock.useAnimatedRef),
+  useDerivedValue: stabilizeHook(reanimatedMock.useDerivedValue),
+  useSharedValue: stabilizeHook(reanimatedMock.useSharedValue),
   useFrameCallback: jest.fn(),
   useReducedMotion: () => false,
 };

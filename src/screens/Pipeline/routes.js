@@ -1,1 +1,3 @@
-export const pipelineRoutes = [];
+import { PipelineScreen } from './PipelineScreen';
+
+export const pipelineRoutes = [{ name: 'Pipeline', component: PipelineScreen }];

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatNumber } from '../../lib/formatNumber';
+import { joinDetails } from '../../lib/formatText';
+import { countOpenDeals } from '../../lib/pipeline';
+
+/** `filter` is the result of useBoardFilter. */
+export function PipelineHeader({ filter, columns = [], isSearching, onToggleSearch }) {
+  const navigation = useNavigation();
+  const filterSheet = useDisclosure();
+  const openDealCount = countOpenDeals(columns);
+
+  return (
+    <>
+      <TabHeader
+        title="Pipeline"
+        subtitle={joinDetails([
+          filter.label,
+          openDealCount > 0 && `${formatNumber(openDealCount)} open`,
+        ])}
+      >
+        <IconButton
+          icon={isSearching ? 'close' : 'search'}
+          label={isSearching ? 'Close search' : 'Search deals'}
+          onPress={onToggleSearch}
+        />
+        {filter.canFilter && (
+          <IconButton
+            icon="options-outline"
+            label="Filter deals"
+            variant={filter.teamFilter ? 'tinted' : 'surface'}
+            onPress={() => filterSheet.open()}
+          />
+        )}
+        <IconButton
+          icon="person-add-outline"
+          label="Add lead"
+          onPress={() => navigation.navigate('LeadForm')}
+        />
+      </TabHeader>
+      <MemberPickerSheet
+        visible={filterSheet.visible}
+        title="Show deals for"
+        allMembersLabel="Whole team"
+        selectedMemberId={filter.selectedOwnerId}
+        onSelect={filter.selectOwner}
+        onClose={filterSheet.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useEffect, useMemo, useState } from 'react';
+import { LogKnockButton } from '../../components/LogKnockButton';
+import { StageChangeSheets } from '../../components/StageChangeSheets';
+import { Screen } from '../../components/ui/Screen';
+import { STAGE } from '../../constants/stages';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useStageChange } from '../../hooks/useStageChange';
+import { BoardView } from './BoardView';
+import { LeadCardContext } from './LeadCard';
+import { LeadSearch } from './LeadSearch';
+import { PipelineHeader } from './PipelineHeader';
+import { useBoardFilter } from './useBoardFilter';
+import { useColumns } from './useColumns';
+
+/** Holds the visible column and the search mode. `requestedStage` opens the board at a column. */
+function useViewState(requestedStage) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [activeStage, setActiveStage] = useState(STAGE.KNOCKED);
+  const [isSearching, setIsSearching] = useState(false);
+
+  if (requestedStage && (requestedStage !== activeStage || isSearching)) {
+    setActiveStage(requestedStage);
+    setIsSearching(false);
+  }
+
+  useEffect(() => {
+    if (requestedStage) navigation.setParams({ stage: undefined });
+  }, [navigation, requestedStage]);
+
+  useBackButton(() => setIsSearching(false), isSearching && isFocused);
+
+  return {
+    activeStage,
+    setActiveStage,
+    isSearching,
+    toggleSearch: () => setIsSearching(!isSearching),
+  };
+}
+
+export function PipelineScreen({ route }) {
+  const { activeStage, setActiveStage, isSearching, toggleSearch } = useViewState(
+    route.params?.stage,
+  );
+  const filter = useBoardFilter(route.params);
+  const columnsQuery = useColumns(filter.teamFilter);
+  const stageChange = useStageChange();
+  const [activeDrag, setActiveDrag] = useState(null);
+  const columns = columnsQuery.currentData;
+  const isEmpty = columns?.every((column) => column.leadCount === 0);
+
+  const startOfToday = dayjs(useCurrentTime()).startOf('day').valueOf();
+  const isOwnerShown = filter.selectedOwnerId === null;
+  const openStagePicker = stageChange.stageSheet.open;
+  const cardContext = useMemo(
+    () => ({ startOfToday, isOwnerShown, openStagePicker }),
+    [isOwnerShown, openStagePicker, startOfToday],
+  );
+
+  return (
+    <Screen
+      header={
+        <PipelineHeader
+          filter={filter}
+          columns={columns}
+          isSearching={isSearching}
+          onToggleSearch={toggleSearch}
+        />
+      }
+      floatingAction={!isEmpty && !isSearching && !activeDrag && <LogKnockButton />}
+    >
+      <LeadCardContext value={cardContext}>
+        {isSearching ? (
+          <LeadSearch teamFilter={filter.teamFilter} />
+        ) : (
+          <BoardView
+            columnsQuery={columnsQuery}
+            teamFilter={filter.teamFilter}
+            isEmpty={isEmpty}
+            activeStage={activeStage}
+            onActiveStageChange={setActiveStage}
+            activeDrag={activeDrag}
+            onActiveDragChange={setActiveDrag}
+            onMoveLead={stageChange.moveLead}
+          />
+        )}
+      </LeadCardContext>
+      <StageChangeSheets stageChange={stageChange} />
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+import { buildLead } from '../../../test/factories';
+import { getColumnQueries, moveCard } from '../../../test/pipeline';
+import { renderScreen } from '../../../test/renderScreen';
+import { ColumnHeader } from './ColumnHeader';
+import { PipelineScreen } from './PipelineScreen';
+
+jest.mock('./ColumnHeader', () => ({
+  ColumnHeader: jest.fn(jest.requireActual('./ColumnHeader').ColumnHeader),
+}));
+
+const renderBoard = (leads, params) => renderScreen(PipelineScreen, { params, state: { leads } });
+
+it('shows a skeleton until the records are loaded', async () => {
+  await renderScreen(PipelineScreen, { state: { areRecordsLoaded: false } });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+it('offers the first knock on an empty board', async () => {
+  const { user, getCurrentRoute } = await renderBoard([]);
+
+  await user.press(screen.getByRole('button', { name: 'Log your first knock' }));
+
+  expect(getCurrentRoute().name).toBe('KnockCapture');
+});
+
+it('shows the name, street, system size and days in stage on a card', async () => {
+  const stageChangedAt = dayjs().subtract(12, 'day').toISOString();
+
+  await renderBoard([
+    buildLead({ address: '77 Saguaro Way, Mesa', systemKw: 6.8, stageChangedAt }),
+  ]);
+
+  expect(screen.getByRole('button', { name: '77 Saguaro Way' })).toHaveTextContent(
+    'Priya Nair77 Saguaro Way6.8 kW12 days',
+  );
+});
+
+it('shows the count and total value of a column', async () => {
+  await renderBoard([buildLead({ dealValue: 30000 }), buildLead({ dealValue: 1400 }), buildLead()]);
+
+  expect(getColumnQueries('Knocked').getByText('3')).toBeOnTheScreen();
+  expect(getColumnQueries('Knocked').getByText('$31.4K')).toBeOnTheScreen();
+});
+
+it('opens Lead Detail from a card', async () => {
+  const lead = buildLead();
+  const { user, getCurrentRoute } = await renderBoard([lead]);
+
+  await user.press(screen.getByText(lead.name));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId: lead.id } });
+});
+
+it('opens at the stage in the route params', async () => {
+  await renderBoard([buildLead({ stage: 'installed' })], { stage: 'installed' });
+
+  expect(screen.getByRole('button', { name: 'Installed' })).toBeSelected();
+  expect(getColumnQueries('Installed').getByText('Priya Nair')).toBeOnTheScreen();
+});
+
+it('expands and collapses the Lost column', async () => {
+  const { user } = await renderBoard([buildLead({ stage: 'lost', lostReason: 'Renting' })]);
+
+  await user.press(screen.getByRole('button', { name: 'Show 1 lost deal' }));
+  expect(getColumnQueries('Lost').getByText('Priya Nair')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Hide lost deals' }));
+  expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['walt', ['Walter Hsu']],
+  ['mesquite', ['Walter Hsu']],
+  ['555-0199', ['Walter Hsu']],
+  ['nobody', ['No matching deals']],
+])('searches every stage for %p', async (searchText, expectedTexts) => {
+  const fields = { name: 'Walter Hsu', address: '3050 E Mesquite St', phone: '+14805550199' };
+  const { user } = await renderBoard([buildLead(), buildLead({ ...fields, stage: 'installed' })]);
+
+  await user.press(screen.getByRole('button', { name: 'Search deals' }));
+  await user.paste(screen.getByRole('searchbox'), searchText);
+
+  const results = screen.getAllByText(/Walter Hsu|Priya Nair|No matching deals/);
+  expect(results.map((result) => result.props.children)).toEqual(expectedTexts);
+});
+
+it('mounts only the cards near the viewport', async () => {
+  await renderBoard(Array.from({ length: 1000 }, () => buildLead()));
+
+  expect(screen.getAllByText('Priya Nair').length).toBeLessThan(20);
+});
+
+it('re-renders only the two columns that a move changes', async () => {
+  const { user } = await renderBoard([
+    buildLead(),
+    buildLead({ name: 'Walter Hsu', stage: 'interested' }),
+  ]);
+  ColumnHeader.mockClear();
+
+  await moveCard(user, 'Priya Nair', 'Proposal Sent');
+  await screen.findByText('Moved to Proposal Sent');
+
+  const renderedStages = ColumnHeader.mock.calls.map(([{ column }]) => column.stage);
+  expect(renderedStages).toEqual(['knocked', 'proposal_sent']);
+});
