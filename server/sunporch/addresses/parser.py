@@ -48,13 +48,15 @@ _PUNCTUATION_RULES = (
     (re.compile(r"['’\u0300-\u036f]"), ""),
     (re.compile(r"\b([ns])\. ?([ew])\b\.?"), r"\1\2 "),
     (re.compile(r"(?<=\d)-(?=[a-z]\b)|(?<=\b[a-z])-(?=\d)"), ""),
+    (re.compile(r"\b(north|south)[ -](east|west)\b"), r"\1\2"),
     (re.compile(r"[\n;]"), ","),
     (re.compile(r"[^\w#,/-]|_|(?<!\d)[/-]|[/-](?!\d)"), " "),
     (re.compile(r"\b(?:apt|ste|unit) *(?:#|no\b|(?=\d))|#"), " # "),
 )
 _COUNTRY = re.compile(r"[ ,]+(?:usa?|u s(?: a)?|united states(?: of america)?)$")
 _ZIP_CODE = re.compile(r"[ ,]+([0-9]{5})(?:[ -]?[0-9]{4})?$")
-_STATE = re.compile(rf"\b(?:{STATE_PATTERN})$")
+# With no city before them, New York and Washington are cities.
+_STATE = re.compile(rf"(?!^(?:new york|washington)$)\b(?:{STATE_PATTERN})$")
 _HOUSE_NUMBER = re.compile(r"\d[a-z]?\b")
 
 

@@ -29,12 +29,19 @@ from sunporch.timeline.service import add_timeline_entry
 def create_knock(member: Member, body: KnockCreate) -> KnockCreateResponse:
     if knock := find_team_record(Knock, member.team_id, body.id):
         require_knock_access(member, knock)
-        lead = db.session.get(Lead, knock.lead_id) if knock.lead_id else None
-        result = IntakeResult(lead, merged=lead.created_at != knock.created_at) if lead else None
+        result = find_linked_lead(knock)
     else:
         result = resolve_lead(member, body)
         knock = add_knock(member, body, result)
     return KnockCreateResponse(knock=knock, **dict(build_intake_response(member, result)))
+
+
+def find_linked_lead(knock: Knock) -> IntakeResult | None:
+    if knock.lead_id is None:
+        return None
+    lead = db.session.get_one(Lead, knock.lead_id)
+    # A lead takes its creation time from the knock that created it.
+    return IntakeResult(lead, merged=lead.created_at != knock.created_at)
 
 
 def resolve_lead(member: Member, body: KnockCreate) -> IntakeResult | None:

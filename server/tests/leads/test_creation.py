@@ -56,3 +56,10 @@ def test_manager_creates_lead_for_rep_who_is_notified(rep, manager_client):
 
 def test_rep_cannot_create_lead_for_another_member(manager, rep_client):
     assert rep_client.post("/leads", json=build_lead_body(ownerId=manager.id)).status_code == 403
+
+
+def test_opt_outs_sent_with_a_new_lead_are_stored(rep_client):
+    opt_outs = {"optedOutSms": True, "optedOutEmail": True}
+    body = build_lead_body(phone="+14805550142", email="elena@example.com", **opt_outs)
+
+    assert rep_client.post("/leads", json=body).json["lead"].items() >= opt_outs.items()

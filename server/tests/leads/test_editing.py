@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from sunporch.clock import get_current_time
+from sunporch.messages.channels import Channel
+from sunporch.messages.opt_outs import store_opt_outs
 from sunporch.timeline.models import TimelineEntry
 from tests.factories.leads import create_lead, list_timeline_payloads
 from tests.helpers import list_records
@@ -88,3 +90,11 @@ def test_edited_address_is_used_for_duplicate_detection(lead, rep_client):
     history = rep_client.get("/door-history?address=12 Oak Street").json
 
     assert history["lead"]["id"] == str(lead.id)
+
+
+def test_edit_to_an_opted_out_phone_sets_the_flag_and_cannot_clear_it(lead, rep_client):
+    store_opt_outs(lead.team_id, Channel.SMS, [PHONE])
+
+    response = rep_client.patch(f"/leads/{lead.id}", json={"phone": PHONE, "optedOutSms": False})
+
+    assert response.json["optedOutSms"] is True
