@@ -1,7 +1,132 @@
-from random import Random
+"""Appointments and tasks that agree with the stages of the demo leads."""
 
+from datetime import datetime, time, timedelta
+from itertools import count, cycle
+from random import Random
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from dev.demo.leads import DAY_COUNT
 from dev.demo.team import DemoTeam
+from sunporch.appointments.models import DEFAULT_DURATION, Appointment, AppointmentStatus, BookedBy
+from sunporch.appointments.service import add_appointment, update_status
+from sunporch.clock import get_current_time
+from sunporch.database import db
+from sunporch.leads.models import SIGNED_STAGES, Lead, Stage
+from sunporch.tasks.schemas import TaskCreate, TaskUpdate
+from sunporch.tasks.service import create_lead_task, create_task, update_task
+from sunporch.teams.models import Member
+
+VISIT_TIMES = [time(10), time(13), time(16, 30), time(18)]
+FEATURED_VISITS_TODAY = {
+    "Marisol Vega": (time(17, 30), BookedBy.REP),
+    "Tom Okafor": (time(19), BookedBy.AGENT),
+}
+NEXT_STEPS = {
+    Stage.INTERESTED: "Get the last 12 power bills",
+    Stage.APPOINTMENT_SET: "Check the roof on satellite",
+    Stage.PROPOSAL_SENT: "Go over financing options",
+    Stage.SIGNED: "Schedule the site survey",
+    Stage.PERMITTING: "Send the HOA approval form",
+    Stage.INSTALLED: "Ask for referrals",
+}
 
 
 def seed_calendar(demo: DemoTeam, random: Random) -> None:
-    pass
+    for member in demo.members:
+        statement = select(Lead).filter_by(owner_id=member.id).order_by(Lead.created_at.desc())
+        leads = list(db.session.scalars(statement))
+        seed_past_visits(
+            member, [lead for lead in leads if lead.name not in FEATURED_VISITS_TODAY], random
+        )
+        seed_upcoming_visits(member, leads, random)
+        seed_tasks(member, leads)
+    seed_overdue_callback(demo.manager)
+
+
+def get_local_time(member: Member, day_offset: int, time_of_day: time) -> datetime:
+    zone = member.team.zone_info
+    today = get_current_time().astimezone(zone).date()
+    return datetime.combine(today + timedelta(days=day_offset), time_of_day, zone)
+
+
+def list_visit_starts(member: Member, day_offset: int) -> list[datetime]:
+    starts = [get_local_time(member, day_offset, visit_time) for visit_time in VISIT_TIMES]
+    return [start for start in starts if start.isoweekday() in member.work_days]
+
+
+def seed_visit(lead: Lead, start: datetime, booked_by: BookedBy = BookedBy.REP) -> Appointment:
+    is_awaiting_visit = lead.stage == Stage.APPOINTMENT_SET
+    appointment = Appointment(
+        start=start,
+        end=start + DEFAULT_DURATION,
+        booked_by=booked_by,
+        created_at=lead.stage_changed_at if is_awaiting_visit else lead.created_at,
+    )
+    add_appointment(appointment, lead, lead.owner_id if booked_by == BookedBy.REP else None)
+    return appointment
+
+
+def seed_past_visits(member: Member, leads: list[Lead], random: Random) -> None:
+    """A proposal follows a completed visit. Some leads that await a visit missed their first."""
+    now = get_current_time()
+    free_starts = [
+        start for offset in range(-DAY_COUNT, 1) for start in list_visit_starts(member, offset)
+    ]
+    for lead in leads:
+        if lead.stage in {Stage.PROPOSAL_SENT, *SIGNED_STAGES}:
+            status, earliest, latest = (
+                AppointmentStatus.DONE,
+                lead.created_at,
+                lead.stage_changed_at,
+            )
+        elif lead.stage == Stage.APPOINTMENT_SET and random.random() < 0.4:
+            status, earliest, latest = AppointmentStatus.NO_SHOW, lead.stage_changed_at, now
+        else:
+            continue
+        if starts := [
+            start for start in free_starts if earliest < start < latest - DEFAULT_DURATION
+        ]:
+            free_starts.remove(starts[-1])
+            appointment = seed_visit(lead, starts[-1])
+            update_status(member, appointment, status, appointment.end)
+
+
+def seed_upcoming_visits(member: Member, leads: list[Lead], random: Random) -> None:
+    # Tomorrow at 10:00 stays free for a demo call to book.
+    starts = (
+        start
+        for day_offset in count(1 if member.is_manager else 0)
+        for start in list_visit_starts(member, day_offset)[1:]
+        if start > get_current_time() and random.random() < 0.6
+    )
+    for lead in leads:
+        if lead.name in FEATURED_VISITS_TODAY:
+            time_of_day, booked_by = FEATURED_VISITS_TODAY[lead.name]
+            seed_visit(lead, get_local_time(member, 0, time_of_day), booked_by)
+        elif lead.stage == Stage.APPOINTMENT_SET:
+            seed_visit(lead, next(starts))
+
+
+def seed_tasks(member: Member, leads: list[Lead]) -> None:
+    oldest_lead_by_stage = {lead.stage: lead for lead in leads if lead.stage in NEXT_STEPS}
+    for lead, day_offset in zip(oldest_lead_by_stage.values(), cycle([1, 0, 3, -1, 6, -2])):
+        body = TaskCreate(
+            id=uuid4(),
+            lead_id=lead.id,
+            title=NEXT_STEPS[lead.stage],
+            due_at=get_local_time(
+                member, day_offset, member.work_end if day_offset == 0 else time(11)
+            ),
+            created_at=lead.stage_changed_at,
+        )
+        task = create_task(member, body)
+        if day_offset < 0:
+            update_task(member, task.id, TaskUpdate(completed_at=max(task.due_at, task.created_at)))
+
+
+def seed_overdue_callback(manager: Member) -> None:
+    lead = db.session.scalars(select(Lead).filter_by(owner_id=manager.id, name="Priya Nair")).one()
+    task = create_lead_task(lead, f"Call back {lead.name}", "Qualified, no time worked")
+    task.due_at = get_local_time(manager, -1, time(18, 40))

@@ -1,1 +1,7 @@
-export const dashboardRoutes = [];
+import { CommissionStatementScreen } from './CommissionStatementScreen';
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardRoutes = [
+  { name: 'Dashboard', component: DashboardScreen },
+  { name: 'CommissionStatement', component: CommissionStatementScreen },
+];

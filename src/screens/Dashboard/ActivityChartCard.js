@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { buildChartBars, isHourlySeries, METRICS } from '../../lib/dashboardMetrics';
+import { BarChart } from './BarChart';
+import { MetricCard } from './MetricCard';
+
+const METRIC_KEYS = ['knockCount', 'leadCount', 'appointmentCount', 'signedCount', 'commission'];
+
+export function ActivityChartCard({ timeSeries }) {
+  const [metricKey, setMetricKey] = useState('knockCount');
+  const isHourly = isHourlySeries(timeSeries);
+
+  return (
+    <MetricCard
+      title={isHourly ? 'Per hour' : 'Per day'}
+      menuTitle="Chart"
+      metricKeys={METRIC_KEYS}
+      metricKey={metricKey}
+      onChangeMetric={setMetricKey}
+    >
+      <BarChart
+        bars={buildChartBars(timeSeries, metricKey)}
+        metric={METRICS[metricKey]}
+        isLastBarCurrent={!isHourly}
+      />
+    </MetricCard>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useGetDashboardQuery } from '../../api/dashboardApi';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useRefresh } from '../../hooks/useRefresh';
+import { PERIOD_OPTIONS, SCOPE_LABELS } from '../../lib/dashboardMetrics';
+import { joinDetails } from '../../lib/formatText';
+import { selectIsRealtimeConnected } from '../../redux/connectionSlice';
+import { selectIsManager } from '../../redux/sessionSlice';
+import { ActivityChartCard } from './ActivityChartCard';
+import { CommissionCard } from './CommissionCard';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { FunnelCard } from './FunnelCard';
+import { MetricGrid } from './MetricGrid';
+import { RepBreakdownCard } from './RepBreakdownCard';
+
+export function DashboardScreen() {
+  const isManager = useSelector(selectIsManager);
+  const isLive = useSelector(selectIsRealtimeConnected);
+  const refresh = useRefresh();
+  const [period, setPeriod] = useState('7d');
+  const [isTeamChosen, setIsTeamChosen] = useState(true);
+  const isTeam = isManager && isTeamChosen;
+  const filter = { period, scope: isTeam ? 'team' : 'own' };
+  const query = useGetDashboardQuery(filter);
+
+  return (
+    <ScrollScreen
+      refresh={refresh}
+      header={
+        <TabHeader
+          title="Dashboard"
+          subtitle={joinDetails([SCOPE_LABELS[filter.scope], isLive && 'live'])}
+        >
+          {isManager && (
+            <IconButton
+              icon={isTeam ? 'people-outline' : 'person-outline'}
+              label={isTeam ? 'Show my numbers' : 'Show the whole team'}
+              onPress={() => setIsTeamChosen(!isTeam)}
+            />
+          )}
+        </TabHeader>
+      }
+    >
+      <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      {!query.error && <OfflineBanner />}
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) => (
+          <>
+            <CommissionCard dashboard={dashboard} filter={filter} />
+            <MetricGrid dashboard={dashboard} filter={filter} />
+            <ActivityChartCard timeSeries={dashboard.timeSeries} />
+            {dashboard.repMetrics.length > 1 && (
+              <RepBreakdownCard repMetrics={dashboard.repMetrics} />
+            )}
+            <FunnelCard dashboard={dashboard} />
+          </>
+        )}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
