@@ -20,6 +20,8 @@ import {
 const MAX_BATCH_ROW_COUNT = 200;
 const MAX_BATCH_LENGTH = 250_000;
 const MAX_QUOTED_VALUE_LENGTH = 40;
+const BARE_UNIT_PATTERN = /^(?:[a-z]?-?\d+[a-z]?|[a-z])$/i;
+const MISSING_VALUE_PATTERN = /^(?:-+|#?n\/a)$/i;
 
 const shortTextSchema = optionalText(MAX_SHORT_TEXT_LENGTH);
 const flagSchema = z.stringbool({
@@ -46,18 +48,26 @@ const rowSchema = z.object({
 
 function buildAddress({ address, houseNumber, unit, city, state, postalCode }) {
   const { streetLine, locality } = splitAddress(address);
-  // An address that has its own locality is complete, unless its unit is in another column.
-  if (!streetLine || (locality && !houseNumber && !unit)) {
-    return address;
-  }
   // A spreadsheet drops the leading zeros of a ZIP code.
   const zipCode = /^\d{3,4}$/.test(postalCode) ? postalCode.padStart(5, '0') : postalCode;
-  return formatAddress({
+  const omitIfInLocality = (text) => (locality.includes(text) ? '' : text);
+  const missingParts = {
     houseNumber: streetLine.startsWith(`${houseNumber} `) ? '' : houseNumber,
-    street: streetLine,
-    unit: /^[a-z]?-?\d*[a-z]?$/i.test(unit) ? unit && `#${unit}` : unit,
-    ...(locality ? { city: locality } : { city, state, postalCode: zipCode }),
-  });
+    unit: BARE_UNIT_PATTERN.test(unit) ? `#${unit}` : unit,
+    city: omitIfInLocality(city),
+    state: omitIfInLocality(state),
+    postalCode: omitIfInLocality(zipCode),
+  };
+  if (!streetLine || !Object.values(missingParts).some(Boolean)) {
+    return address;
+  }
+  const fullCity = [locality, missingParts.city].filter(Boolean).join(', ');
+  return formatAddress({ ...missingParts, street: streetLine, city: fullCity });
+}
+
+function readCell(cells, columnIndex) {
+  const text = cells[columnIndex] ?? '';
+  return MISSING_VALUE_PATTERN.test(text) ? '' : text;
 }
 
 function combineFields(texts) {
@@ -80,7 +90,7 @@ function combineFields(texts) {
 /** @returns {{lead: Omit<ImportRow, 'rowNumber'>} | {reason: string}} */
 export function parseImportRow(cells, columnMapping) {
   const texts = Object.fromEntries(
-    Object.keys(IMPORT_FIELD_LABELS).map((field) => [field, cells[columnMapping[field]] ?? '']),
+    Object.keys(IMPORT_FIELD_LABELS).map((field) => [field, readCell(cells, columnMapping[field])]),
   );
   const values = combineFields(texts);
   const { data, error } = rowSchema.safeParse(values);

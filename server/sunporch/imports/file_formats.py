@@ -54,7 +54,7 @@ def _parse_csv(text: str, delimiter: str, *, strict: bool) -> Iterator[list[str]
 def _decode_text(content: bytes) -> str:
     matches = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=math.inf)
     match = min(matches, key=lambda match: _ENCODINGS.index(match.encoding), default=None)
-    if match is None or "\x00" in str(match):
+    if match is None:
         raise NotATableError("file is not text in UTF-8, UTF-16 or Windows-1252")
     return str(match)
 
@@ -67,8 +67,9 @@ def _find_delimiter(text: str) -> str:
         for delimiter in _DELIMITERS
     }
     known_header_count, _ = max(scores.values())
-    if known_header_count == 0 and sample.lstrip().startswith(_MARKUP_PREFIXES):
-        raise NotATableError("file is a markup, JSON or PDF document")
+    is_other_format = "\x00" in sample or sample.lstrip().startswith(_MARKUP_PREFIXES)
+    if known_header_count == 0 and is_other_format:
+        raise NotATableError("file is a binary, markup, JSON or PDF document")
     return max(scores, key=lambda delimiter: scores[delimiter])
 
 
@@ -77,7 +78,7 @@ def _read_csv_rows(text: str) -> Iterator[list[str]]:
     row_number = 1
     try:
         # In lenient mode, an unclosed quotation mark would absorb the rows that follow it.
-        for row in _parse_csv(text, delimiter, strict=True):
+        for row in _parse_csv(text.replace("\x00", ""), delimiter, strict=True):
             yield row
             row_number += 1
     except csv.Error as error:

@@ -18,6 +18,7 @@ MAX_CELL_COUNT = 5_000_000
 
 _HEADER_SEARCH_ROW_COUNT = 20
 _DATA_VALUE = re.compile(r"^[(+]?\d|\S@\S")
+_TOTAL_LABEL = re.compile(r"(?:grand |sub)?totals?:?", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -34,11 +35,10 @@ def read_table(content: bytes) -> Table:
     rows_by_number = _read_nonempty_rows(content)
     header_number = _find_header_number(rows_by_number)
     header = rows_by_number.get(header_number, [])
-    # Concatenated exports repeat their header.
     data_rows = {
         number: row
         for number, row in rows_by_number.items()
-        if number > header_number and row != header
+        if number > header_number and _is_data_row(row, header)
     }
     if not data_rows:
         raise UnreadableTableError("This file has no rows to import.", "file has no data rows")
@@ -71,6 +71,12 @@ def _clean_row(raw_row: list[str]) -> list[str]:
     while row and not row[-1]:
         row.pop()
     return row
+
+
+def _is_data_row(row: list[str], header: list[str]) -> bool:
+    """Exclude the header repeated by concatenated exports, totals and separator lines."""
+    has_text = any(character.isalnum() for cell in row for character in cell)
+    return has_text and row != header and not _TOTAL_LABEL.fullmatch(row[0])
 
 
 def _pad_row(row: list[str], column_count: int) -> list[str]:

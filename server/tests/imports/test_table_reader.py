@@ -41,6 +41,8 @@ VARIANTS = {
     "title_and_empty_rows": build_csv(TITLED_TABLE, delimiter=";"),
     "separator_hint": b"sep=;\r\n" + build_csv(TABLE, delimiter=";"),
     "repeated_header": build_csv([COLUMNS, ROWS[0], COLUMNS, ROWS[1]]),
+    "separator_and_total": build_csv([*TABLE, ["---", "---"], ["Total", "2"]]),
+    "nul_character": build_csv(TABLE).replace(b"Tom", b"Tom\x00"),
     "trailing_delimiters": build_csv([[*row, "", ""] for row in TABLE]),
     "xlsx": build_xlsx(TITLED_TABLE),
     "xlsx_second_sheet": build_xlsx([["Read me"]], TABLE),

@@ -1,0 +1,108 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildMember } from '../../../test/factories';
+import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { ImportLeadsScreen } from './ImportLeadsScreen';
+
+const PREVIEW_ROUTE = 'POST /imports/preview';
+const BATCH_ROUTE = 'POST /imports/batches';
+
+function buildPreview(rowCount, overrides) {
+  const rowNumbers = Array.from({ length: rowCount }, (_, index) => index + 2);
+  const rows = rowNumbers.map((rowNumber) => [`${rowNumber} Oak St`, '4805550142']);
+  return {
+    columns: ['Street', 'Tel.'],
+    rows,
+    rowNumbers,
+    columnMapping: { address: 0 },
+    ...overrides,
+  };
+}
+
+function acceptBatch({ body }) {
+  return { importedCount: body.rows.length, mergedCount: 0, rejectedRows: [] };
+}
+
+async function renderAfterChoosingFile(previewResponse, options) {
+  const routes = { [PREVIEW_ROUTE]: () => previewResponse, [BATCH_ROUTE]: acceptBatch };
+  const view = await renderScreen(ImportLeadsScreen, { routes, ...options });
+  const pressButton = async (name) => view.user.press(await screen.findByRole('button', { name }));
+  await pressButton('Choose a file');
+  return { ...view, pressButton };
+}
+
+it('shows why the server refused a file', async () => {
+  await renderAfterChoosingFile(buildErrorResponse(422, { message: 'This file isn’t a table.' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/This file isn’t a table/);
+});
+
+it('refuses a file over 10 MB without uploading it', async () => {
+  const files = { pickFile: async () => ({ name: 'leads.csv', size: 11_000_000 }) };
+
+  const { api } = await renderAfterChoosingFile(buildPreview(1), { services: { files } });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/over 10 MB/);
+  expect(api.getRequests(PREVIEW_ROUTE)).toEqual([]);
+});
+
+it('disables the import until an address or phone column is mapped', async () => {
+  await renderAfterChoosingFile(buildPreview(1, { columnMapping: {} }));
+
+  expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeDisabled();
+});
+
+it('applies the chosen mapping and owner', async () => {
+  const rep = buildMember({ id: 'rep-id', role: 'rep', displayName: 'Luis Ortega' });
+  const state = { members: [buildMember(), rep] };
+  const { api, user, pressButton } = await renderAfterChoosingFile(buildPreview(1), { state });
+  await pressButton('Column Tel.: Skipped');
+  await user.press(screen.getByLabelText('Phone'));
+  await pressButton(/^Owner/);
+  await user.press(screen.getByText('Luis Ortega'));
+
+  await pressButton('Import 1 row');
+
+  await screen.findByText('Import finished');
+  expect(api.getRequests(BATCH_ROUTE)[0].body).toMatchObject({
+    ownerId: 'rep-id',
+    rows: [{ address: '2 Oak St', phone: '+14805550142' }],
+  });
+});
+
+it('reports the counts and each rejected row', async () => {
+  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(4));
+  const rejectedRows = [{ rowNumber: 5, reason: 'No address or phone.' }];
+  api.setRoute(BATCH_ROUTE, { importedCount: 2, mergedCount: 1, rejectedRows });
+
+  await pressButton('Import 4 rows');
+
+  expect(await screen.findByLabelText(/2 imported, 1 merged, 1 rejected/)).toBeOnTheScreen();
+  expect(screen.getByText('Row 5')).toBeOnTheScreen();
+  expect(screen.getByText('No address or phone.')).toBeOnTheScreen();
+});
+
+it('resumes a failed batch with the same idempotency key', async () => {
+  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(250));
+  api.setRoute(BATCH_ROUTE, jest.fn(acceptBatch).mockReturnValueOnce(NETWORK_FAILURE));
+  await pressButton('Import 250 rows');
+
+  await pressButton('Resume');
+
+  await screen.findByLabelText(/250 imported/);
+  const keys = api.getRequests(BATCH_ROUTE).map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 0, 2]);
+});
+
+it('sends no further batch after the import is stopped', async () => {
+  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(250));
+  let resolveBatch;
+  api.setRoute(BATCH_ROUTE, () => new Promise((resolve) => (resolveBatch = resolve)));
+  await pressButton('Import 250 rows');
+
+  await pressButton('Stop import');
+  await pressButton('Stop');
+  await act(async () => resolveBatch({ importedCount: 200, mergedCount: 0, rejectedRows: [] }));
+
+  expect(api.getRequests(BATCH_ROUTE)).toHaveLength(1);
+});
