@@ -16,9 +16,10 @@ def build_search_condition(search_query: str) -> ColumnElement[bool]:
     """Match leads that contain every term, or the digits of a query that looks like a phone."""
     text = re.sub(UNSEARCHED_CHARACTERS, "", unicodedata.normalize("NFD", search_query)).lower()
     terms = TERM_PATTERN.findall(text)
+    has_every_term = and_(true(), *map(build_term_condition, terms))
     if len(terms) > 1 and PHONE_QUERY_PATTERN.fullmatch(text):
-        return build_term_condition("".join(terms)) | build_term_condition(text)
-    return and_(true(), *map(build_term_condition, terms))
+        return build_term_condition("".join(terms)) | has_every_term
+    return has_every_term
 
 
 def build_term_condition(term: str) -> ColumnElement[bool]:

@@ -56,6 +56,7 @@ def test_team_scope_returns_403_for_rep(rep_client, path):
         ("(480) 555-0142", True),
         ("+1 480.555.0142", True),
         ("0142", True),
+        ("92 0142", True),
         ("jose juniper", False),
         ("480 555 0143", False),
         ("%", False),
