@@ -1,6 +1,10 @@
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from './inputProps';
 
-export const DISPLAY_NAME_INPUT_PROPS = { ...NAME_INPUT_PROPS, autoComplete: 'name' };
+export const DISPLAY_NAME_INPUT_PROPS = {
+  ...NAME_INPUT_PROPS,
+  autoComplete: 'name',
+  placeholder: 'First and last name',
+};
 export const ACCOUNT_EMAIL_INPUT_PROPS = {
   ...EMAIL_INPUT_PROPS,
   autoComplete: 'email',

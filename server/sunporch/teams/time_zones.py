@@ -37,14 +37,19 @@ def validate_time_zone_name(name: str) -> str:
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone_name)]
 
 
-def list_time_zones() -> list[TimeZone]:
+@cache
+def load_geographic_zones() -> list[ZoneInfo]:
     return [
-        TimeZone(name, get_utc_offset_minutes(name))
+        ZoneInfo(name)
         for name in sorted(get_time_zone_names())
         if name.partition("/")[0] in GEOGRAPHIC_AREAS
     ]
 
 
-def get_utc_offset_minutes(name: str) -> int:
-    utc_offset = get_current_time().astimezone(ZoneInfo(name)).utcoffset() or timedelta(0)
+def list_time_zones() -> list[TimeZone]:
+    return [TimeZone(zone.key, get_utc_offset_minutes(zone)) for zone in load_geographic_zones()]
+
+
+def get_utc_offset_minutes(zone: ZoneInfo) -> int:
+    utc_offset = get_current_time().astimezone(zone).utcoffset() or timedelta(0)
     return utc_offset // timedelta(minutes=1)

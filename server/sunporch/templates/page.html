@@ -38,7 +38,7 @@
         margin: 0;
         background: var(--background);
         color: var(--text);
-        font: 16px/1.5 system-ui, Roboto, sans-serif;
+        font: 16px/1.5 -apple-system, Roboto, system-ui, sans-serif;
         overflow-wrap: anywhere;
       }
       header {

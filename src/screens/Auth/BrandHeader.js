@@ -16,7 +16,7 @@ export function BrandHeader() {
     return (
       <View style={[commonStyles.row, commonStyles.center, styles.compactHeader]}>
         <Logo size={56} />
-        <Wordmark />
+        <Wordmark variant="title" />
       </View>
     );
   }
@@ -28,15 +28,15 @@ export function BrandHeader() {
           <Logo size={96} />
         </View>
       </View>
-      <Wordmark align="center" />
+      <Wordmark variant="figure" align="center" />
     </View>
   );
 }
 
-function Wordmark({ align }) {
+function Wordmark({ variant, align }) {
   return (
     <View>
-      <AppText variant="title" color="onSummary" align={align}>
+      <AppText variant={variant} color="onSummary" align={align}>
         Sunporch
       </AppText>
       <AppText color="onSummarySecondary" align={align}>

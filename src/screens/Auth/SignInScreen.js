@@ -34,7 +34,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <AuthLayout header={<BrandHeader />}>
-      <AppText role="heading" variant="metric">
+      <AppText role="heading" variant="title">
         Welcome back
       </AppText>
       <SignInNotice />

@@ -1,6 +1,7 @@
 import { NewPasswordField } from '../../components/NewPasswordField';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { Icon } from '../../components/ui/Icon';
 import {
   ACCOUNT_EMAIL_INPUT_PROPS,
   DISPLAY_NAME_INPUT_PROPS,
@@ -44,6 +45,7 @@ export function SignUpForm({ invite, credentials }) {
       <FormTextField
         label="Email"
         readOnly={!isEmailEditable}
+        trailing={!isEmailEditable && <Icon name="checkmark-circle" color="success" />}
         {...getFieldProps('email')}
         {...ACCOUNT_EMAIL_INPUT_PROPS}
       />

@@ -1,0 +1,81 @@
+import { createAccount, createLead, createUniqueEmail } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import { clickButton, fillFields } from '../support/forms';
+import { openTab, signIn } from '../support/session';
+import { inviteRep, readEmailedCode, readInviteLink } from '../support/team';
+
+async function openFromMore(page, title) {
+  await openTab(page, 'More');
+  await clickButton(page, title);
+}
+
+async function expectMembership(page, description) {
+  await openTab(page, 'More');
+  await expect(page.getByText(description)).toBeVisible();
+}
+
+test('an invited rep joins the team through the emailed link', async ({ page }) => {
+  const email = createUniqueEmail();
+  await signIn(page, await createAccount());
+  await openFromMore(page, /^Team,/);
+  await clickButton(page, 'Invite a rep');
+  await fillFields(page, { 'Their email': email });
+  await clickButton(page, 'Send invite');
+  await expect(page.getByText(`Invite sent to ${email}`)).toBeVisible();
+  await clickButton(page, 'Back');
+  await clickButton(page, /Settings/);
+  await clickButton(page, 'Sign out');
+  await clickButton(page, 'Sign out now');
+  await expect(page.getByText('Welcome back')).toBeVisible();
+
+  await page.goto(new URL(await readInviteLink(email)).pathname);
+  await fillFields(page, { 'Your name': 'Luis Ortega', Password: 'test-password' });
+  await clickButton(page, 'Join team');
+
+  await expectMembership(page, 'Desert Sun Solar · Rep');
+});
+
+test('the first sign-in by code replaces the password', async ({ page }) => {
+  const { email } = await createAccount();
+  await page.goto('/');
+  await fillFields(page, { Email: email });
+  await clickButton(page, 'Email me a code instead');
+  await expect(page.getByText('Check your email')).toBeVisible();
+
+  await fillFields(page, { Code: await readEmailedCode(email), 'New password': 'new-password' });
+  await clickButton(page, 'Save and continue');
+
+  await expectMembership(page, 'Desert Sun Solar · Manager');
+});
+
+test('a removed rep is signed out and starts a new team', async ({ page }) => {
+  const manager = await createAccount();
+  const rep = await inviteRep(manager);
+  await signIn(page, rep);
+
+  await manager.api.delete(`/members/${rep.member.id}?toMemberId=${manager.member.id}`);
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+  await fillFields(page, { Email: rep.email, Password: rep.password });
+  await clickButton(page, 'Sign in');
+  await fillFields(page, { 'Your name': 'Luis Ortega', 'Team name': 'Ortega Solar' });
+  await clickButton(page, 'Create team');
+
+  await expectMembership(page, 'Ortega Solar · Manager');
+});
+
+test('the last manager deletes the account after naming a successor', async ({ page }) => {
+  const manager = await createAccount();
+  const rep = await inviteRep(manager);
+  const lead = await createLead(manager);
+  await signIn(page, manager);
+
+  await openFromMore(page, /Settings/);
+  await clickButton(page, 'Delete account');
+  await clickButton(page, /Choose a new manager/);
+  await page.getByRole('radio', { name: 'Luis Ortega' }).click();
+  await clickButton(page, 'Delete');
+
+  await expect(page.getByText('Account deleted')).toBeVisible();
+  expect((await rep.api.get('/me')).member.role).toBe('manager');
+  expect((await rep.api.get(`/leads/${lead.id}`)).ownerId).toBe(rep.member.id);
+});
