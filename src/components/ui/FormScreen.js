@@ -10,7 +10,7 @@ import { ScreenFrame } from './ScreenFrame';
 const FOCUSED_INPUT_MARGIN = 48;
 
 /** A scrolling form that keeps the focused input and the footer above the keyboard. */
-export function FormScreen({ footer, children, ...frameProps }) {
+export function FormScreen({ footer, scrollRef, children, ...frameProps }) {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(bottomInset);
   const paddingBottom = SPACING.lg + (footer ? 0 : bottomInset);
@@ -18,6 +18,7 @@ export function FormScreen({ footer, children, ...frameProps }) {
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - bottomInset + FOCUSED_INPUT_MARGIN}
         contentContainerStyle={[commonStyles.screenContent, { paddingBottom }]}
         keyboardShouldPersistTaps="handled"
