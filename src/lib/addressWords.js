@@ -57,10 +57,9 @@ const DIRECTIONAL_WORDS = new Set(DIRECTIONALS.flat());
 
 /** Lower-cases `text` and removes its accents, apostrophes and periods. */
 export function normalizeText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '');
+  // On Hermes, normalize() calls into the platform, which is slow for thousands of records.
+  const decomposedText = /[^ -~]/.test(text) ? text.normalize('NFD') : text;
+  return decomposedText.toLowerCase().replace(/[\u0300-\u036f'’.]/g, '');
 }
 
 /** Lists every spelling of a lower-case `word`, with the standard abbreviation first. */

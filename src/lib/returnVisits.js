@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import { getStreetLine, splitStreetLine } from './address';
 import { isSameDoor, isSameStreet, parseDoor } from './doors';
@@ -8,6 +9,9 @@ const DAY_PARTS = [
   { name: 'afternoon', startHour: 12 },
   { name: 'morning', startHour: 0 },
 ];
+
+// The list is rebuilt after every knock, and only that knock needs parsing.
+const attachDoor = weakMapMemoize((record) => ({ ...record, door: parseDoor(record.address) }));
 
 /** Groups the `items` whose doors satisfy `isSame`. `keyField` limits the comparisons. */
 function groupByDoor(items, keyField, isSame) {
@@ -73,10 +77,7 @@ function buildStreet(visits) {
  */
 export function listReturnStreets(knocks, doNotKnockAddresses) {
   // A do-not-knock record precedes the knocks at its door and has no interest, which excludes it.
-  const records = [...doNotKnockAddresses, ...knocks].map((record) => ({
-    ...record,
-    door: parseDoor(record.address),
-  }));
+  const records = [...doNotKnockAddresses, ...knocks].map(attachDoor);
   const visits = groupByDoor(records, 'key', isSameDoor)
     .filter(([latestRecord]) => latestRecord.interest === 'not_home')
     .map(buildReturnVisit);

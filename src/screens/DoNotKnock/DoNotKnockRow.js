@@ -1,12 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Badge } from '../../components/ui/Badge';
+import { QueuedBadge } from '../../components/QueuedBadge';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { getCity, getStreetLine } from '../../lib/address';
-import { formatDate } from '../../lib/formatDate';
 import { joinDetails } from '../../lib/formatText';
 import { selectIsManager } from '../../redux/sessionSlice';
 import { deleteDoNotKnockAddress } from '../../redux/writes';
@@ -36,11 +35,10 @@ export function DoNotKnockRow({ record }) {
         icon="hand-left"
         tone="danger"
         title={streetLine}
-        subtitle={joinDetails([getCity(record.address), record.note, formatDate(record.createdAt)])}
-        trailing={record.isPending && <Badge label="Queued" icon="cloud-upload-outline" />}
+        subtitle={joinDetails([getCity(record.address), record.note])}
+        trailing={record.isPending && <QueuedBadge />}
         action={
-          isManager &&
-          !record.isPending && (
+          isManager && (
             <IconButton
               variant="plain"
               icon="trash-outline"

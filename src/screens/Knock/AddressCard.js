@@ -1,4 +1,4 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
@@ -11,10 +11,14 @@ import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { LocationButton } from './LocationButton';
 
+// A longer street line is set in smaller type, so that its unit stays visible.
+const MAX_LARGE_TEXT_LENGTH = 22;
+
 export function AddressCard({ control, doorLocation, suggestions, onSelectAddress }) {
   const styles = useStyles();
   const { errors } = useFormState({ control, name: ['streetLine', 'locality'] });
   const error = errors.streetLine ?? errors.locality;
+  const isLong = useWatch({ control, name: 'streetLine' }).length > MAX_LARGE_TEXT_LENGTH;
   // Typing cancels the lookup, so that its result never replaces the rep's text.
   const inputProps = { control, onEdit: doorLocation.cancelLookup };
 
@@ -29,7 +33,7 @@ export function AddressCard({ control, doorLocation, suggestions, onSelectAddres
         name="streetLine"
         accessibilityLabel="Address"
         placeholder="Number and street"
-        style={styles.streetLine}
+        style={[styles.streetLine, isLong && styles.longStreetLine]}
       />
       <AddressInput
         {...inputProps}
@@ -76,7 +80,7 @@ function AddressInput({ control, name, onEdit, ...textInputProps }) {
 function DoorSuggestions({ title, doors, onSelect }) {
   const styles = useStyles();
   return (
-    <View style={[commonStyles.wrap, styles.suggestions]}>
+    <View style={[commonStyles.row, styles.suggestions]}>
       <AppText variant="secondary" style={styles.suggestionsTitle}>
         {title}
       </AppText>
@@ -86,6 +90,7 @@ function DoorSuggestions({ title, doors, onSelect }) {
           label={label}
           accessibilityLabel={`Use ${getStreetLine(address)}`}
           onPress={() => onSelect(address)}
+          style={commonStyles.shrink}
         />
       ))}
     </View>
@@ -104,6 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.metric.fontSize,
     fontWeight: TYPOGRAPHY.metric.fontWeight,
   },
+  longStreetLine: { fontSize: TYPOGRAPHY.body.fontSize },
   locality: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.lg,
@@ -113,11 +119,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
   },
   suggestions: {
-    alignItems: 'center',
+    gap: SPACING.sm,
     marginTop: SPACING.sm,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  suggestionsTitle: { flexGrow: 1 },
+  suggestionsTitle: { flex: 1, minWidth: SPACING.xxxl + SPACING.xs },
 }));

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { DoNotKnockSheet } from '../../components/DoNotKnockSheet';
 import { Badge } from '../../components/ui/Badge';
 import { FormError } from '../../components/ui/FormError';
@@ -19,9 +20,17 @@ export function KnockCaptureScreen({ route }) {
   const actions = useKnockActions(capture);
   const doNotKnockSheet = useDisclosure();
   const { form, address, doorLocation, history, sequence } = capture;
+  const { errors } = form.formState;
+
+  // The next address, a warning and these errors all appear above a form that may be scrolled.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [sequence.knockNumber, history.isDoNotKnock, errors.root, errors.interest]);
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={
         <StackHeader isModal title="Log knock" subtitle={sequence.routePosition}>
           {actions.canUndo && <TextButton label="Undo" onPress={actions.undoPreviousKnock} />}

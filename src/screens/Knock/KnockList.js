@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Badge } from '../../components/ui/Badge';
+import { QueuedBadge } from '../../components/QueuedBadge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { getInterest } from '../../constants/interests';
@@ -54,7 +54,7 @@ function KnockRow({ knock, onPress }) {
       tone={tone}
       title={getStreetLine(knock.address)}
       subtitle={joinDetails([label, formatTime(knock.createdAt), knock.note])}
-      trailing={knock.isPending && <Badge label="Queued" icon="cloud-upload-outline" />}
+      trailing={knock.isPending && <QueuedBadge />}
       onPress={onPress}
     />
   );

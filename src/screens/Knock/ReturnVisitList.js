@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Badge } from '../../components/ui/Badge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getCity, getStreetLine } from '../../lib/address';
-import { formatTime } from '../../lib/formatDate';
+import { formatInlineDay, formatTime } from '../../lib/formatDate';
 import { formatCount } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
 import { buildReturnRoute, suggestDayPart } from '../../lib/returnVisits';
@@ -46,15 +47,21 @@ export function ReturnVisitList({ streets, ...listProps }) {
 }
 
 function ReturnVisitRow({ visit: { address, attemptTimes }, onPress }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const dayPart = suggestDayPart(attemptTimes);
+  const suggestion = dayPart && `Try ${dayPart}`;
+  const attempts = joinDetails([
+    formatCount(attemptTimes.length, 'try', 'tries'),
+    attemptTimes.map((time) => formatTime(time)).join(', '),
+  ]);
+  const lastDay = `Last try ${formatInlineDay(attemptTimes[attemptTimes.length - 1])}`;
+
   return (
     <ListRow
       title={getStreetLine(address)}
-      subtitle={joinDetails([
-        formatCount(attemptTimes.length, 'try', 'tries'),
-        attemptTimes.map((time) => formatTime(time)).join(', '),
-      ])}
-      trailing={dayPart && <Badge tone="primary" label={`Try ${dayPart}`} />}
+      subtitle={`${attempts}\n${joinDetails([lastDay, isNarrowScreen && suggestion])}`}
+      subtitleLineCount={3}
+      trailing={!isNarrowScreen && suggestion && <Badge tone="primary" label={suggestion} />}
       hasChevron
       accessibilityHint="Starts a knock at this door"
       onPress={onPress}

@@ -8,17 +8,28 @@ import { SyncStatusBadge } from '../../components/SyncStatusBadge';
 import { TodayAppointments } from '../../components/TodayAppointments';
 import { TodayTasks } from '../../components/TodayTasks';
 import { VerifyEmailBanner } from '../../components/VerifyEmailBanner';
+import { LoadingState } from '../../components/ui/LoadingState';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { SkeletonList } from '../../components/ui/SkeletonList';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { RADIUS } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRefresh } from '../../hooks/useRefresh';
 import { formatLongDate } from '../../lib/formatDate';
 import { getFirstName } from '../../lib/formatText';
+import { selectAreRecordsLoaded, selectKnocks } from '../../redux/selectors';
 import { selectMember } from '../../redux/sessionSlice';
+import { selectLastSyncedAt } from '../../redux/syncStatusSelectors';
 import { KnockSummaryCard } from './KnockSummaryCard';
 import { NewLeads } from './NewLeads';
 
+// A cached pull or a queued knock is shown at once, while the other records still load.
+const selectIsFirstLoad = (state) =>
+  !selectAreRecordsLoaded(state) && !selectLastSyncedAt(state) && selectKnocks(state).length === 0;
+
 export function TodayScreen() {
+  const isFirstLoad = useSelector(selectIsFirstLoad);
   const member = useSelector(selectMember);
   const now = useCurrentTime();
   const refresh = useRefresh();
@@ -35,6 +46,14 @@ export function TodayScreen() {
       floatingAction={<LogKnockButton />}
     >
       <OfflineBanner />
+      {isFirstLoad ? <TodaySkeleton /> : <TodaySections now={now} />}
+    </ScrollScreen>
+  );
+}
+
+function TodaySections({ now }) {
+  return (
+    <>
       <KnockSummaryCard now={now} />
       <VerifyEmailBanner />
       <PushPermissionBanner isDismissible />
@@ -42,6 +61,15 @@ export function TodayScreen() {
       <TodayAppointments />
       <TodayTasks />
       <NewLeads now={now} />
-    </ScrollScreen>
+    </>
+  );
+}
+
+function TodaySkeleton() {
+  return (
+    <LoadingState>
+      <Skeleton height={144} radius={RADIUS.card} />
+      <SkeletonList />
+    </LoadingState>
   );
 }

@@ -18,6 +18,13 @@ it('counts queued knocks toward the goal', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows a skeleton instead of zeros before the first pull', async () => {
+  await renderScreen(TodayScreen, { state: { areRecordsLoaded: false } });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/knocks today/)).toBeNull();
+});
+
 it.each([
   ['Log knock', 'KnockCapture'],
   [/^0 knocks today/, 'KnockLog'],
