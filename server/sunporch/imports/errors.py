@@ -9,8 +9,3 @@ class UnreadableTableError(InvalidFieldError):
 class NotATableError(UnreadableTableError):
     def __init__(self, detail: str) -> None:
         super().__init__("This file isn’t a table. Choose a CSV or Excel (XLSX) file.", detail)
-
-
-class TableTooLargeError(UnreadableTableError):
-    def __init__(self, excess: str, detail: str) -> None:
-        super().__init__(f"This file has {excess}. Split it into smaller files.", detail)

@@ -3,6 +3,7 @@
 import csv
 import io
 import math
+import re
 import zipfile
 from collections.abc import Iterator
 from datetime import date
@@ -14,9 +15,13 @@ import openpyxl
 from openpyxl.worksheet.worksheet import Worksheet
 
 from sunporch.imports.column_mapping import count_known_headers
-from sunporch.imports.errors import NotATableError, TableTooLargeError, UnreadableTableError
-
-MAX_UNCOMPRESSED_BYTES = 100 * 1024 * 1024
+from sunporch.imports.errors import NotATableError, UnreadableTableError
+from sunporch.imports.limits import (
+    MAX_HEADER_ROW_COUNT,
+    MAX_ROW_COUNT,
+    MAX_UNCOMPRESSED_MEGABYTES,
+    check_limit,
+)
 
 _SAMPLE_ROW_COUNT = 50
 _DELIMITERS = ",;\t|"
@@ -26,6 +31,8 @@ _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _MARKUP_PREFIXES = ("<", "{", "[", "%PDF")
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# A cell with a value, then any empty cells, then the end of a worksheet row.
+_NONEMPTY_ROW_END = re.compile(rb"</c>(?:<c [^<>]*/>)*</row>")
 
 
 def read_rows(content: bytes) -> Iterator[list[str]]:
@@ -90,20 +97,26 @@ def _read_csv_rows(text: str) -> Iterator[list[str]]:
 
 def _read_workbook_rows(content: bytes) -> Iterator[list[str]]:
     try:
-        with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            byte_count = sum(member.file_size for member in archive.infolist())
-        if byte_count <= MAX_UNCOMPRESSED_BYTES:
-            workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            best_sheet = max(sheets, key=lambda sheet: _score_rows(_read_sheet_rows(sheet)))
-            yield from _read_sheet_rows(best_sheet)
-            return
+        _check_workbook_size(content)
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+        best_sheet = max(sheets, key=lambda sheet: _score_rows(_read_sheet_rows(sheet)))
+        yield from _read_sheet_rows(best_sheet)
+    except UnreadableTableError:
+        raise
     # openpyxl has no exception base class: a damaged workbook raises whatever its parsers raise.
     except Exception as error:
         raise NotATableError(f"file is not an XLSX workbook: {type(error).__name__}") from error
-    raise TableTooLargeError(
-        "too much data", f"file expands to {byte_count} bytes, limit {MAX_UNCOMPRESSED_BYTES}"
-    )
+
+
+def _check_workbook_size(content: bytes) -> None:
+    """Refuse a large workbook before parsing it, which takes seconds."""
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        megabytes = sum(member.file_size for member in archive.infolist()) / 1e6
+        check_limit(megabytes, MAX_UNCOMPRESSED_MEGABYTES, "MB of data")
+        for member in archive.infolist():
+            row_count = len(_NONEMPTY_ROW_END.findall(archive.read(member)))
+            check_limit(row_count - MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT, "rows")
 
 
 def _read_sheet_rows(sheet: Worksheet) -> Iterator[list[str]]:

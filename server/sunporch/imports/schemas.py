@@ -5,7 +5,7 @@ from pydantic import Field
 from sunporch.api.fields import LongText, Money, Phone, ShortText
 from sunporch.api.schemas import RequestSchema, ResponseSchema
 from sunporch.imports.column_mapping import ImportField
-from sunporch.imports.table_reader import MAX_CELL_COUNT
+from sunporch.imports.limits import MAX_CELL_COUNT
 from sunporch.leads.models import LeadSource, Stage
 from sunporch.leads.schemas import LeadName, SystemKw
 

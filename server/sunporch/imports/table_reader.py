@@ -8,15 +8,16 @@ from openpyxl.utils import get_column_letter
 
 from sunporch.exports.formulas import unescape_formula
 from sunporch.imports.column_mapping import count_known_headers
-from sunporch.imports.errors import NotATableError, TableTooLargeError, UnreadableTableError
+from sunporch.imports.errors import NotATableError, UnreadableTableError
 from sunporch.imports.file_formats import read_rows
+from sunporch.imports.limits import (
+    MAX_CELL_COUNT,
+    MAX_COLUMN_COUNT,
+    MAX_HEADER_ROW_COUNT,
+    MAX_ROW_COUNT,
+    check_limit,
+)
 
-MAX_ROW_COUNT = 50_000
-MAX_COLUMN_COUNT = 1_000
-# Empty cells take almost no space in a file, so its size does not bound their number.
-MAX_CELL_COUNT = 5_000_000
-
-_HEADER_SEARCH_ROW_COUNT = 20
 _DATA_VALUE = re.compile(r"^[(+]?\d|\S@\S")
 _TOTAL_LABEL = re.compile(r"(?:grand |sub)?totals?:?", re.IGNORECASE)
 
@@ -44,7 +45,8 @@ def read_table(content: bytes) -> Table:
         raise UnreadableTableError("This file has no rows to import.", "file has no data rows")
 
     column_count = max(map(len, [header, *data_rows.values()]))
-    _check_size(len(data_rows), column_count, len(data_rows) * column_count)
+    check_limit(len(data_rows), MAX_ROW_COUNT, "rows")
+    check_limit(len(data_rows) * column_count, MAX_CELL_COUNT, "cells")
     return Table(
         columns=[
             name or f"Column {get_column_letter(number)}"
@@ -61,8 +63,10 @@ def _read_nonempty_rows(content: bytes) -> dict[int, list[str]]:
     for number, raw_row in enumerate(read_rows(content), start=1):
         if row := _clean_row(raw_row):
             rows_by_number[number] = row
+            check_limit(len(row), MAX_COLUMN_COUNT, "columns")
+            check_limit(len(rows_by_number) - MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT, "rows")
         cell_count += len(raw_row) or 1
-        _check_size(len(rows_by_number) - _HEADER_SEARCH_ROW_COUNT, len(row), cell_count)
+        check_limit(cell_count, MAX_CELL_COUNT, "cells")
     return rows_by_number
 
 
@@ -83,19 +87,9 @@ def _pad_row(row: list[str], column_count: int) -> list[str]:
     return row + [""] * (column_count - len(row))
 
 
-def _check_size(row_count: int, column_count: int, cell_count: int) -> None:
-    for unit, count, limit in (
-        ("rows", row_count, MAX_ROW_COUNT),
-        ("columns", column_count, MAX_COLUMN_COUNT),
-        ("cells", cell_count, MAX_CELL_COUNT),
-    ):
-        if count > limit:
-            raise TableTooLargeError(f"more than {limit:,} {unit}", f"file exceeds {limit} {unit}")
-
-
 def _find_header_number(rows_by_number: dict[int, list[str]]) -> int:
     """Return the row number of the header, or 0 if the table starts with data."""
-    sample = dict(list(rows_by_number.items())[:_HEADER_SEARCH_ROW_COUNT])
+    sample = dict(list(rows_by_number.items())[:MAX_HEADER_ROW_COUNT])
     if not sample:
         return 0
     scores = {number: _score_header(row) for number, row in sample.items()}

@@ -4,8 +4,8 @@ import zipfile
 import pytest
 
 from sunporch.imports.errors import UnreadableTableError
-from sunporch.imports.file_formats import MAX_UNCOMPRESSED_BYTES
-from sunporch.imports.table_reader import MAX_ROW_COUNT, read_table
+from sunporch.imports.limits import MAX_ROW_COUNT, MAX_UNCOMPRESSED_MEGABYTES
+from sunporch.imports.table_reader import read_table
 from tests.factories.tables import build_csv, build_xlsx
 
 COLUMNS = ["Name", "Phone", "Address", "Notes"]
@@ -106,6 +106,12 @@ def test_read_table_refuses_file_with_cause(content, expected_cause):
 
 
 def test_read_table_refuses_workbook_that_expands_beyond_limit():
-    content = build_zip("xl/worksheets/sheet1.xml", bytes(MAX_UNCOMPRESSED_BYTES + 1))
+    content = build_zip("xl/worksheets/sheet1.xml", bytes(MAX_UNCOMPRESSED_MEGABYTES * 10**6 + 1))
 
-    assert "too much data" in get_error_message(content)
+    assert "100 MB of data" in get_error_message(content)
+
+
+def test_read_table_counts_workbook_rows_before_parsing():
+    sheet_xml = '<row><c><v>1</v></c><c s="1"/></row>' * (2 * MAX_ROW_COUNT)
+
+    assert "50,000 rows" in get_error_message(build_zip("xl/worksheets/sheet1.xml", sheet_xml))
