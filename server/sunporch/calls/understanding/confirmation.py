@@ -38,10 +38,12 @@ _OBJECTION = compile_phrases(
     r"other|changed my|too (?:early|late|soon)|busy|conflict|hold off|i will pass|out of town",
     r"something else|(?:i|we) (?:have to |have |am |are |will be )?(?:at )?work(?:ing)?|myself",
     r"(?:i|we) have (?:plans|an? (?:[\w']+ )?(?:appointment|meeting))|no need",
+    r"(?:us|will|rather|to|should|we) wait",
 )
 _RESERVATION = compile_phrases(
     r"not|never|but|wait|unless|only if|as long as|although|though|except|probably|maybe|might",
     r"before (?:that|you|we)|forgot|how|what|who|question",
+    r"(?:i am|we are) (?:good|fine|okay|ok|all set)(?! with| to go| for)",
     r"(?<!is )(?<!all )(?<!go )right,? (?:my|i|we|so)",
     r"(?:is|does|will) (?:it|this|there) (?:free|cost|a|any)",
 )
@@ -49,34 +51,48 @@ _QUESTION = compile_phrases(
     r"what|how (?!about)\w+|can i (?:cancel|reschedule|change it) (?:later|if)"
 )
 _NEGATED_TEXT = re.compile(r"\b(?:not|never)\b[^,]*$")
+_EXPLICIT_CONSENT = compile_phrases(r"yes|yeah|yep|book it|go ahead")
 _REFUSAL = compile_phrases(r"no|nope|nah")
 
 
 def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:
     """Return True only for unreserved consent to `slot`, and a request if another time is named."""
     full_text = normalize_utterance(utterance)
+    if full_text in KEYPAD_ANSWERS:
+        return KEYPAD_ANSWERS[full_text]
     text = CORRECTION.split(full_text)[-1].strip(" ,") or full_text
-    consent_text = _CONSENT.sub(_replace_consent, text)
-    literal_text = AVAILABILITY_IDIOM.sub("", consent_text)
-    has_objection = bool(_OBJECTION.search(literal_text))
-    has_doubt = has_objection or bool(_RESERVATION.search(literal_text))
+    is_corrected = text != full_text
 
     mentions = find_mentions(normalize_time_utterance(text), [], today)
     # A position ("I meant the first one") refers to the earlier offer, and never to `slot`.
     if any(mention.time_filter == NONEXISTENT_POSITION for mention in mentions):
-        return False if _REFUSAL.search(full_text) or text != full_text else None
-    if mentions and full_text not in KEYPAD_ANSWERS:
-        choice = parse_slot_choice(utterance, [slot], today)
-        if not isinstance(choice, datetime):
-            return choice
-        return None if has_doubt or _REFUSAL.search(literal_text) else True
+        return False if is_corrected or _REFUSAL.search(text) else None
+    answer = _read_named_time(utterance, slot, today) if mentions else _read_answer(text)
+    # What follows "wait" or "no, actually" must be more than "okay" or "please".
+    is_weak_correction = is_corrected and not _EXPLICIT_CONSENT.search(text)
+    return None if answer is True and (is_weak_correction or _has_reservation(text)) else answer
 
-    answer = parse_yes_no(consent_text, CONFIRMATION_QUESTION)
-    if answer:
-        return None if has_doubt else True
+
+def _read_named_time(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:
+    choice = parse_slot_choice(utterance, [slot], today)
+    if not isinstance(choice, datetime):
+        return choice
+    return None if _REFUSAL.search(_remove_idioms(normalize_utterance(utterance))) else True
+
+
+def _read_answer(text: str) -> bool | None:
     if DEFERRAL.search(text) or _QUESTION.match(text):
         return False if _REFUSAL.search(text) else None
-    return False if has_objection else answer
+    answer = parse_yes_no(_CONSENT.sub(_replace_consent, text), CONFIRMATION_QUESTION)
+    return False if answer is None and _OBJECTION.search(_remove_idioms(text)) else answer
+
+
+def _has_reservation(text: str) -> bool:
+    return any(pattern.search(_remove_idioms(text)) for pattern in (_OBJECTION, _RESERVATION))
+
+
+def _remove_idioms(text: str) -> str:
+    return AVAILABILITY_IDIOM.sub("", _CONSENT.sub(_replace_consent, text))
 
 
 def _replace_consent(match: re.Match[str]) -> str:

@@ -46,6 +46,11 @@ _REWRITE_RULES = compile_rules(
     (r"\b(?:not(?: \w+){0,3}|nothing) (?:before|until|till?) (?=\d)", "only from "),
     (r"\bnot (?:free|available|home) (?:until|till?)\b", "only"),
     (r"\bno (?=\w+days|mornings|afternoons|evenings|weekends)", "not "),
+    (
+        r"\b(?:any|all|either|every)\w*(?: \w+){0,3} but"
+        rf"(?= (?:the \w+(?: one)?|{WEEKDAY}|tomorrow)$)",
+        "except",
+    ),
     (r"\b100 percent\b", "definitely"),
     (r"\b(\d\d?) 31\b", r"\1 30 one"),
     (r"\btonight\b", "today evening"),

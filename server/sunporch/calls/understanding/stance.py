@@ -20,16 +20,15 @@ _ACCEPTANCE = re.compile(
     r"(?:free|available|home|off))(?: (?:me|us|it|for|the|that|on|at|in))* \*"
 )
 _REJECTION = compile_phrases(
-    r"not|never|nothing|neither|nor|no good|no way|no go",
-    r"except|(?:any\w*|every\w*)(?: \w+)? but|besides",
-    r"(?:other|rather) than|instead of|busy|booked|tied up|unavailable|away|gone|travel\w*",
-    r"(?<!come )out|bad|tough|hard|tricky|rough|tight|difficult|impossible|terrible|awful|hate",
-    r"too (?:early|late|soon|far)|a (?:bit|little) (?:early|late|soon)|conflicts?|skip|avoid",
-    r"(?:i|we)(?: both)? work|(?:at|have|to go to) work|(?:have|got) to work|working|vacation",
-    r"(?:i|we) (?:\w+ )?(?:have|got) (?:an?|plans|class|church|school|something|work|company)",
-    r"forget|cancel|scratch|pass|problem|full|packed",
-    r"swamped|slammed|taken|worst|worse|inconvenient",
-    r"doubt\w*|wish|unlikely|hardly|unfortunately|crazy|hectic|iffy|unable",
+    r"not|never|nothing|neither|nor|no good|no way|no go|doubt\w*|wish|unlikely|hardly|unable",
+    r"except|(?:any\w*|every\w*)(?: \w+)? but|besides|(?:other|rather) than|instead of",
+    r"busy|booked|tied up|unavailable|away|gone|travel\w*|vacation|conflicts?|(?<!come )out",
+    r"full|packed|swamped|slammed|taken|crazy|hectic|(?<=\* )is off|problem|unfortunately",
+    r"bad|tough|hard|tricky|rough|tight|difficult|impossible|terrible|awful|wors[et]|iffy",
+    r"inconvenient|hate|skip|avoid|forget|cancel|scratch|pass",
+    r"(?:too|a bit|a little|is|kind of|pretty|really|rather|so) (?:early|late|soon|far)",
+    r"(?:i|we)(?: both| \w+ly)? work|(?:at|have|to go to|have to|got to) work|working",
+    r"(?:i|we) (?:\w+ )?(?:have|got) (?!to\b|got\b|time|the\b)\w+",
 )
 # Negative wording with a positive meaning.
 AVAILABILITY_IDIOM = compile_phrases(

@@ -81,11 +81,15 @@ DEFERRAL = compile_phrases(
     r"(?:let me|have to|need to|want to|should) (?:talk|speak|run (?:it|that))",
     r"call (?:you )?back|get back to you|let you know|(?:decide|confirm) later",
 )
+# "Wait" and "make it" correct nothing in "let's wait" and "I won't be able to make it".
+_NOT_AFTER_VERB = "".join(
+    rf"(?<!\b{word} )"
+    for word in ("not", "never", "to", "can", "could", "will", "would", "should", "rather", "us")
+)
 CORRECTION = compile_phrases(
-    r"(?:no,? )?(?<!not )(?<!to )wait|no,? (?:actually|sorry)",
-    r"(?:actually|sorry)(?=,? (?:no|never)\b)",
-    r"i meant?|scratch that|(?<!not )(?<!can )make (?:that|it)|or rather|correction",
-    r"on (?:second|2nd) thought|(?<=, )actually",
+    rf"(?:no,? )?{_NOT_AFTER_VERB}(?:wait|make (?:that|it))|no,? (?:actually|sorry)",
+    r"(?:actually|sorry)(?=,? (?:no|never)\b)|(?<=, )actually|on (?:second|2nd) thought",
+    r"i meant?|scratch that|or rather|correction",
 )
 
 
