@@ -4,10 +4,10 @@ import { promptDismissed, selectIsPromptDismissed } from '../redux/preferencesSl
 import { selectPushPermission } from '../redux/pushSlice';
 import { requestPushPermission } from '../redux/pushThunks';
 import { selectCapabilities } from '../redux/sessionSlice';
+import { selectLastSyncedAt } from '../redux/syncStatusSelectors';
 import { Banner } from './ui/Banner';
 
 const PROMPT_NAME = 'pushPermission';
-const FALLBACK_MESSAGE = 'You only see alerts while Sunporch is open.';
 
 /**
  * Gives the reason before the system's one-time dialog, or says why pushes cannot arrive.
@@ -18,10 +18,12 @@ export function PushPermissionBanner({ isDismissible = false }) {
   const { openSystemSettings } = useExternalApps();
   const permission = useSelector(selectPushPermission);
   const { pushConnected } = useSelector(selectCapabilities);
+  // The server's capabilities are unknown until the first pull.
+  const hasPulled = useSelector((state) => selectLastSyncedAt(state) !== null);
   const isDismissed = useSelector((state) => selectIsPromptDismissed(state, PROMPT_NAME));
 
   const canRequest = pushConnected && permission === 'undetermined';
-  if (isDismissible && (isDismissed || !canRequest)) return null;
+  if (!hasPulled || (isDismissible && (isDismissed || !canRequest))) return null;
 
   if (canRequest) {
     return (
@@ -29,7 +31,7 @@ export function PushPermissionBanner({ isDismissible = false }) {
         tone="primary"
         icon="notifications-outline"
         title="Never miss a lead."
-        message="Get an alert when a homeowner calls, books or replies."
+        message="Get alerts for calls and replies."
         actionLabel="Turn on"
         onAction={() => dispatch(requestPushPermission())}
         onDismiss={isDismissible ? () => dispatch(promptDismissed(PROMPT_NAME)) : undefined}
@@ -42,7 +44,7 @@ export function PushPermissionBanner({ isDismissible = false }) {
         tone="neutral"
         icon="notifications-off-outline"
         title="Push isn’t connected for your team."
-        message={FALLBACK_MESSAGE}
+        message="You only see alerts while Sunporch is open."
       />
     );
   }
@@ -51,9 +53,8 @@ export function PushPermissionBanner({ isDismissible = false }) {
     <Banner
       icon="notifications-off-outline"
       title="Notifications are off."
-      message={FALLBACK_MESSAGE}
-      actionLabel="Open settings"
-      onAction={openSystemSettings}
+      message="Open settings to get alerts while Sunporch is closed."
+      onPress={openSystemSettings}
     />
   );
 }

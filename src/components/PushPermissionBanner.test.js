@@ -25,7 +25,7 @@ it('registers the push token once the permission is granted', async () => {
 it('opens the system settings when the permission is permanently denied', async () => {
   const { services, user } = await renderBanner('denied');
 
-  await user.press(screen.getByRole('button', { name: 'Open settings' }));
+  await user.press(screen.getByRole('button', { name: /Open settings/ }));
 
   expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
 });
@@ -35,6 +35,14 @@ it('does not ask for the permission when the server has no push gateway', async 
 
   expect(screen.getByText('Push isn’t connected for your team.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
+});
+
+it('is hidden until the first pull has returned the capabilities', async () => {
+  const state = { areRecordsLoaded: false, capabilities: { pushConnected: false } };
+
+  await renderBanner('granted', { state });
+
+  expect(screen.queryByText(/connected/)).toBeNull();
 });
 
 it('hides the dismissible variant after Dismiss', async () => {

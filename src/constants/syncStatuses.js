@@ -32,7 +32,7 @@ export const SYNC_STATUSES = {
     label: 'Couldn’t save',
     icon: 'alert-circle',
     tone: 'danger',
-    title: 'Something needs a look',
+    title: 'Needs attention',
     message: 'Your team didn’t get every change. What you typed is kept below.',
   },
 };

@@ -14,6 +14,8 @@ import { selectAreRecordsLoaded, selectNotifications } from '../../redux/selecto
 import { markNotificationsRead } from '../../redux/writes';
 import { NotificationCard } from './NotificationCard';
 
+const READ_SECTION_HEADER = { id: 'readSectionHeader' };
+
 export function NotificationsScreen({ navigation }) {
   const notifications = useSelector(selectNotifications);
   const areRecordsLoaded = useSelector(selectAreRecordsLoaded);
@@ -31,8 +33,9 @@ export function NotificationsScreen({ navigation }) {
       }
     >
       <PagedList
-        items={notifications}
-        renderItem={({ item }) => <NotificationCard notification={item} />}
+        items={buildItems(notifications)}
+        renderItem={renderItem}
+        getItemType={(item) => (item === READ_SECTION_HEADER ? 'section' : 'notification')}
         isLoading={!areRecordsLoaded}
         header={
           <>
@@ -51,6 +54,18 @@ export function NotificationsScreen({ navigation }) {
       />
     </Screen>
   );
+}
+
+function buildItems(notifications) {
+  const unread = notifications.filter((notification) => !notification.readAt);
+  const read = notifications.filter((notification) => notification.readAt);
+  const hasBothSections = unread.length > 0 && read.length > 0;
+  return hasBothSections ? [...unread, READ_SECTION_HEADER, ...read] : notifications;
+}
+
+function renderItem({ item }) {
+  if (item === READ_SECTION_HEADER) return <SectionHeader title="Read" />;
+  return <NotificationCard notification={item} />;
 }
 
 function UnreadHeader() {

@@ -18,6 +18,15 @@ it('shows an empty state', async () => {
   expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
 });
 
+it('lists an unread notification before a newer one that is read', async () => {
+  const read = buildNotification({ title: 'Alert A', readAt: new Date().toISOString() });
+  const unread = buildNotification({ title: 'Alert B', createdAt: '2020-01-01T00:00:00Z' });
+
+  await renderNotifications({ notifications: [read, unread] });
+
+  expect(screen.getAllByText(/^Alert/)[0]).toHaveTextContent('Alert B');
+});
+
 it('opens the lead of a pressed notification and queues it as read', async () => {
   const leadId = buildLead().id;
   const notification = buildNotification({ leadId });
