@@ -1,8 +1,8 @@
 const subscribeToNothing = () => () => undefined;
 
-/** The preview behaves like a phone that has denied the permission, so alerts use the banner. */
+/** Unless a test sets another permission, the preview is a phone that has denied it. */
 export const notifications = {
-  getPermission: async () => 'denied',
+  getPermission: async () => globalThis.previewPushPermission ?? 'denied',
   requestPermission: async () => 'denied',
   subscribeToPushes: subscribeToNothing,
   subscribeToTaps: subscribeToNothing,
