@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { AppText } from '../../components/ui/AppText';
 import { SPACING } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { layoutBars } from '../../lib/barChartLayout';
 import { commonStyles } from '../../styles/common';
@@ -19,7 +20,7 @@ const LABEL_HEIGHT = 18;
  */
 export function BarChart({ bars, metric, isLastBarCurrent }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { width, onLayout } = useLayoutWidth();
   const [pressedLabel, setPressedLabel] = useState(null);
 

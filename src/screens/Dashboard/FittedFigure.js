@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { TYPOGRAPHY } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLayoutWidth } from './useLayoutWidth';
 
 // The width of a bold tabular digit in the system fonts, as a fraction of the font size.
@@ -9,7 +10,7 @@ const CHARACTER_WIDTH_RATIO = 0.6;
 /** A summary card's main figure, reduced until it fits: an amount must not wrap or be truncated. */
 export function FittedFigure({ text }) {
   const { width, onLayout } = useLayoutWidth();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fittedSize = width ? width / (text.length * CHARACTER_WIDTH_RATIO * fontScale) : Infinity;
 
   return (
