@@ -10,6 +10,10 @@ export const optionalRateSchema = optionalAmount(100, RATE_MESSAGE).transform((p
 );
 export const rateSchema = optionalRateSchema.refine((rate) => rate !== null, RATE_MESSAGE);
 
+export function getCommissionRate(member, team) {
+  return member.commissionRate ?? team.defaultCommissionRate;
+}
+
 export function formatRate(rate) {
   return formatPercent(rate, PERCENT_FRACTION_DIGITS);
 }

@@ -1,6 +1,6 @@
 import { ROLE, ROLE_LABELS } from '../constants/roles';
 import { formatInlineDay, formatRelativeTime } from './formatDate';
-import { joinDetails } from './formatText';
+import { getFirstName, joinDetails } from './formatText';
 
 export function listActiveMembers(members, excludedMemberId) {
   return members.filter((member) => member.active && member.id !== excludedMemberId);
@@ -17,14 +17,14 @@ export function describeMember({ role, lastSyncedAt }, now) {
   return joinDetails([ROLE_LABELS[role], syncStatus]);
 }
 
-export function describeRemoval({ lastSyncedAt }, newOwner, now) {
+export function describeRemoval({ displayName, lastSyncedAt }, newOwner, now) {
   const syncStatus = lastSyncedAt
     ? `last synced ${formatRelativeTime(lastSyncedAt, now)}`
     : 'has never synced';
   return (
-    `${newOwner.displayName} gets their leads, open tasks and upcoming appointments. ` +
+    `${newOwner.displayName} gets the leads, open tasks and upcoming appointments. ` +
     'Past knocks and commission stay in the team’s figures.\n\n' +
-    `Their phone ${syncStatus}. Anything it hasn’t sent won’t reach the team.`
+    `${getFirstName(displayName)}’s phone ${syncStatus}. Anything it hasn’t sent won’t reach the team.`
   );
 }
 

@@ -45,6 +45,8 @@ def verify_credentials(body: SignupRequest) -> None:
     password = require_password(body)
     if body.invite_token or find_user(body.email) is None:
         return
+    # Comes first, so that sign-up cannot be used to test an active member's password.
+    reject_active_member(body)
     try:
         verify_password(body.email, password)
     except InvalidPasswordError as error:

@@ -105,6 +105,12 @@ def test_signup_rejects_user_with_active_membership(client, team, password):
     assert count_records(Team) == 1
 
 
+def test_signup_does_not_reveal_whether_password_of_active_member_matches(client, team):
+    create_account(team)
+
+    assert post_signup(client).json == post_signup(client, password="another password").json
+
+
 def test_concurrent_signups_create_one_team(app):
     responses = run_concurrently(*[lambda: post_signup(app.test_client())] * 2)
 

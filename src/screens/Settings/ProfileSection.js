@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/ui/Avatar';
+import { Badge } from '../../components/ui/Badge';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { describeWorkingHours } from '../../lib/workingHours';
-import { selectMember } from '../../redux/sessionSlice';
+import { formatRate, getCommissionRate } from '../../lib/commissionRate';
+import { selectMember, selectTeam } from '../../redux/sessionSlice';
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileSheet } from './ProfileSheet';
 
 export function ProfileSection() {
   const navigation = useNavigation();
   const member = useSelector(selectMember);
+  const team = useSelector(selectTeam);
   const profileSheet = useDisclosure();
   const passwordSheet = useDisclosure();
 
@@ -35,8 +37,14 @@ export function ProfileSection() {
           icon="time"
           tone="teal"
           title="Working hours"
-          subtitle={describeWorkingHours(member)}
+          subtitle="When callers can book you"
           onPress={() => navigation.navigate('WorkingHours')}
+        />
+        <ListRow
+          icon="cash"
+          tone="success"
+          title="Commission rate"
+          trailing={<Badge tone="success" label={formatRate(getCommissionRate(member, team))} />}
         />
       </ListGroup>
       {profileSheet.visible && <ProfileSheet member={member} onClose={profileSheet.close} />}

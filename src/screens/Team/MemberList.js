@@ -9,7 +9,8 @@ import { NextPageFooter } from '../../components/ui/NextPageFooter';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatRate } from '../../lib/commissionRate';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { formatRate, getCommissionRate } from '../../lib/commissionRate';
 import { describeMember } from '../../lib/members';
 import { selectMember, selectTeam } from '../../redux/sessionSlice';
 import { MemberActions } from './MemberActions';
@@ -49,8 +50,9 @@ export function MemberList({ query }) {
 
 function MemberRow({ member, onPress }) {
   const now = useCurrentTime();
+  const isNarrowScreen = useIsNarrowScreen();
   const isOwnMember = useSelector(selectMember).id === member.id;
-  const { defaultCommissionRate } = useSelector(selectTeam);
+  const team = useSelector(selectTeam);
 
   return (
     <ListRow
@@ -59,11 +61,11 @@ function MemberRow({ member, onPress }) {
       subtitle={isOwnMember ? 'Manager · you' : describeMember(member, now)}
       trailing={
         <Badge
-          label={formatRate(member.commissionRate ?? defaultCommissionRate)}
+          label={formatRate(getCommissionRate(member, team))}
           tone={member.commissionRate === null ? 'neutral' : 'primary'}
         />
       }
-      hasChevron
+      hasChevron={!isNarrowScreen}
       onPress={onPress}
     />
   );
