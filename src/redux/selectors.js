@@ -4,7 +4,7 @@ import {
   createStableSelector,
   selectLeadAliases,
 } from './collectionSelectors';
-import { computeChangedRecords, resolveLeadId } from './effects';
+import { resolveLeadId } from './effects';
 import { selectAppliedMutations } from './outboxSlice';
 
 function compareStrings(first, second) {
@@ -69,13 +69,6 @@ const getStageSelector = weakMapMemoize((stage) =>
 );
 
 export const selectLeadsInStage = (state, stage) => getStageSelector(stage)(state);
-
-/** Queued notes. Confirmed ones are timeline entries, which the phone does not store. */
-export const selectPendingNotes = createStableSelector(
-  [selectAppliedMutations, selectLeadAliases],
-  (mutations, leadAliases) =>
-    Object.values(computeChangedRecords('notes', {}, mutations, leadAliases)),
-);
 
 /** True while the lead's deletion is queued. */
 export const selectIsLeadDeleted = (state, leadId) =>
