@@ -71,7 +71,8 @@ def seed_sequences(demo: DemoTeam, random: Random) -> None:
         Stage.APPOINTMENT_SET: knock_sequence,
         Stage.PROPOSAL_SENT: add_sequence(demo, "After the proposal", PROPOSAL_STEPS),
     }
-    add_sequence(demo, "Check back in", QUIET_LEAD_STEPS, quiet_days=35)
+    # The worker enrolls this sequence's leads at its first run.
+    add_sequence(demo, "Check back in", QUIET_LEAD_STEPS, quiet_days=21)
     leads = db.session.scalars(
         select(Lead)
         .where(Lead.team_id == demo.team.id, Lead.stage.in_(sequences_by_stage))

@@ -17,7 +17,7 @@ from sunporch.database import db
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError
 from sunporch.messages.attempts import select_messages_with_context, start_attempts
 from sunporch.messages.channels import Channel
-from sunporch.messages.emails import build_email
+from sunporch.messages.emails import build_email, render_email_content
 from sunporch.messages.entries import update_message_entry
 from sunporch.messages.models import FailureReason, Message
 from sunporch.messages.outcomes import record_acceptance, record_failure
@@ -93,7 +93,9 @@ def build_send_function(message: Message, team: Team) -> SendFunction:
     """Bind the gateway call to plain values, because it runs in a thread with no session."""
     gateways = get_gateways()
     if message.channel is Channel.EMAIL:
-        return partial(gateways.mailer.send_email, build_email(message, team))
+        content = render_email_content(message, team)
+        # Built inside the attempt, so that an invalid header fails one message, not its batch.
+        return lambda: gateways.mailer.send_email(build_email(content))
     return partial(
         gateways.telephony.send_sms,
         message.contact_address,

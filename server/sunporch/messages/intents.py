@@ -14,17 +14,21 @@ class Intent(Enum):
     REPLY = auto()
 
 
-COURTESY_WORDS = re.compile(r"\b(?:please|pls|plz|just|now|thanks|thank you|thx|sorry)\b")
+FILLER_WORDS = re.compile(
+    r"\b(?:please|pls|plz|just|now|thanks|thank you|thx|sorry|damn|freaking|fucking)\b"
+)
+NEGATED_VERB = re.compile(
+    r"(?<!if you )\b(?:dont|do not) (?:want to )?(?:stop|remove|take|lose|forget|unsubscribe|opt)\b"
+)
 CLAUSE_SEPARATOR = re.compile(r"[.,;:!?\n–—]| - ")
 
 # These keywords count only as the whole message: "Cancel, I'm sick" is about an appointment.
-MESSAGE_KEYWORDS = {
-    Intent.OPT_OUT: re.compile(r"(?:stopall|stop|quit|end|cancel|revoke|optout|unsubscribe)+"),
-    Intent.OPT_IN: re.compile(r"start|unstop"),
-    Intent.HELP: re.compile(r"help"),
-}
+OPT_OUT_KEYWORDS = re.compile(r"(?:stop|quit|end|cancel|revoke|optout|unsubscribe)+(?:all)?")
+KEYWORD_INTENTS = {"start": Intent.OPT_IN, "unstop": Intent.OPT_IN, "help": Intent.HELP}
+
 OPT_OUT_CLAUSE = re.compile(
-    r"(?:(?:i said|no|ok|not interested|(?:can|could|will|would) you) )?stop(?: ?all| it| this)?"
+    r"(?:(?:i said|i \w+ you to|no|ok|(?:im |were )?not interested|(?:can|could|will|would) you) )?"
+    r"stop(?: ?all| it| this)?"
     r"|opt ?out|remove(?: me| us)?|(?:(?:you have|you got|this is) the )?wrong number"
 )
 
@@ -53,8 +57,8 @@ def compile_opt_out_request(channel_word: str) -> re.Pattern[str]:
         rf"(?! {time_limit}\b))"
     )
     requests = [
-        rf"(?<!dont )(?<!not )(?:stop|quit|cease) {other_verb}{gerund}{target}",
-        rf"(?<!dont )(?<!not )(?:stop|quit|cease|end|cancel|discontinue) {determiners}{noun}",
+        rf"(?:stop|quit|cease) {other_verb}{gerund}{target}",
+        rf"(?:stop|quit|cease|end|cancel|discontinue) {determiners}{noun}",
         rf"(?<!you )(?<!i )(?:dont|do not|never) (?:ever )?{other_verb}{verb}{target}",
         rf"(?:dont|do not|never) send (?:me |us )?(?:{determiners}{noun}|anything|any ?more)",
         rf"(?:dont|do not|no longer) (?:want|wish) (?:to (?:get|receive) )?{determiners}{noun}",
@@ -62,11 +66,12 @@ def compile_opt_out_request(channel_word: str) -> re.Pattern[str]:
         rf"(?:dont|do not|no longer) (?:want|wish) to be (?:{channel_word}|contact|messag)ed",
         r"(?:dont|do not|no longer) (?:want|wish) to hear from you",
         rf"no (?:more|further) (?:{noun}|{gerund})",
-        rf"(?:take|remove|delete|drop) {recipient} (?:off|from) (?:\w+ ){{0,3}}(?:lists?|database)",
-        r"take (?:me|us) off$",
+        rf"enough {determiners}{noun}",
+        rf"(?:take|get|remove|delete) {recipient} (?:off|from) (?:\w+ ){{0,3}}(?:lists?|database)",
+        r"(?:take|remove) (?:me|us) (?:off|from)(?: this)?$",
         r"(?:remove|delete|lose|forget) (?:my|our|this) (?:phone )?(?:number|info)",
         r"leave (?:me|us) alone",
-        r"(?<!dont )(?<!not )(?:unsubscribe|opt (?:me|us) out)",
+        r"(?:unsubscribe|opt (?:me|us) out)",
         rf"(?:to opt|opting) out(?:$| of {determiners}{noun})",
         r"(?:revoke|withdraw) (?:my )?consent",
     ]
@@ -86,23 +91,23 @@ def normalize_words(text: str) -> str:
     return " ".join(re.findall(r"[^\W_]+", folded_text))
 
 
-def remove_courtesy_words(words: str) -> str:
-    return " ".join(COURTESY_WORDS.sub("", words).split())
-
-
 def is_opt_out_clause(clause: str, channel: Channel) -> bool:
-    words = remove_courtesy_words(normalize_words(clause))
+    # "Don't lose my number" becomes "negated my number", which matches no request.
+    words = NEGATED_VERB.sub("negated", normalize_words(clause))
     return bool(OPT_OUT_CLAUSE.fullmatch(words) or OPT_OUT_REQUESTS[channel].search(words))
 
 
+def is_opt_out(body: str, channel: Channel) -> bool:
+    text = FILLER_WORDS.sub("", body.casefold())
+    if OPT_OUT_KEYWORDS.fullmatch(normalize_words(text).replace(" ", "")):
+        return True
+    return any(is_opt_out_clause(clause, channel) for clause in CLAUSE_SEPARATOR.split(text))
+
+
 def classify_message(body: str, channel: Channel) -> Intent:
-    letters = normalize_words(body).replace(" ", "")
-    for intent, keywords in MESSAGE_KEYWORDS.items():
-        if keywords.fullmatch(letters):
-            return intent
-    if any(is_opt_out_clause(clause, channel) for clause in CLAUSE_SEPARATOR.split(body)):
+    if is_opt_out(body, channel):
         return Intent.OPT_OUT
-    return Intent.REPLY
+    return KEYWORD_INTENTS.get(normalize_words(body), Intent.REPLY)
 
 
 def extract_email_reply(body: str) -> str:

@@ -1,11 +1,16 @@
 from email import message_from_bytes, policy
+from uuid import uuid4
 
 import pytest
+from hypothesis import given, seed, settings
+from hypothesis import strategies as st
 
 from sunporch.context import get_settings
+from sunporch.messages.emails import EmailContent, build_email
 from tests.factories.sequences import EMAIL, build_email_step, enroll_new_lead
 from tests.messaging import run_worker_pass
 
+HEADER_FRAGMENTS = ["=?utf-8?q?=0A?=", "spy@example.com", *'"\\<>,;:()é \r\n\x01']
 UNSAFE_NAMES = [
     "Luis\r\nBcc: spy@example.com",
     "Luis\u2028Bcc: spy@example.com",
@@ -80,3 +85,37 @@ def test_name_stays_text_in_html(team, rep, send_email_step):
 
     assert "Thanks,<br />&lt;img src=x&gt;{{ 7 * 7 }}" in html
     assert "<img" not in html
+
+
+@seed(1)
+@settings(deadline=None)
+@given(fragments=st.lists(st.sampled_from(HEADER_FRAGMENTS) | st.text(max_size=12), max_size=10))
+def test_no_name_changes_the_sender_address_or_adds_a_header(fragments):
+    name = "".join(fragments)
+    content = EmailContent(
+        message_id=uuid4(),
+        sender_name=f"{name} at {name}",
+        sender_address="mail@example.com",
+        recipient=EMAIL,
+        reply_to="luis@example.com",
+        subject=name,
+        unsubscribe_url="https://example.com",
+        text="Hi",
+        html="Hi",
+    )
+    email = build_email(content)
+
+    parsed_email = message_from_bytes(email.as_bytes(), policy=policy.default)
+
+    assert parsed_email.keys() == email.keys()
+    assert [sender.addr_spec for sender in parsed_email["From"].addresses] == ["mail@example.com"]
+
+
+def test_invalid_mail_from_does_not_block_texts(rep, telephony):
+    get_settings().mail_from = "not an address"
+    enroll_new_lead(rep, build_email_step(), phone=None)
+    enroll_new_lead(rep)
+
+    run_worker_pass()
+
+    assert len(telephony.sent_messages) == 1
