@@ -1,6 +1,7 @@
 import { createAccount, createLead } from '../support/api';
 import { listSentTexts, runScheduler } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { openLead } from '../support/pipeline';
 import { createUniquePhone, draftSequence } from '../support/sequences';
 import { signIn } from '../support/session';
@@ -12,14 +13,14 @@ test('a text step with no delay is sent at the next run and appears on the timel
   const lead = await createLead(account, { phone: createUniquePhone() });
   await signIn(page, account);
   await draftSequence(page, 'Welcome', 'Good to meet you');
-  await page.getByRole('button', { name: '+ First name' }).click();
-  await page.getByRole('button', { name: 'Save sequence' }).click();
+  await clickButton(page, '+ First name');
+  await clickButton(page, 'Save sequence');
   await expect(page.getByRole('button', { name: /^Welcome/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await clickButton(page, 'Back');
 
   await openLead(page, lead.name);
-  await page.getByRole('button', { name: /Start a sequence/ }).click();
-  await page.getByRole('button', { name: /Welcome/ }).click();
+  await clickButton(page, /Start a sequence/);
+  await clickButton(page, /Welcome/);
   await expect(page.getByText('Sequence started').first()).toBeVisible();
   await runScheduler(account);
 

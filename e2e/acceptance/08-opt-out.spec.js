@@ -24,7 +24,7 @@ test('STOP opts the lead out, stops the enrollment and prevents further texts', 
   await postInboundText(lead.phone, 'STOP');
   await runScheduler(account, 10);
 
-  await expect(page.getByText('They can text START to undo it.')).toBeVisible();
+  await expect(page.getByText('Only they can undo it.')).toBeVisible();
   await expect(page.getByRole('button', { name: /Welcome · They opted out/ })).toBeVisible();
   expect(await account.api.get(`/leads/${lead.id}`)).toMatchObject({ optedOutSms: true });
   expect(await listEnrollments(account, lead)).toMatchObject([{ status: 'stopped' }]);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { createAccount, createLead } from '../support/api';
 import { runScheduler } from '../support/console';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { createUniquePhone, draftSequence, listEnrollments } from '../support/sequences';
 import { signIn } from '../support/session';
 
@@ -18,9 +19,9 @@ test('a lead with no contact for 15 days is enrolled once when quietDays is 14',
   await draftSequence(page, 'Second look', 'Still thinking about solar?');
   await page.getByRole('tab', { name: 'Re-engagement' }).click();
   await page.getByLabel('Days without contact').fill('14');
-  await page.getByRole('button', { name: 'Save sequence' }).click();
+  await clickButton(page, 'Save sequence');
   await expect(page.getByText('This will reach 1 lead now')).toBeVisible();
-  await page.getByRole('button', { name: 'Save and start' }).click();
+  await clickButton(page, 'Save and start');
   await expect(page.getByRole('button', { name: /^Second look/ })).toBeVisible();
 
   await runScheduler(account);

@@ -1,13 +1,10 @@
 import { createAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 import { createSequence, openSequences } from '../support/sequences';
 import { DEMO_MANAGER, DEMO_REP, signIn } from '../support/session';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function openSequence(page, account, name) {
   await signIn(page, account);
@@ -49,7 +46,7 @@ test('editor and its sheets', async ({ page }) => {
   ]) {
     await clickButton(page, buttonName);
     await captureScreen(page, `sequence-editor-${state}`);
-    await clickButton(page, 'Close');
+    await page.getByLabel('Dismiss sheet').click({ position: { x: 8, y: 8 } });
   }
 
   await clickButton(page, /^Edit step 2/);
@@ -96,9 +93,9 @@ test('long text', async ({ page }) => {
     quietDays: 180,
     active: false,
   });
-  await openSequence(page, account, name);
+  await openSequence(page, account, /^Spring/);
   await captureScreen(page, 'sequence-editor-long-text');
 
-  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Back');
   await captureScreen(page, 'sequences-long-text');
 });

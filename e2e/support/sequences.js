@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { clickButton } from './forms';
 import { openTab } from './session';
 
 /** An opt-out on the default line binds every team, so tests must not share a number. */
@@ -31,13 +32,13 @@ export async function listEnrollments(account, lead) {
 
 export async function openSequences(page) {
   await openTab(page, 'More');
-  await page.getByRole('button', { name: /Sequences/ }).click();
+  await clickButton(page, /Sequences/);
 }
 
 /** Opens a blank editor and writes a sequence of one text with no delay. */
 export async function draftSequence(page, name, text) {
   await openSequences(page);
-  await page.getByRole('button', { name: 'New sequence' }).click();
+  await clickButton(page, 'New sequence');
   await page.getByLabel('Sequence name').fill(name);
   await page.getByLabel('Step 1 message').fill(text);
 }

@@ -21,7 +21,7 @@ export function LeadSequenceCard({ lead }) {
   return (
     <>
       {lead.optedOutSms && (
-        <Banner icon="ban" title="Opted out of texts." message="They can text START to undo it." />
+        <Banner icon="ban" title="Opted out of texts." message="Only they can undo it." />
       )}
       {lead.optedOutEmail && (
         <Banner icon="ban" title="Unsubscribed." message="Email steps are skipped." />

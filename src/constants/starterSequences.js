@@ -2,7 +2,7 @@
 export const STARTER_SEQUENCES = {
   afterKnock: {
     name: 'After the knock',
-    description: 'Turn a good chat at the door into a booked visit.',
+    description: 'Turn a good chat into a visit',
     kind: 'follow_up',
     steps: [
       {
@@ -25,7 +25,7 @@ export const STARTER_SEQUENCES = {
   },
   afterProposal: {
     name: 'After the proposal',
-    description: 'Answer doubts while the numbers are fresh.',
+    description: 'Answer doubts while it’s fresh',
     kind: 'follow_up',
     steps: [
       {
@@ -43,7 +43,7 @@ export const STARTER_SEQUENCES = {
   },
   quietLeads: {
     name: 'Check back in',
-    description: 'Reach leads you haven’t heard from in 30 days.',
+    description: 'For leads quiet for 30 days',
     kind: 're_engagement',
     quietDays: 30,
     steps: [

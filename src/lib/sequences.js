@@ -8,6 +8,7 @@ import { joinDetails } from './formatText';
 /** @typedef {import('../api/sequencesApi').Sequence} Sequence */
 
 const HOURS_PER_DAY = 24;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function formatDelay(delayHours) {
   if (delayHours === 0) {
@@ -24,7 +25,8 @@ export function describeDelay(delayHours) {
 
 /** @param {Sequence} sequence */
 export function describeSequence({ kind, steps }) {
-  return joinDetails([SEQUENCE_KINDS[kind].label, formatCount(steps.length, 'step')]);
+  const stepCount = formatCount(steps.length, 'step').replace(' ', NO_BREAK_SPACE);
+  return joinDetails([SEQUENCE_KINDS[kind].label, stepCount]);
 }
 
 /** @param {Enrollment} enrollment An active enrollment. */

@@ -43,7 +43,6 @@ function DraftEditor({ draft }) {
       <View style={styles.inputRow}>
         <TextField
           label="Text message"
-          placeholder="Text message"
           isLabelHidden
           multiline
           maxLength={MAX_BODY_LENGTHS.sms}

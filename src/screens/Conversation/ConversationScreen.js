@@ -10,6 +10,7 @@ import { getLeadTitle } from '../../lib/lead';
 import { formatPhone } from '../../lib/phone';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { useMarkRepliesRead } from './useMarkRepliesRead';
 import { useTextDraft } from './useTextDraft';
 
 export function ConversationScreen({ route }) {
@@ -28,6 +29,7 @@ export function ConversationScreen({ route }) {
 function Conversation({ lead }) {
   const { openDialer } = useExternalApps();
   const draft = useTextDraft(lead.id);
+  useMarkRepliesRead(lead.id);
 
   return (
     <Screen

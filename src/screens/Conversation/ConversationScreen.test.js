@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildLead, buildPage } from '../../../test/factories';
+import { buildLead, buildNotification, buildPage } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
 import { buildMessage } from '../../../test/messagingFactories';
 import { renderScreen } from '../../../test/renderScreen';
@@ -8,10 +8,15 @@ import { ConversationScreen } from './ConversationScreen';
 
 const SEND_ROUTE = 'POST /leads/:id/messages';
 
-function renderConversation({ messages = [], lead = buildLead(), sendResponse = buildMessage() }) {
+function renderConversation({
+  messages = [],
+  notifications = [],
+  lead = buildLead(),
+  sendResponse = buildMessage(),
+}) {
   return renderScreen(ConversationScreen, {
     params: { leadId: lead.id },
-    state: { leads: [lead] },
+    state: { leads: [lead], notifications },
     routes: { 'GET /leads/:id/messages': buildPage(messages), [SEND_ROUTE]: sendResponse },
   });
 }
@@ -41,6 +46,17 @@ describe('ConversationScreen', () => {
     await renderConversation({});
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  it('marks only the reply alerts of this lead as read', async () => {
+    const lead = buildLead();
+    const replyAlert = buildNotification({ kind: 'reply', leadId: lead.id });
+    const notifications = [replyAlert, buildNotification({ kind: 'reply', leadId: 'other-lead' })];
+
+    const { store } = await renderConversation({ lead, notifications });
+
+    await screen.findByText('No messages yet');
+    expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [replyAlert.id] } }]);
   });
 
   it('sends the draft and clears it', async () => {

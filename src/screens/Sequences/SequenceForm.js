@@ -1,5 +1,5 @@
 import { Controller, useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/ui/Button';
 import { FormError } from '../../components/ui/FormError';
@@ -58,7 +58,7 @@ function NameField({ control }) {
       control={control}
       name="name"
       label="Sequence name"
-      placeholder="Sequence name"
+      inputStyle={styles.nameInput}
       isLabelHidden
       returnKeyType="done"
       trailing={
@@ -118,3 +118,7 @@ function PostalAddressField({ control }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  nameInput: { fontWeight: '700' },
+});

@@ -4,10 +4,12 @@ import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { Divider } from '../../components/ui/Divider';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { IconButton } from '../../components/ui/IconButton';
 import { TextButton } from '../../components/ui/TextButton';
 import { Touchable } from '../../components/ui/Touchable';
-import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { FIRST_NAME, REP_NAME } from '../../lib/messageTemplates';
 import { commonStyles } from '../../styles/common';
 import { StepHeading } from './StepHeading';
@@ -65,12 +67,23 @@ export function StepCard({ form, index, isSelected, isEditing, onEdit, menu }) {
 
 function StepToolbar({ step, onInsert }) {
   const preview = useDisclosure();
+  const isNarrowScreen = useIsNarrowScreen();
+  const previewProps = { label: 'Preview', onPress: () => preview.open() };
 
   return (
     <View style={commonStyles.wrap}>
       <Chip label="+ First name" onPress={() => onInsert(FIRST_NAME)} />
       <Chip label="+ Rep name" onPress={() => onInsert(REP_NAME)} />
-      <TextButton label="Preview" onPress={() => preview.open()} style={styles.previewButton} />
+      {isNarrowScreen ? (
+        <IconButton
+          {...previewProps}
+          variant="plain"
+          icon="eye-outline"
+          style={styles.previewIcon}
+        />
+      ) : (
+        <TextButton {...previewProps} style={styles.previewLink} />
+      )}
       <StepPreviewSheet visible={preview.visible} onClose={preview.close} step={step} />
     </View>
   );
@@ -78,5 +91,6 @@ function StepToolbar({ step, onInsert }) {
 
 const styles = StyleSheet.create({
   template: { minHeight: MIN_TOUCH_SIZE },
-  previewButton: { marginLeft: 'auto' },
+  previewLink: { marginLeft: 'auto' },
+  previewIcon: { marginLeft: 'auto', marginRight: -SPACING.sm },
 });
