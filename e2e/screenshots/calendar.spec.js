@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAccount, createLead } from '../support/api';
 import { getLocalTimestamp } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 import { DEMO_MANAGER, openTab, signIn } from '../support/session';
@@ -21,8 +22,6 @@ const LONG_TEXT_VISITS = [
   },
   { time: '18:00', name: '', address: '77 Saguaro Way', status: 'cancelled' },
 ];
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openCalendar(page, visits) {
   const account = await createAccount();
@@ -76,19 +75,19 @@ test('calendar and appointment form of a new team', async ({ page }) => {
   await expect(page.getByText('Choose a lead')).toBeVisible();
   await clickButton(page, 'Book appointment');
   await captureScreen(page, 'appointment-form-invalid');
-  await clickButton(page, 'Choose a lead');
+  await clickButton(page, /^Choose a lead/);
   await captureScreen(page, 'lead-picker-empty');
 });
 
 test('appointment form', async ({ page }) => {
   await openCalendar(page, VISITS);
   await clickButton(page, 'New appointment');
-  await clickButton(page, 'Choose a lead');
+  await clickButton(page, /^Choose a lead/);
   await captureScreen(page, 'lead-picker');
   await page.getByLabel('Search leads').fill('Zelda');
   await captureScreen(page, 'lead-picker-no-results');
   await page.getByLabel('Search leads').fill('Omar');
-  await clickButton(page.getByRole('dialog'), 'Omar Reyes');
+  await clickButton(page.getByRole('dialog'), /Omar Reyes/);
   await captureScreen(page, 'appointment-form');
 });
 

@@ -32,19 +32,26 @@ const STATUS_ACTIONS = {
 
 /** `sheet` is a useDisclosure result whose value is the appointment. */
 export function AppointmentSheet({ sheet, hasLeadActions = true }) {
-  const appointment = sheet.value;
-  const { lead } = useLead(appointment?.leadId);
+  return sheet.visible ? (
+    <AppointmentActions
+      appointment={sheet.value}
+      hasLeadActions={hasLeadActions}
+      onClose={sheet.close}
+    />
+  ) : null;
+}
+
+function AppointmentActions({ appointment, hasLeadActions, onClose }) {
+  const { lead } = useLead(appointment.leadId);
   const leadActions = useLeadActions(hasLeadActions ? lead : undefined);
   const appointmentActions = useAppointmentActions(appointment);
 
   return (
     <ActionSheet
-      visible={sheet.visible}
-      onClose={sheet.close}
+      visible
+      onClose={onClose}
       title={getAppointmentTitle(lead)}
-      subtitle={
-        appointment && `${formatDayAndTime(appointment.start)} – ${formatTime(appointment.end)}`
-      }
+      subtitle={`${formatDayAndTime(appointment.start)} – ${formatTime(appointment.end)}`}
       actions={[...leadActions, ...appointmentActions]}
     />
   );
@@ -76,9 +83,6 @@ function useAppointmentActions(appointment) {
   const navigation = useNavigation();
   const runAction = useAction();
   const now = useCurrentTime();
-  if (!appointment) {
-    return [];
-  }
 
   function changeStatus(status, toast) {
     return runAction(() => dispatch(updateAppointment(appointment.id, { status })), toast);

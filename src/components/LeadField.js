@@ -13,9 +13,17 @@ import { ListRow } from './ui/ListRow';
 /** The `leadId` field of a form. With `isFixed`, it links to the lead instead of changing it. */
 export function LeadField({ control, isOptional = false, isFixed = false }) {
   const { field, fieldState } = useController({ control, name: 'leadId' });
-  const { lead } = useLead(field.value);
+  const { lead, error } = useLead(field.value);
   const picker = useDisclosure();
   const openPicker = () => picker.open();
+  // A lead that merged into a teammate's cannot be read, but its id still reaches that teammate.
+  const placeholder = field.value
+    ? { icon: 'person', title: 'Selected lead', subtitle: error?.message }
+    : {
+        icon: 'person-add',
+        title: 'Choose a lead',
+        subtitle: isOptional ? 'Optional' : 'Who are you visiting?',
+      };
 
   function selectLead(leadId) {
     picker.close();
@@ -31,12 +39,7 @@ export function LeadField({ control, isOptional = false, isFixed = false }) {
         {lead ? (
           <LeadRow lead={lead} onPress={openPicker} />
         ) : (
-          <ListRow
-            icon="person-add"
-            title="Choose a lead"
-            subtitle={isOptional ? 'Optional' : 'Who are you visiting?'}
-            onPress={openPicker}
-          />
+          <ListRow {...placeholder} onPress={openPicker} />
         )}
       </ListGroup>
       <FieldMessage error={fieldState.error?.message} />

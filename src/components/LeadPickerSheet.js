@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { formatNumber } from '../lib/formatNumber';
+import { getPageItems } from '../api/baseApi';
+import { useListLeadsInfiniteQuery } from '../api/leadsApi';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { searchLeads } from '../lib/leadSearch';
 import { selectLeads } from '../redux/selectors';
+import { selectIsManager, selectMember } from '../redux/sessionSlice';
 import { LeadRow } from './LeadRow';
 import { AppText } from './ui/AppText';
 import { EmptyState } from './ui/EmptyState';
@@ -14,10 +17,9 @@ import { Sheet } from './ui/Sheet';
 
 const MAX_VISIBLE_LEADS = 6;
 
-/** Searches the leads on the phone. `onSelect` receives the lead's id, or null for "No lead". */
+/** `onSelect` receives the lead's id, or null for "No lead". */
 export function LeadPickerSheet({ visible, canClear, onSelect, onClose }) {
   const navigation = useNavigation();
-  const leads = useSelector(selectLeads);
 
   function addLead() {
     onClose();
@@ -26,26 +28,32 @@ export function LeadPickerSheet({ visible, canClear, onSelect, onClose }) {
 
   return (
     <Sheet visible={visible} onClose={onClose} title="Which lead?" icon="person">
-      {leads.length > 0 ? (
-        <LeadSearch leads={leads} canClear={canClear} onSelect={onSelect} />
-      ) : (
-        <EmptyState
-          isCompact
-          icon="people"
-          title="No leads yet"
-          message="Everyone who answers the door shows up here."
-          actionLabel="Add a lead"
-          onAction={addLead}
-        />
-      )}
+      <LeadChoices canClear={canClear} onSelect={onSelect} onAddLead={addLead} />
     </Sheet>
   );
 }
 
-function LeadSearch({ leads, canClear, onSelect }) {
+/** Returns the matching leads on the phone. For a manager, teammates' leads follow them. */
+function useMatchingLeads(query) {
+  const ownLeads = useSelector(selectLeads);
+  const memberId = useSelector((state) => selectMember(state)?.id);
+  const isManager = useSelector(selectIsManager);
+  const teamQuery = useListLeadsInfiniteQuery(
+    { scope: 'team', q: useDebouncedValue(query) },
+    { skip: !isManager },
+  );
+  const teammateLeads = getPageItems(teamQuery.currentData).filter(
+    (lead) => lead.ownerId !== memberId,
+  );
+  return {
+    matches: [...searchLeads(ownLeads, query), ...teammateLeads],
+    isSearching: teamQuery.isFetching,
+  };
+}
+
+function LeadChoices({ canClear, onSelect, onAddLead }) {
   const [query, setQuery] = useState('');
-  const matches = searchLeads(leads, query);
-  const hiddenCount = matches.length - MAX_VISIBLE_LEADS;
+  const { matches, isSearching } = useMatchingLeads(query);
 
   return (
     <>
@@ -63,17 +71,24 @@ function LeadSearch({ leads, canClear, onSelect }) {
           <LeadRow key={lead.id} lead={lead} onPress={() => onSelect(lead.id)} />
         ))}
       </View>
-      {hiddenCount > 0 && (
+      {matches.length > MAX_VISIBLE_LEADS && (
         <AppText variant="secondary" align="center">
-          Search to find {formatNumber(hiddenCount)} more
+          Search to find more
         </AppText>
       )}
-      {matches.length === 0 && (
+      {matches.length === 0 && !isSearching && (
         <EmptyState
           isCompact
           icon="search"
-          title="No matching leads"
-          message="Try part of a name, a street or a phone number."
+          title={query ? 'No matching leads' : 'No leads yet'}
+          message={
+            query
+              ? 'Try part of a name, a street or a phone number.'
+              : 'Everyone who answers the door shows up here.'
+          }
+          actionLabel="Add a lead"
+          actionVariant="tinted"
+          onAction={onAddLead}
         />
       )}
     </>

@@ -88,8 +88,8 @@ def seed_past_visits(member: Member, leads: list[Lead], random: Random) -> None:
         if starts := [
             start for start in free_starts if earliest < start < latest - DEFAULT_DURATION
         ]:
-            free_starts.remove(starts[-1])
-            appointment = seed_visit(lead, starts[-1])
+            appointment = seed_visit(lead, random.choice(starts[-4:]))
+            free_starts.remove(appointment.start)
             update_status(member, appointment, status, appointment.end)
 
 

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { filterAppointmentsByDate, isUpcoming } from '../../lib/appointments';
 import { getDateKey, getWeekDates } from '../../lib/calendarDates';
 import { formatLongDate } from '../../lib/formatDate';
@@ -9,6 +10,7 @@ import { NowLine } from './NowLine';
 
 /** The appointments of the selected day or week. */
 export function Agenda({ appointments, view, selectedDate, now, onBook, onOpenAppointment }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const isWeek = view === 'week';
   const days = (isWeek ? getWeekDates(selectedDate) : [selectedDate])
     .map((date) => ({
@@ -22,6 +24,7 @@ export function Agenda({ appointments, view, selectedDate, now, onBook, onOpenAp
     return (
       <EmptyState
         icon="calendar"
+        isCompact={isNarrowScreen}
         title={isWeek ? 'Nothing booked this week' : 'Nothing booked this day'}
         message="Visits that you or the call agent book show up here."
         actionLabel="Book appointment"

@@ -78,6 +78,7 @@ function AppointmentForm({ header, appointment, leadId, date }) {
           onChange={startField.onChange}
         />
       </ListGroup>
+      <SectionHeader title="Length" />
       <SegmentedControl
         options={DURATION_OPTIONS}
         value={durationField.value}

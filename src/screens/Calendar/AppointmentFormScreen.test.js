@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { freezeDate } from '../../../test/clock';
 import { buildAppointment, buildLead, buildMember, buildPage } from '../../../test/factories';
+import { buildErrorResponse } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
 import { AppointmentFormScreen } from './AppointmentFormScreen';
@@ -56,6 +57,26 @@ describe('AppointmentFormScreen', () => {
     await pressButton('Book appointment');
 
     expect(getQueuedRequests(store)[0].body.leadId).toBe(otherLead.id);
+  });
+
+  it('offers a manager the leads of teammates', async () => {
+    const routes = {
+      'GET /leads': buildPage([buildLead({ name: 'Omar Reyes', ownerId: 'teammate-id' })]),
+    };
+    const { pressButton } = await renderForm({}, { routes });
+
+    await pressButton(/^Choose a lead/);
+
+    expect(await screen.findByText('Omar Reyes')).toBeOnTheScreen();
+  });
+
+  it('names the owner of a lead that merged into a teammate’s', async () => {
+    const message = 'That lead belongs to Luis Ortega.';
+    const routes = { 'GET /leads/:id': () => buildErrorResponse(403, { message }) };
+
+    await renderForm({ leadId: 'merged-lead-id' }, { routes });
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
   it('combines the picked date, a free time and the duration', async () => {

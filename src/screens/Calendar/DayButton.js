@@ -22,7 +22,7 @@ export function DayButton({ date, appointmentCount, isSelected, isToday, onPress
       accessibilityLabel={`${formatLongDate(date)}, ${formatCount(appointmentCount, 'appointment')}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, isToday && styles.today]}
+      style={[styles.button, isToday && styles.today, isSelected && styles.selected]}
     >
       {isSelected && <LinearGradient colors={gradients.summary} style={StyleSheet.absoluteFill} />}
       <AppText variant="caption" color={isSelected ? 'onSummarySecondary' : unselectedColor}>
@@ -50,5 +50,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   dot: { backgroundColor: colors.accent, borderRadius: RADIUS.pill, width: DOT_SIZE },
   dots: { flexDirection: 'row', gap: 2, height: DOT_SIZE, marginTop: 2 },
+  selected: { outlineColor: tones.primary.border, outlineStyle: 'solid', outlineWidth: 1 },
   today: { backgroundColor: tones.primary.fill },
 }));

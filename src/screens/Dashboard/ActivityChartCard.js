@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { buildChartBars, isHourlySeries, METRICS } from '../../lib/dashboardMetrics';
 import { BarChart } from './BarChart';
 import { MetricCard } from './MetricCard';
 
 const METRIC_KEYS = ['knockCount', 'leadCount', 'appointmentCount', 'signedCount', 'commission'];
 
-export function ActivityChartCard({ timeSeries }) {
-  const [metricKey, setMetricKey] = useState('knockCount');
+export function ActivityChartCard({ timeSeries, metricKey, onChangeMetric }) {
   const isHourly = isHourlySeries(timeSeries);
 
   return (
@@ -15,7 +13,7 @@ export function ActivityChartCard({ timeSeries }) {
       menuTitle="Chart"
       metricKeys={METRIC_KEYS}
       metricKey={metricKey}
-      onChangeMetric={setMetricKey}
+      onChangeMetric={onChangeMetric}
     >
       <BarChart
         bars={buildChartBars(timeSeries, metricKey)}

@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 import { layoutBars } from '../../lib/barChartLayout';
+import { joinDetails } from '../../lib/formatText';
 import { commonStyles } from '../../styles/common';
 import { useLayoutWidth } from './useLayoutWidth';
 
@@ -26,7 +27,8 @@ export function BarChart({ bars, metric, isLastBarCurrent }) {
 
   const shapes = layoutBars(bars, { width, height: PLOT_HEIGHT });
   const areBarsLabelled = width / bars.length >= LABEL_WIDTH * fontScale;
-  const selectedBar = bars.find((bar) => bar.label === pressedLabel) ?? findHighestBar(bars);
+  const highestBar = findHighestBar(bars);
+  const selectedBar = bars.find((bar) => bar.label === pressedLabel) ?? highestBar;
   const currentBar = isLastBarCurrent ? bars[bars.length - 1] : undefined;
   const accentBar = areBarsLabelled ? currentBar : selectedBar;
   const description = bars
@@ -41,7 +43,9 @@ export function BarChart({ bars, metric, isLastBarCurrent }) {
       onLayout={onLayout}
     >
       <View style={{ minHeight: LABEL_HEIGHT * fontScale + SPACING.xs }}>
-        {!areBarsLabelled && <Readout bar={selectedBar} metric={metric} />}
+        {!areBarsLabelled && (
+          <Readout bar={selectedBar} isHighest={selectedBar === highestBar} metric={metric} />
+        )}
       </View>
       <View>
         <Svg width={width} height={PLOT_HEIGHT}>
@@ -83,16 +87,16 @@ function findHighestBar(bars) {
   return maxValue > 0 ? bars.find((bar) => bar.value === maxValue) : undefined;
 }
 
-function Readout({ bar, metric }) {
+function Readout({ bar, isHighest, metric }) {
   if (!bar) {
     return <AppText variant="secondary">Nothing in this period yet</AppText>;
   }
   return (
     <AppText variant="secondary">
+      {`${joinDetails([isHighest && 'Best', bar.label])}: `}
       <AppText variant="secondaryStrong" color="text">
         {metric.formatValue(bar.value)}
       </AppText>
-      {` · ${bar.label}`}
     </AppText>
   );
 }

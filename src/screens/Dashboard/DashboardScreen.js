@@ -25,6 +25,9 @@ export function DashboardScreen() {
   const refresh = useRefresh();
   const [period, setPeriod] = useState('7d');
   const [isTeamChosen, setIsTeamChosen] = useState(true);
+  // The cards unmount while another period loads, so their selections are held here.
+  const [chartMetricKey, setChartMetricKey] = useState('knockCount');
+  const [sortMetricKey, setSortMetricKey] = useState('knockCount');
   const isTeam = isManager && isTeamChosen;
   const filter = { period, scope: isTeam ? 'team' : 'own' };
   const query = useGetDashboardQuery(filter);
@@ -54,9 +57,17 @@ export function DashboardScreen() {
           <>
             <CommissionCard dashboard={dashboard} filter={filter} />
             <MetricGrid dashboard={dashboard} filter={filter} />
-            <ActivityChartCard timeSeries={dashboard.timeSeries} />
+            <ActivityChartCard
+              timeSeries={dashboard.timeSeries}
+              metricKey={chartMetricKey}
+              onChangeMetric={setChartMetricKey}
+            />
             {dashboard.repMetrics.length > 1 && (
-              <RepBreakdownCard repMetrics={dashboard.repMetrics} />
+              <RepBreakdownCard
+                repMetrics={dashboard.repMetrics}
+                metricKey={sortMetricKey}
+                onChangeMetric={setSortMetricKey}
+              />
             )}
             <FunnelCard dashboard={dashboard} />
           </>

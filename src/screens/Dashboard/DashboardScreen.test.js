@@ -116,13 +116,23 @@ describe('DashboardScreen', () => {
     expect(screen.getByText('$3.1K')).toBeOnTheScreen();
   });
 
+  it('retains the charted metric when the period changes', async () => {
+    const { user } = await renderDashboard();
+    await user.press(screen.getByRole('button', { name: 'Chart: Knocks' }));
+    await user.press(screen.getByRole('radio', { name: 'Leads' }));
+
+    await user.press(screen.getByRole('tab', { name: '30 days' }));
+
+    expect(await screen.findByRole('button', { name: 'Chart: Leads' })).toBeOnTheScreen();
+  });
+
   it('shows the value of a pressed bar in the 30-day chart', async () => {
     const timeSeries = buildDailySeries(30, { 28: { knockCount: 12 }, 29: { knockCount: 40 } });
     const { user } = await renderDashboard({ timeSeries });
 
     await user.press(screen.getByLabelText('Thu, Jan 7'));
 
-    expect(screen.getByText('12 · Thu, Jan 7')).toBeOnTheScreen();
+    expect(screen.getByText('Thu, Jan 7: 12')).toBeOnTheScreen();
   });
 
   it.each([

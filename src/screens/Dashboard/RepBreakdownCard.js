@@ -9,9 +9,8 @@ import { MetricCard } from './MetricCard';
 
 const COLLAPSED_ROW_COUNT = 6;
 
-export function RepBreakdownCard({ repMetrics }) {
+export function RepBreakdownCard({ repMetrics, metricKey, onChangeMetric }) {
   const navigation = useNavigation();
-  const [metricKey, setMetricKey] = useState('knockCount');
   const [isExpanded, setIsExpanded] = useState(false);
   const rankedReps = rankReps(repMetrics, metricKey);
   const values = rankedReps.map((rep) => rep[metricKey] ?? 0);
@@ -22,7 +21,7 @@ export function RepBreakdownCard({ repMetrics }) {
       menuTitle="Sort reps by"
       metricKeys={Object.keys(METRICS)}
       metricKey={metricKey}
-      onChangeMetric={setMetricKey}
+      onChangeMetric={onChangeMetric}
     >
       {(isExpanded ? rankedReps : rankedReps.slice(0, COLLAPSED_ROW_COUNT)).map((rep, index) => (
         <Touchable

@@ -60,7 +60,10 @@ function TaskForm({ task, leadId }) {
         name="title"
         label="What needs doing?"
         placeholder="Type it, or pick one below"
+        hint={task?.note}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
       {!task && (
         <ChipGroup
