@@ -57,6 +57,7 @@ const SIGNED_IN_ROUTES = [
 
 export const SIGNED_OUT_ROUTES = authRoutes;
 export const STACK_ROUTES = SIGNED_IN_ROUTES.filter((route) => !(route.name in TAB_ICONS));
-export const TAB_ROUTES = Object.entries(TAB_ICONS).flatMap(([name, icon]) =>
-  SIGNED_IN_ROUTES.filter((route) => route.name === name).map((route) => ({ ...route, icon })),
-);
+export const TAB_ROUTES = Object.entries(TAB_ICONS).map(([name, icon]) => ({
+  ...SIGNED_IN_ROUTES.find((route) => route.name === name),
+  icon,
+}));
