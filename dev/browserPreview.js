@@ -1,7 +1,12 @@
 import { TextInput } from 'react-native';
 
-// Inputs draw their own focus border, and a phone's scroll indicators take no room.
-const PHONE_STYLES = 'input, textarea { outline: none; } * { scrollbar-width: none; }';
+// On a phone, inputs have no focus ring, a multiline input grows with its text, and scroll
+// indicators take no room.
+const PHONE_STYLES = `
+  input, textarea { outline: none; }
+  textarea { field-sizing: content; }
+  * { scrollbar-width: none; }
+`;
 
 /** Covers the differences between react-native-web and React Native that the app runs into. */
 export function configureBrowserPreview() {

@@ -57,6 +57,7 @@ test('moving a deal', async ({ page, context }) => {
   await createLead(account, LONG_LEAD_FIELDS);
   const { name } = await createLead(account, { systemKw: 8.4 });
   await openBoard(page, account);
+  await captureScreen(page, 'pipeline-long-text');
 
   await startCardDrag(page, name);
   await hoverStageTarget(page, 'Appointment Set');

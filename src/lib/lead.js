@@ -1,5 +1,6 @@
 import { CLOSED_STAGES, SIGNED_STAGES, STAGE } from '../constants/stages';
 import { getStreetLine } from './address';
+import { getCommissionRate } from './commissionRate';
 import { getCalendarDayDifference } from './formatDate';
 import { formatPhone } from './phone';
 
@@ -36,7 +37,7 @@ export function isSigningWithoutValue(lead, stage) {
  */
 export function calculateCommission(lead, member, team) {
   if (lead.dealValue === null || getPayeeId(lead) !== member.id) return null;
-  const rate = member.commissionRate ?? team.defaultCommissionRate;
+  const rate = getCommissionRate(member, team);
   // Integer factors keep a half cent exact, so that it rounds up.
   const scaledCents = Math.round(lead.dealValue * 100) * Math.round(rate * RATE_SCALE);
   return Math.round(scaledCents / RATE_SCALE) / 100;

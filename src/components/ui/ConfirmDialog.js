@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useToastDismissal } from '../../hooks/useToast';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ export function ConfirmDialog({
 }) {
   const styles = useStyles();
   useBackButton(onCancel);
+  useToastDismissal();
 
   return (
     <Animated.View

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { DISCARD_CONFIRMATION, useConfirm } from '../../hooks/useConfirm';
+import { useToastDismissal } from '../../hooks/useToast';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { SheetHeader } from './SheetHeader';
@@ -54,6 +55,7 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
   }
 
   useBackButton(requestClose);
+  useToastDismissal();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -132,7 +134,12 @@ function SheetBackdrop({ onPress, style, ...backdropProps }) {
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
-  background: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
   handle: { width: 44, height: 5, backgroundColor: tones.neutral.border },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 }));

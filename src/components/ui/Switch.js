@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ const THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 export function Switch({ label, value, onValueChange, isLabelVisible = false, disabled, style }) {
   const styles = useStyles();
   const haptics = useHaptics();
+  const isNarrowScreen = useIsNarrowScreen();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
@@ -32,9 +34,11 @@ export function Switch({ label, value, onValueChange, isLabelVisible = false, di
       aria-checked={value}
       disabled={disabled}
       onPress={toggleValue}
-      style={[commonStyles.row, styles.control, style]}
+      style={[commonStyles.row, styles.control, isNarrowScreen && styles.stackedControl, style]}
     >
-      {isLabelVisible && <AppText variant="secondary">{label}</AppText>}
+      {isLabelVisible && (
+        <AppText variant={isNarrowScreen ? 'caption' : 'secondary'}>{label}</AppText>
+      )}
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -44,6 +48,12 @@ export function Switch({ label, value, onValueChange, isLabelVisible = false, di
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   control: { gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+  stackedControl: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+  },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

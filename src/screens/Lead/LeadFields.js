@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Switch } from '../../components/ui/Switch';
 import {
@@ -11,8 +12,9 @@ import {
 } from '../../constants/inputProps';
 import { SPACING } from '../../constants/theme';
 import { commonStyles } from '../../styles/common';
+import { DuplicateLeadBanner } from './DuplicateLeadBanner';
 
-export function LeadFields({ form }) {
+export function LeadFields({ form, isNewLead }) {
   const { control, setFocus } = form;
   const { field: consentField } = useController({ control, name: 'smsConsent' });
 
@@ -26,6 +28,7 @@ export function LeadFields({ form }) {
         onNext={() => setFocus('name')}
         {...ADDRESS_INPUT_PROPS}
       />
+      {isNewLead && <DuplicateLeadBanner control={control} />}
       <FormTextField
         control={control}
         name="name"
@@ -60,7 +63,8 @@ export function LeadFields({ form }) {
         <FormTextField
           control={control}
           name="dealValue"
-          label="Deal value ($)"
+          label="Deal value"
+          placeholder="$"
           icon="cash-outline"
           onNext={() => setFocus('systemKw')}
           style={commonStyles.fill}
@@ -69,7 +73,8 @@ export function LeadFields({ form }) {
         <FormTextField
           control={control}
           name="systemKw"
-          label="System (kW)"
+          label="System size"
+          trailing={<AppText variant="secondary">kW</AppText>}
           icon="flash-outline"
           returnKeyType="done"
           style={commonStyles.fill}

@@ -12,7 +12,6 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { buildLeadFormValues, getChangedFields, getLeadFormSchema } from '../../lib/leadForm';
 import { createLead, updateLead } from '../../redux/writes';
 import { commonStyles } from '../../styles/common';
-import { DuplicateLeadBanner } from './DuplicateLeadBanner';
 import { LeadFields } from './LeadFields';
 import { LeadLoader } from './LeadLoader';
 
@@ -69,8 +68,7 @@ function LeadForm({ lead }) {
       }
     >
       <FormError form={form} />
-      {!lead && <DuplicateLeadBanner control={form.control} />}
-      <LeadFields form={form} />
+      <LeadFields form={form} isNewLead={!lead} />
     </FormScreen>
   );
 }

@@ -23,7 +23,7 @@ it('adds a lead and opens it', async () => {
   await submitValues(user, {
     Address: '12 Oak St',
     Phone: '480-555-0117',
-    'Deal value ($)': '$30,000',
+    'Deal value': '$30,000',
   });
 
   const [{ body }] = getQueuedRequests(store);
@@ -40,7 +40,7 @@ it.each([
   ['Address', ' ', 'Enter the address.'],
   ['Phone', '555', 'Enter a phone number with its area code.'],
   ['Email', 'dana@', 'Enter an email like name@example.com.'],
-  ['System (kW)', 'big', 'Enter a size like 8.4.'],
+  ['System size', 'big', 'Enter a size like 8.4.'],
 ])('rejects %s %p', async (label, text, expectedMessage) => {
   const { store, user } = await renderScreen(LeadFormScreen);
 

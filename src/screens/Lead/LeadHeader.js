@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import { QueuedBadge } from '../../components/QueuedBadge';
 import { ActionSheet } from '../../components/ui/ActionSheet';
-import { Badge } from '../../components/ui/Badge';
 import { IconButton } from '../../components/ui/IconButton';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { STAGE } from '../../constants/stages';
@@ -50,7 +50,7 @@ export function LeadHeader({ lead, onChangeStage, onMarkLost }) {
   return (
     <>
       <StackHeader>
-        {lead.isPending && <Badge icon="cloud-upload-outline" label="Queued" />}
+        {lead.isPending && <QueuedBadge />}
         <IconButton
           icon="create-outline"
           label="Edit lead"

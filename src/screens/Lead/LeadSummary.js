@@ -4,9 +4,8 @@ import { AppText } from '../../components/ui/AppText';
 import { SummaryCard } from '../../components/ui/SummaryCard';
 import { SummaryFigure } from '../../components/ui/SummaryFigure';
 import { SPACING } from '../../constants/theme';
-import { getShortAddress } from '../../lib/address';
+import { getShortAddress, splitAddress } from '../../lib/address';
 import { MISSING_VALUE, formatCurrency, formatKilowatts } from '../../lib/formatNumber';
-import { joinDetails } from '../../lib/formatText';
 import { calculateCommission, getLeadTitle } from '../../lib/lead';
 import { formatPhone } from '../../lib/phone';
 import { selectMemberById } from '../../redux/selectors';
@@ -22,10 +21,9 @@ export function LeadSummary({ lead, onChangeStage }) {
   const member = useSelector(selectMember);
   const team = useSelector(selectTeam);
   const owner = useSelector((state) => selectMemberById(state, lead.ownerId));
-  const contactLines = [
-    getShortAddress(lead.address),
-    joinDetails([formatPhone(lead.phone), lead.email]),
-  ].filter(Boolean);
+  // Without a name, the title is the street line.
+  const address = lead.name ? getShortAddress(lead.address) : splitAddress(lead.address).locality;
+  const contactDetails = [address, formatPhone(lead.phone), lead.email].filter(Boolean);
 
   return (
     <SummaryCard style={styles.card}>
@@ -33,11 +31,19 @@ export function LeadSummary({ lead, onChangeStage }) {
         <AppText role="heading" variant="metric" color="onSummary" numberOfLines={3}>
           {getLeadTitle(lead)}
         </AppText>
-        {contactLines.map((line) => (
-          <AppText key={line} selectable variant="secondary" color="onSummarySecondary">
-            {line}
-          </AppText>
-        ))}
+        <View style={[commonStyles.wrap, styles.contactDetails]}>
+          {contactDetails.map((detail) => (
+            <AppText
+              key={detail}
+              selectable
+              variant="secondary"
+              color="onSummarySecondary"
+              style={commonStyles.shrink}
+            >
+              {detail}
+            </AppText>
+          ))}
+        </View>
       </View>
       <View style={[commonStyles.wrap, styles.figures]}>
         <SummaryFigure
@@ -65,5 +71,6 @@ export function LeadSummary({ lead, onChangeStage }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  contactDetails: { rowGap: 0, columnGap: SPACING.md },
   figures: { columnGap: SPACING.xl },
 });

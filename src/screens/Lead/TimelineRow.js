@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { QueuedBadge } from '../../components/QueuedBadge';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
@@ -34,9 +35,7 @@ export function TimelineRow({ entry, lead, memberId, now, isLast }) {
         <AppText variant="bodyStrong">{title}</AppText>
         {Boolean(body) && <EntryBody text={body} />}
         <AppText variant="secondary">{formatAttribution(entry, memberId, now)}</AppText>
-        {entry.isPending && (
-          <Badge icon="cloud-upload-outline" label="Queued" style={styles.attachment} />
-        )}
+        {entry.isPending && <QueuedBadge style={styles.attachment} />}
         {entry.superseded && (
           <Badge tone="warning" label="A newer change was kept" style={styles.attachment} />
         )}

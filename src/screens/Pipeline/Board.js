@@ -66,6 +66,7 @@ export function Board({
         teamFilter={teamFilter}
         width={columnWidth}
         isNearViewport={isDragSource || (offset >= -columnInterval && offset < windowWidth)}
+        isInViewport={offset >= 0 && offset + columnWidth < windowWidth}
         isBoardEmpty={isEmpty}
         draggedLeadId={isDragSource ? activeDrag.lead.id : undefined}
         {...columnDragProps}

@@ -13,12 +13,16 @@ import { EmptyColumn } from './EmptyColumn';
 import { COLLAPSED_COLUMN_WIDTH, COLUMN_PADDING } from './boardGeometry';
 import { useColumnPaging } from './useColumnPaging';
 
-/** One stage. Its cards are mounted only while `isNearViewport` is true. */
+/**
+ * One stage. Its cards are mounted only while `isNearViewport` is true, and its empty state only
+ * while `isInViewport` is, because the screen's edge would cut the text.
+ */
 export const BoardColumn = memo(function BoardColumn({
   column,
   teamFilter,
   width,
   isNearViewport,
+  isInViewport,
   isBoardEmpty,
   isCollapsed = false,
   onToggle,
@@ -57,7 +61,9 @@ export const BoardColumn = memo(function BoardColumn({
         <PagedList
           items={column.leads}
           renderItem={renderCard}
-          emptyState={<EmptyColumn stage={column.stage} isBoardEmpty={isBoardEmpty} />}
+          emptyState={
+            isInViewport ? <EmptyColumn stage={column.stage} isBoardEmpty={isBoardEmpty} /> : null
+          }
           hasFloatingAction={!isBoardEmpty}
           contentContainerStyle={styles.listContent}
           showsVerticalScrollIndicator={false}

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { StageGrid } from '../../components/StageGrid';
 import { StageTile } from '../../components/StageTile';
 import { AppText } from '../../components/ui/AppText';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useToastDismissal } from '../../hooks/useToast';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { DropHighlight } from './DropHighlight';
-import { LeadCard } from './LeadCard';
+import { FloatingCard } from './FloatingCard';
 import {
   COLUMN_GAP,
   COLUMN_PADDING,
@@ -33,6 +34,7 @@ export function DragOverlay({
   const { lead, touchOffset, boardHeight } = activeDrag;
   const cardWidth = columnInterval - COLUMN_GAP - 2 * COLUMN_PADDING;
 
+  useToastDismissal();
   useEdgePaging({ pointer, scrollViewRef, scrollOffset, columnInterval });
 
   useAnimatedReaction(
@@ -41,14 +43,6 @@ export function DragOverlay({
       if (stage && stage !== previousStage) scheduleOnRN(playSelection);
     },
   );
-
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: pointer.get().x - touchOffset.x },
-      { translateY: pointer.get().y - touchOffset.y },
-      { rotate: '3deg' },
-    ],
-  }));
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -73,9 +67,7 @@ export function DragOverlay({
           )}
         />
       </Animated.View>
-      <Animated.View style={[styles.card, { width: cardWidth }, positionStyle]}>
-        <LeadCard lead={lead} />
-      </Animated.View>
+      <FloatingCard lead={lead} width={cardWidth} pointer={pointer} touchOffset={touchOffset} />
     </View>
   );
 }
@@ -94,12 +86,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     height: TARGET_PANEL_HEADER_HEIGHT,
     paddingTop: SPACING.sm,
-  },
-  card: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    borderRadius: RADIUS.listCard,
-    boxShadow: shadows.raised,
   },
 }));

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { STAGE, STAGE_TONES } from '../../constants/stages';
+
+const MIN_PADDED_HEIGHT = 600;
 
 const EMPTY_STATES = {
   [STAGE.KNOCKED]: { icon: 'home', message: 'Everyone who answers the door shows up here.' },
@@ -27,25 +31,24 @@ const EMPTY_STATES = {
 
 export function EmptyColumn({ stage, isBoardEmpty }) {
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const { icon, message } = EMPTY_STATES[stage];
 
-  if (isBoardEmpty && stage === STAGE.KNOCKED) {
-    return (
-      <EmptyState
-        title="No deals yet"
-        message={message}
-        actionLabel="Log your first knock"
-        onAction={() => navigation.navigate('KnockCapture')}
-      />
-    );
-  }
+  const emptyStateProps =
+    isBoardEmpty && stage === STAGE.KNOCKED
+      ? {
+          title: 'No deals yet',
+          actionLabel: 'Log your first knock',
+          onAction: () => navigation.navigate('KnockCapture'),
+        }
+      : { title: 'No deals here', icon, tone: STAGE_TONES[stage] };
+
   return (
-    <EmptyState
-      isCompact
-      icon={icon}
-      tone={STAGE_TONES[stage]}
-      title="No deals here"
-      message={message}
-    />
+    <Animated.View
+      entering={FadeIn}
+      style={{ paddingTop: Math.max(0, (height - MIN_PADDED_HEIGHT) / 4) }}
+    >
+      <EmptyState message={message} {...emptyStateProps} />
+    </Animated.View>
   );
 }

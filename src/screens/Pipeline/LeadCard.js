@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { QueuedBadge } from '../../components/QueuedBadge';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
@@ -55,7 +56,7 @@ export const LeadCard = memo(function LeadCard({ lead, isStageShown = false, ...
             label={dayCount === 0 ? 'Today' : formatCount(dayCount, 'day')}
           />
           {owner && <Badge label={getFirstName(owner.displayName)} />}
-          {lead.isPending && <Badge icon="cloud-upload-outline" label="Queued" />}
+          {lead.isPending && <QueuedBadge />}
         </View>
       </Card>
       <IconButton

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { TabHeader } from '../../components/ui/TabHeader';
@@ -6,21 +7,21 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatNumber } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
 import { countOpenDeals } from '../../lib/pipeline';
+import { selectIsOnline } from '../../redux/connectionSlice';
 
 /** `filter` is the result of useBoardFilter. */
 export function PipelineHeader({ filter, columns = [], isSearching, onToggleSearch }) {
   const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
   const filterSheet = useDisclosure();
   const openDealCount = countOpenDeals(columns);
+  const countLabel = openDealCount > 0 && `${formatNumber(openDealCount)} open`;
 
   return (
     <>
       <TabHeader
         title="Pipeline"
-        subtitle={joinDetails([
-          filter.label,
-          openDealCount > 0 && `${formatNumber(openDealCount)} open`,
-        ])}
+        subtitle={joinDetails([filter.label, isOnline ? countLabel : 'offline'])}
       >
         <IconButton
           icon={isSearching ? 'close' : 'search'}

@@ -17,9 +17,9 @@ import { clampNumber } from '../../lib/clampNumber';
  * @property {boolean} hasMoved False until the finger has left the point where the drag began.
  */
 
-export const COLUMN_GAP = SPACING.md;
+export const COLUMN_GAP = SPACING.lg;
 export const COLUMN_PADDING = 10;
-export const COLLAPSED_COLUMN_WIDTH = 54;
+export const COLLAPSED_COLUMN_WIDTH = 50;
 export const TARGET_PANEL_HEADER_HEIGHT = 38;
 export const TARGET_PANEL_BOTTOM_PADDING = SPACING.sm;
 
@@ -52,9 +52,15 @@ function getTargetGridTop(boardHeight) {
 }
 
 /** @param {Pointer} pointer */
-function isOverColumns({ y, boardHeight, hasMoved }) {
+export function isOverTargetPanel({ y, boardHeight, hasMoved }) {
   'worklet';
-  return hasMoved && y >= 0 && y < getTargetGridTop(boardHeight) - TARGET_PANEL_HEADER_HEIGHT;
+  return hasMoved && y >= getTargetGridTop(boardHeight) - TARGET_PANEL_HEADER_HEIGHT;
+}
+
+/** @param {Pointer} pointer */
+function isOverColumns(pointer) {
+  'worklet';
+  return pointer.hasMoved && pointer.y >= 0 && !isOverTargetPanel(pointer);
 }
 
 /** @param {Pointer} pointer */
@@ -79,8 +85,8 @@ function findTargetStage({ x, y, boardWidth, boardHeight }) {
  */
 export function findDropStage(pointer, scrollOffset, columnInterval) {
   'worklet';
-  if (!pointer.hasMoved) return null;
-  if (!isOverColumns(pointer)) return findTargetStage(pointer);
+  if (isOverTargetPanel(pointer)) return findTargetStage(pointer);
+  if (!isOverColumns(pointer)) return null;
   return STAGES[Math.floor((pointer.x + scrollOffset) / columnInterval)] ?? null;
 }
 
