@@ -51,3 +51,17 @@ test('a street and its return visits need no signal and one typed address', asyn
     .poll(() => listKnockAddresses(account))
     .toEqual([...ADDRESSES, ...NOT_HOME_ADDRESSES]);
 });
+
+test('the next door starts at the top of a scrolled form', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, await createAccount());
+  await openKnockCapture(page);
+  await getAddressInput(page).fill(ADDRESSES[0]);
+  await page.getByRole('radio', { name: 'Maybe' }).click();
+  await page.getByLabel('Note', { exact: true }).fill('South roof');
+
+  await page.getByRole('button', { name: 'Save & next door' }).click();
+
+  await expect(getAddressInput(page)).toHaveValue(ADDRESSES[1]);
+  await expect(getAddressInput(page)).toBeInViewport();
+});

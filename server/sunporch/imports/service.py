@@ -107,7 +107,7 @@ def derive_lead_id(namespace: UUID, row: ImportRow) -> UUID:
 
 def assign_unused_ids(team_id: UUID, rows_by_id: dict[UUID, ImportRow]) -> dict[UUID, ImportRow]:
     """Drop the rows that are already stored. A row whose lead was deleted gets its next id."""
-    new_rows = {}
+    new_rows: dict[UUID, ImportRow] = {}
     while rows_by_id:
         known_leads = find_known_leads(team_id, rows_by_id)
         new_rows |= {key: row for key, row in rows_by_id.items() if key not in known_leads}
@@ -124,7 +124,7 @@ def build_draft(lead_id: UUID, row: ImportRow, owner_id: UUID) -> LeadDraft:
         id=lead_id,
         owner_id=owner_id,
         source=row.source,
-        name=row.name,
+        name=row.name or "",
         phone=row.phone,
         email=row.email,
         address=row.address,

@@ -5,6 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { FieldMessage } from '../../components/ui/FieldMessage';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { getStreetLine } from '../../lib/address';
 import { commonStyles } from '../../styles/common';
@@ -79,18 +80,21 @@ function AddressInput({ control, name, onEdit, ...textInputProps }) {
 
 function DoorSuggestions({ title, doors, onSelect }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View style={[commonStyles.row, styles.suggestions]}>
-      <AppText variant="secondary" style={styles.suggestionsTitle}>
-        {title}
-      </AppText>
+    <View style={[commonStyles.wrap, styles.suggestions]}>
+      {!isNarrowScreen && (
+        <AppText variant="secondary" style={styles.grow}>
+          {title}
+        </AppText>
+      )}
       {doors.map(({ address, label }) => (
         <Chip
           key={address}
           label={label}
           accessibilityLabel={`Use ${getStreetLine(address)}`}
           onPress={() => onSelect(address)}
-          style={commonStyles.shrink}
+          style={isNarrowScreen && styles.grow}
         />
       ))}
     </View>
@@ -119,11 +123,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
   },
   suggestions: {
-    gap: SPACING.sm,
+    alignItems: 'center',
     marginTop: SPACING.sm,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  suggestionsTitle: { flex: 1, minWidth: SPACING.xxxl + SPACING.xs },
+  grow: { flexGrow: 1 },
 }));
