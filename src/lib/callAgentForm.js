@@ -7,7 +7,7 @@ import { MAX_SHORT_TEXT_LENGTH, requiredText } from './validation';
 export const MAX_QUESTION_COUNT = 10;
 export const NEW_QUESTION = { text: '', requirement: 'any', threshold: '' };
 export const REQUIREMENT_OPTIONS = [
-  { value: 'any', label: 'Any answer' },
+  { value: 'any', label: 'Any' },
   { value: 'yes', label: 'Yes' },
   { value: 'no', label: 'No' },
   { value: '>=', label: 'At least' },

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryView } from '../../components/ui/QueryView';
+import { LoadingState } from '../../components/ui/LoadingState';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { SPACING } from '../../constants/theme';
@@ -62,16 +62,13 @@ export function CallSimulationScreen({ route }) {
           title="You’re the homeowner."
           message="Answer as you would on the phone. Nothing is saved or booked."
         />
-        {simulation ? (
-          <Transcript turns={turns} outgoingSpeaker="caller" />
-        ) : (
-          <QueryView query={query} />
-        )}
-        {simulation && query.isError && (
+        <Transcript turns={turns} outgoingSpeaker="caller" />
+        {query.isLoading && <LoadingState />}
+        {query.isError && (
           <Banner
             tone="danger"
             icon="alert-circle"
-            message={query.error.message}
+            message="The agent didn’t answer. Check your signal."
             actionLabel="Retry"
             onAction={query.refetch}
           />

@@ -17,7 +17,7 @@ import { CallerRow } from './CallerRow';
 export function CallSummaryCard({ call, onOpenLead }) {
   return (
     <ListGroup>
-      <CallerRow call={call} onPress={onOpenLead} />
+      <CallerRow call={call} hasDuration onPress={onOpenLead} />
       {call.appointment && <AppointmentRow appointment={call.appointment} lead={call.lead} />}
       {call.voicemailTranscript !== null && (
         <ListRow

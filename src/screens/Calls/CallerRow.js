@@ -8,9 +8,11 @@ import { formatPhone } from '../../lib/phone';
 
 /** @typedef {import('../../api/schema').components['schemas']['CallResponse']} Call */
 
-/** @param {{call: Call, onPress?: () => void}} props */
-export function CallerRow({ call, onPress }) {
+/** @param {{call: Call, hasDuration?: boolean, onPress?: () => void}} props */
+export function CallerRow({ call, hasDuration = false, onPress }) {
   const number = call.fromNumber ? formatPhone(call.fromNumber) : 'Private number';
+  // Non-breaking spaces keep the duration on one line.
+  const duration = hasDuration && formatDuration(call.durationSec).replaceAll(' ', '\u00a0');
 
   return (
     <ListRow
@@ -18,7 +20,7 @@ export function CallerRow({ call, onPress }) {
       icon={call.callerName ? undefined : 'call'}
       tone="neutral"
       title={call.callerName || number}
-      subtitle={joinDetails([formatDayAndTime(call.startedAt), formatDuration(call.durationSec)])}
+      subtitle={joinDetails([formatDayAndTime(call.startedAt), duration])}
       trailing={call.outcome && <Badge {...CALL_OUTCOMES[call.outcome]} />}
       onPress={onPress}
     />

@@ -43,6 +43,7 @@ export function QuestionCard({ control, index, onOpenMenu }) {
         options={REQUIREMENT_OPTIONS}
         value={requirement.value}
         onChange={requirement.onChange}
+        style={styles.requirements}
       />
       {isNumericRequirement(requirement.value) && (
         <FormTextField
@@ -65,5 +66,6 @@ export function QuestionCard({ control, index, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   menuButton: { marginRight: -SPACING.sm, marginVertical: -SPACING.md },
+  requirements: { columnGap: SPACING.xs },
   questionInput: { minHeight: CONTROL_HEIGHT },
 });
