@@ -52,10 +52,12 @@ _DIGIT_RULES = compile_rules(
     (r"\b([1-9])00 ([1-9]\d)\b", r"\1\2"),
     (r"\b([1-9]) (\d) (\d)\b", r"\1\2\3"),
     (r"\b(1?\d)(?:,? |:)([1-9]\d)\b", r"\1\2"),
+    (r"\b(\d([05])) (?!50)(\d\2)\b", r"\1 to \3"),
     (r"\b(\d{2,3}) ([1-9]\d)\b(?! (?:in|to|or|dollars|bucks))", r"\1.\2"),
     # One end of a range often omits the hundreds: "two or three hundred", "one fifty or sixty".
     (r"(?<![\d.])([1-9])(?=(?:,? (?:to|or|and|maybe)|,)?[ -][1-9]\d\d\b)", r"\g<1>00"),
     (r"\b(([1-9])[1-9]\d (?:or|to) )([2-9]\d)\b", r"\1\2\3"),
+    (r"\b(\d{3} (?:or|to|and) [2-9])(?=,|$)", r"\g<1>00"),
     (r"\b(\d+)'?s\b", r"\1"),
     (r"(?<=\d),? (?:no|sorry|actually)\b,? (?=\d)", ", i mean "),
 )

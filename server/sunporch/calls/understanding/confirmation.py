@@ -35,9 +35,9 @@ _CONSENT = compile_phrases(
 _OBJECTION = compile_phrases(
     r"stop(?! by)|hang up|cancel|change|reschedule|switch|(?:move|push) (?:it|that)|different",
     r"another|instead|never ?mind|forget (?:it|that)|scratch that|(?<!you )later|earlier|sooner",
-    r"other|changed my|too (?:early|late|soon)|busy|conflict|hold off|i will pass|out of town",
+    r"other|changed my|too (?:early|late|soon)|busy|conflict|hold off|pass|skip|out of town",
     r"something else|(?:i|we) (?:have to |have |am |are |will be )?(?:at )?work(?:ing)?|myself",
-    r"(?:i|we) have (?:plans|an? (?:[\w']+ )?(?:appointment|meeting))|no need",
+    r"(?:i|we) have (?:plans|an? (?:[\w']+ )?(?:appointment|meeting))|no need(?! to ask)",
     r"(?:us|will|rather|to|should|we) wait",
 )
 _RESERVATION = compile_phrases(
@@ -52,7 +52,7 @@ _QUESTION = compile_phrases(
 )
 _NEGATED_TEXT = re.compile(r"\b(?:not|never)\b[^,]*$")
 _EXPLICIT_CONSENT = compile_phrases(r"yes|yeah|yep|book it|go ahead")
-_REFUSAL = compile_phrases(r"no|nope|nah")
+_REFUSAL = compile_phrases(r"no(?! need)|nope|nah")
 
 
 def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:

@@ -13,7 +13,7 @@ _PERSON_REQUEST = compile_phrases(
     rf"(?:get|give|find|send|hand|switch|pass|take) me (?:over )?(?:to )?(?:\w+ ){{0,2}}{_PERSON}",
     rf"(?:want|need|like|prefer|get|i have|rather have) (?:an? |the |your )?{_PERSON}"
     r"(?=$|,| please| now| instead| for me| not)",
-    rf"put (?:\w+ ){{0,2}}{_PERSON} on|{_PERSON} on the (?:phone|line)",
+    rf"put (?:\w+ ){{0,5}}{_PERSON}|{_PERSON} on the (?:phone|line)",
     rf"(?:real|live|actual|living) (?:{_PERSON}|people)|humans?|operator|someone real",
     r"customer (?:service|support)|(?:transfer|connect) (?:me|my call)|(?:put|patch) me through",
     r"(?:be|get) (?:transferred|connected)|leave (?:a |my )?(?:message|voice ?mail)|^voice ?mail",

@@ -7,16 +7,18 @@ from sunporch.calls.understanding.topics import Lexicon
 NEGATION = r"(?:not|never|none|nothing(?! but)|hardly|barely|rarely|scarcely|zero|very little)"
 
 _NEGATOR = (
-    rf"\b(?:{NEGATION}|no|without|no longer|anything but|free of|used to|not too"
+    rf"\b(?:{NEGATION}|no|without|no longer|stopped|quit|done|anything but|free of|used to|not too"
     r"|not (?:think|believe|say|call) (?:that )?(?:i|we|it|there))"
 )
 _ADJACENT_NEGATION = re.compile(
     rf"{_NEGATOR}(?: (?:is|are|gets?|have|has|got|see|pay|been|any|anything|much|many|an?|lot|of"
+    r"|speck|bit|lick|spot|ounce"
     r"|think|really|single|even|ever|in the|very|that|all|real|big|tall|direct|major|other))* $"
 )
 # These words start another clause, so nothing negates "own" in "not renting we own it".
 _DISTANT_NEGATION = re.compile(
-    rf"{_NEGATOR}(?: (?!(?:i|we|it|they|there|just|still|yet|shade|trees?|how)\b)\w+){{1,5}} $"
+    rf"{_NEGATOR}(?: (?!(?:i|we|it|they|there|just|still"
+    r"|yet|shade|trees?|how|with|since)\b)\w+){1,5} $"
 )
 # A phrase with its own degree is a separate statement: "not much, mostly shade".
 _DEGREE = re.compile(r"mostly|only|little|more")
@@ -41,7 +43,8 @@ def find_lexicon_polarities(text: str, lexicon: Lexicon) -> set[bool]:
             or _NEGATED_PREDICATE.match(text, match.end())
         )
         polarities.add((match["denying"] is None) != is_negated)
+        # A negation further back may or may not cover the phrase.
         if not is_negated and _DISTANT_NEGATION.search(text, 0, match.start()):
-            polarities.add(False)
+            polarities |= {True, False}
         previous_end = match.end()
     return polarities

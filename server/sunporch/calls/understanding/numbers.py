@@ -25,9 +25,12 @@ _WORD_VALUES = {
     for word, value in zip(words.split("|"), values, strict=True)
 }
 
-_BELOW_100 = rf"(?:(?:{_TENS})(?: (?:{_UNITS})\b)?|{_TEENS}|{_UNITS})\b"
+_BELOW_100 = rf"(?:(?:{_TENS})(?: (?:{_UNITS})\b)?+|{_TEENS}|{_UNITS})\b"
 # The lookahead keeps "one hundred and two hundred" as two numbers.
-_HUNDREDS = rf"(?:(?:{_BELOW_100}|a|[0-9]{{1,2}}) )?hundred(?: (?:and )?{_BELOW_100}(?! hundred))?"
+_HUNDREDS = (
+    rf"(?:(?:{_BELOW_100}|a|[0-9]{{1,2}}) )?hundred"
+    rf"(?: (?:and )?{_BELOW_100}(?! hundred| (?:{_TENS})))?"
+)
 _THOUSANDS = (
     rf"(?:(?:{_HUNDREDS}|{_BELOW_100}|a|[0-9]{{1,3}}) )?thousand"
     rf"(?: (?:and )?(?:{_HUNDREDS}|{_BELOW_100})(?! thousand))?"

@@ -42,7 +42,7 @@ _BARE_NO = compile_phrases(r"no|nope|nah")
 _OTHER_SLOTS = compile_phrases(r"(?<=the )(?:others?|rest)")
 _CLAUSE_BOUNDARY = re.compile(
     r",|(?<!thing)(?<!day)(?<!time)(?<!any) but\b"
-    r"|\b(?:so|because|since|cause|though|as long as|that way|when)\b"
+    r"|\b(?:so|because|since|cause|though|as long as|that way|(?<!is )when)\b"
 )
 # Where the next clause starts when the transcript has no punctuation.
 _PREDICATE = re.compile(
@@ -69,7 +69,7 @@ _CHOICE_WORDS = compile_phrases(
     r"take|book|pick|choose|rather|like|love|want|need|schedule|put|pencil|give|sign|set|down",
     r"make|come|try|swing|manage|work|works|stick|shoot|lock|grab|available|chance|way|off",
     r"else|another|other|different",
-    rf"any|anything|anytime|something|sometime|early|late|later|earlier|whatever|{_GOOD}",
+    rf"any|anything|anytime|something|sometime|early|late|later|earlier|sooner|whatever|{_GOOD}",
 )
 
 

@@ -47,15 +47,17 @@ _MUCH = r"(?:(?:lots?|tons?|plenty|loads|bunch) of|too (?:much|many)|full|consta
 OWNERSHIP = Topic(
     statements=Lexicon(
         affirming=compile_phrases(
-            rf"(?<!my )(?<!our )own(?! nothing)|{_SPOUSE} (?:owns|does)|mine|ours",
-            r"(?:(?<=i am )|(?<=we are )|(?<=not )|(?<=, )|^)(?:(?!my |not )\w+ ){0,2}"
+            rf"(?<!my )(?<!our )(?<!to )own(?! nothing| the (?!{_DWELLING}|whole))",
+            rf"{_SPOUSE} (?:owns|does)|mine|ours",
+            r"(?:(?<=i am )|(?<=we are )|(?<=i are )|(?<=been )|(?<=not )|(?<=, )|^)"
+            r"(?:(?!my |not )\w+ ){0,2}"
             r"(?:home)?owners?(?!'| is| lives)",
             rf"belongs to (?:me|us|my {_SPOUSE})",
         ),
         denying=compile_phrases(
             rf"\w*owner is my {_THIRD_PARTY}|\w*owner's \w+",
             rf"{_THIRD_PARTY}s? (?:\w+ly )?(?:own|does|do|bought|(?:is|are) the \w*owners?)",
-            rf"(?!{_SPOUSE}|\w+ly )\w+ owns|they own",
+            rf"(?<!nobody )(?!{_SPOUSE}|\w+ly )\w+ owns|they own",
             rf"(?<!'s )(?<!from my ){_THIRD_PARTY}(?:'s|s'|s)(?: (?:{_DWELLING}|name)|(?=,|$))",
             rf"(?:belongs to|owned by) (?!me|us|(?:my )?{_SPOUSE})\w+",
             r"rent(?:s|ing|al|ers?)?|leas(?:e|ing)|sublet(?:ting)?|(?<!have )tenants?",
@@ -67,21 +69,23 @@ OWNERSHIP = Topic(
             r"owned|^owner|bought|purchased|inherited|built|closed|buying it|free and clear",
             r"(?:no |not have a )?mortgage",
             r"(?:not )?paid (?:it )?(?:off|for)|paying (?:\w+ ){1,2}off",
-            rf"(?:my|our) (?:own )?(?:{_DWELLING}|names?)|on the (?:deed|title)|the bank",
+            rf"(?:my|our) (?:own )?(?:{_DWELLING}|names?)|the (?:deed|title)|paid cash|the bank",
             r"(?:i am|we are) the landlords?|have tenants",
         ),
         denying=compile_phrases(
-            rf"(?:(?:live|living|stay|staying) (?:here )?with|calling for) \w+ {_THIRD_PARTY}s?",
+            r"(?:(?:live|living|stay|staying) (?:here )?with"
+            rf"|calling for|would be) \w+ {_THIRD_PARTY}s?",
             r"landlord|landlady|apartment|house ?sitting|housing",
             r"(?<=is )(?:rented|leased)|sold|just live here",
+            r"(?:hop\w+|want|plan\w*|like|love|looking|trying|about) to (?:own|buy)|took it",
             r"section 8|property manager|on behalf of",
         ),
     ),
     ignored=compile_phrases(
         r"[^,]*(?:rent|lease|renting|leasing) to own",
         r"used to (?:own|rent)|(?<=the bank )(?:owns|does)",
-        r"(?:hope|hoping|want|plan|planning|like|love|looking|trying|about) to (?:own|buy)[^,]*",
-        r"(?<=wish )(?:i|we|it) [^,]*|rent (?:\w+ ){0,4}(?:out|to)|have renters|was my \w+'s",
+        r"(?<=wish )(?:i|we|it) (?:did|could|owned)[^,]*|rent (?:\w+ ){0,4}(?:out|to)",
+        r"have renters|(?:and|have) an?(?:other)? rental|was my \w+'s",
         r"(?:will|would|going to) own",
         r"^no(?=,? (?:i|we) (?:do not rent|own it))",
         r"^yeah(?=,? (?:so )?(?:i|we) (?:am |are )?(?:just |actually )?rent(?:ing)?$)",
@@ -92,7 +96,7 @@ SUN = Topic(
     statements=Lexicon(
         affirming=compile_phrases(
             rf"(?:{_MUCH}|good|great|enough|strong|decent)(?: \w+)? {_SUNLIGHT}",
-            rf"{_SUNLIGHT} all day|sunny",
+            rf"{_SUNLIGHT} all day|sunny|more sun than shade|shade free",
         ),
         denying=compile_phrases(
             rf"(?:little|poor|bad|minimal|limited|terrible) (?:\w+ )?{_SUNLIGHT}",
@@ -109,6 +113,7 @@ SUN = Topic(
             rf"|(?<=in the )|direct |much |any ){_SUNLIGHT}",
             rf"{_SUNLIGHT}(?= (?:hits|shines|is (?:on|always|not)"
             r"|from|most|all|never|hardly|barely|does))",
+            rf"{_SUNLIGHT}(?=.* {_SHADE})",
             r"bright|unobstructed|unshaded|exposed|open|clear|south\w*|desert|hot",
             r"bak(?:es|ed|ing)|blast(?:ed|s)|blazing|beats? down|scorch\w+|roast\w+|cook(?:s|ed)",
             r"morning (?:to|till|until)|(?:[6-9]|1[0-4]|six|seven|eight|nine|ten|twelve) hours",
@@ -122,9 +127,12 @@ SUN = Topic(
         ),
     ),
     ignored=compile_phrases(
-        r"(?:a little(?: bit)?|(?<!quite )a (?:tiny )?bit|a touch|some|slight|partial|partly)"
+        r"(?:a little(?: bit)?|(?<!quite )(?<!not )a (?:tiny )?bit"
+        r"|a touch|some|slight|partial|partly)"
         rf"(?: of)?(?: \w+)? (?:{_SHADE}|{_TREES}|{_SUNLIGHT}|shad(?:y|ed))",
         rf"(?:one|1|a (?:small|little|tiny))(?: \w+)? {_TREES}",
+        rf"(?<!very )(?:few|little|minimal|less|small|short|young) (?:{_SHADE}|{_TREES})",
+        rf"{_TREES} (?:is|are) (?:\w+ )?(?:gone|small|short|low|far)|{_SHADE} only",
         rf"(?:cut|took|removed|trimmed|cleared|got rid of)(?: \w+){{0,3}} {_TREES}",
     ),
 )

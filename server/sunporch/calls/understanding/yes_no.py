@@ -16,6 +16,7 @@ from sunporch.calls.understanding.text import (
     normalize_utterance,
 )
 from sunporch.calls.understanding.topics import find_topic
+from sunporch.calls.understanding.vocabulary import COMMON_WORDS
 
 KEYPAD_ANSWERS = {"1": True, "one": True, "2": False, "two": False}
 
@@ -39,13 +40,14 @@ _NON_ANSWER = compile_phrases(
     r"^(?:what|who|how|which|where|when|define)|not (?:want to )?(?:say|answer)\w*(?: that)?$",
 )
 _HEDGE = compile_phrases(
-    r"maybe|perhaps|possibly|might|could be|hope (?!so)\w+",
+    r"maybe|perhaps|possibly|might|could be|wish",
+    r"nearly bought|theirs|an hour|minutes|hope (?!so)\w+",
     r"sometimes|somewhat|partly|partially|half|if(?! you ask| that is what| that counts)",
     r"(?:kind|sort) of(?=,|$)|(?:parts?|some) of (?:it|the)|one side",
 )
 _AFFIRMING_IDIOM = compile_phrases(
     r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?|conflicts?)",
-    r"no (?:shortage|lack)|without a doubt",
+    r"no (?:shortage|lack|reason not to|sweat)|you could say (?:that|so)|without a doubt",
     r"(?:do not see )?why not|can not (?:wait|complain)|not (?:too |half )?bad|do not mind",
     r"no,? (?:yeah|yes)|last (?:time )?i checked|guilty|not a problem|could not be better",
 )
@@ -59,11 +61,14 @@ _DENYING_IDIOM = compile_phrases(
     r"(?:absolutely|definitely|certainly|of course|probably|afraid|guess|sure) not(?=,|$)",
     r"(?:yeah,? )?(?:i )?(?:do|would) not (?:really )?(?:think|believe|say) so",
     r"can not say (?:that )?(?:i|we|it) \w+|no good|less than|next to no\w*|not in the \w+st",
-    r"doubt (?:it|that)|far from it|(?:i|we) wish|no,? (?:i am|we are) (?:good|fine|okay|all set)",
+    r"doubt (?:it|that)|far from it|(?:yeah,? )?(?:i|we|sure) wish(?=,|$)",
+    r"no,? (?:i am|we are) (?:good|fine|okay|all set)",
 )
 _YES_WORD = compile_phrases(
     r"yes+|yeah?|yah?|yeh|yep|yup|yessir|yessiree|aye|s[ií]|affirmative|indeed|you bet(?:cha)?",
-    r"^(?:sure(?! is| hope)|absolutely|definitely|certainly|of course|correct)(?!,? (?:\w+ )?not)",
+    r"^(?:sure|absolutely|definitely|certainly|of course|correct)(?!,? (?:\w+ )?not)"
+    r"(?=,|$| (?:i|we|it|that|thing|do|does|am|are|enough|please|thanks?|why)\b)",
+    r"^(?:i|we|it) (?:sure )?(?:do|does)(?= (?:and|me|my|we|i|it)\b)",
 )
 # In "no trees" the word negates a noun. In "no trees everywhere" it is the answer.
 _NEGATED_NOUN = (
@@ -73,12 +78,19 @@ _NEGATED_NOUN = (
     r"(?! (?:everywhere|all over|covers?|blocks?|shade|are|owns|does|most|all day)\b)"
 )
 _NO_WORD = compile_phrases(
-    rf"no+(?!{_NEGATED_NOUN}| longer| one)|nope|nah|naw|negative|negatory|wrong|incorrect"
+    rf"(?<!am )(?<!have )(?<!not say )no+(?!{_NEGATED_NOUN}| longer| one)",
+    r"nope|nah|naw|negative|negatory|wrong|incorrect",
+)
+_WORD_AFTER_NO = r"\w+ly|do|will|way|lots|trees|renting|leasing"
+# Before an unfamiliar word, "no" may be a determiner and not the answer: "no sweat".
+_AMBIGUOUS_NO = re.compile(
+    rf"no(?!{_NEGATED_NOUN}) (?!(?:{'|'.join(sorted(COMMON_WORDS))}|{_WORD_AFTER_NO})\b)"
 )
 _AUXILIARY = r"(?:do|does|am|are|is|have|has|should|will|would|can)"
 _REPLY_START = (
     rf"(?:^|,) ?(?:(?:i|we|it|that|me|my|and|wife|husband|both|{_AUXILIARY}|be|gets?|sounds|think"
-    r"|say|pretty|very|almost|just|oh|well|sorry|sure"
+    r"|believe|guess|proud|happy|glad|to"
+    r"|say|pretty(?: much)?|very|almost|just|oh|well|sorry|sure"
     r"|please|afraid|for|rather|better|let us|\w+ly) )*"
 )
 _PRAISE = r"fine|good|great|perfect|excellent"
@@ -90,7 +102,7 @@ _SHORT_AGREEMENT = re.compile(
     r"|(?:all )?right(?! now)|alright|ok|okay|decent|pretty well"
     r"|roger|you got it|big time|seems to|more than|as far as i know"
     r"|(?:think|believe|guess|suppose|say|reckon|hope|assume|imagine|afraid) so"
-    r"|(?:guess|suppose|probably|mostly)$"
+    r"|(?:guess|suppose|probably|mostly|very)$"
     r"|much|for the most part|plenty|tons?|lots|a (?:lot|ton)|loads|quite a (?:bit|lot)|always"
     r"|all (?:day|afternoon|year|the time)|most (?:of the (?:day|time|year)|days|definitely)"
     r"|(?:100|(?:a|one) hundred) percent|too much|(?:more than )?enough|like crazy|and then some"
@@ -98,15 +110,14 @@ _SHORT_AGREEMENT = re.compile(
     rf"|(?<=\w ){_AUXILIARY}(?=,|$| (?:\w+ly|now|since|for)\b))\b"
 )
 _SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
-
-
+_FINAL_DENIAL = re.compile(rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$")
 _DENIAL_WORDS = compile_phrases(
     rf"{NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
     r"\w+ly|at|all|so|too|as|very|pretty|almost|just|much|lot|whole|ton|any|enough|best|greatest",
     r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks|sir",
     r"works|gets?|say|think|like|want|need|rather|better|let",
     r"going|to|work|make|sounds?|be|ready|okay|with",
-    r"interested|for|oh|well|sure|ma'am|here|there|up|either",
+    r"interested|for|oh|well|sure|ma'am|here|there|up|either|after",
 )
 
 
@@ -116,7 +127,7 @@ def parse_yes_no(utterance: str, question: str = "") -> bool | None:
     if text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[text]
     text = OPENING_FILLER.sub("", text)
-    if _NON_ANSWER.search(text):
+    if _NON_ANSWER.search(text) or (_AMBIGUOUS_NO.match(text) and not _AFFIRMING_IDIOM.match(text)):
         return None
     corrected_text = _MIXED_OPENER.sub("", CORRECTION.split(text)[-1]).strip(" ,")
     polarities = _find_polarities(corrected_text, question) or _find_polarities(
@@ -132,11 +143,14 @@ def _find_polarities(text: str, question: str) -> set[bool]:
     stated = find_lexicon_polarities(text, topic.statements) if topic else set()
     hinted = find_lexicon_polarities(text, topic.hints) if topic else set()
     if not explicit:
-        return set() if _HEDGE.search(text) else stated or hinted or _read_reply(text, question)
+        polarities = stated or hinted or _read_reply(text, question)
+        is_contradicted = polarities == {True} and _FINAL_DENIAL.search(text)
+        return set() if is_contradicted or _HEDGE.search(text) else polarities
     # "No, that's perfect" is not a refusal, and "Yeah, I don't" is not a yes.
     if _SHORT_PRAISE.search(text):
         explicit.add(True)
-    if not (stated or hinted) and _has_short_denial(text, question):
+    has_denial = _has_short_denial(text, question) or _FINAL_DENIAL.search(text)
+    if has_denial and not (stated or hinted):
         explicit.add(False)
     return explicit | stated
 
