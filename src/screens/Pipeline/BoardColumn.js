@@ -10,7 +10,7 @@ import { ColumnHeader } from './ColumnHeader';
 import { DraggableLeadCard } from './DraggableLeadCard';
 import { DropHighlight } from './DropHighlight';
 import { EmptyColumn } from './EmptyColumn';
-import { COLLAPSED_COLUMN_WIDTH, COLUMN_PADDING } from './boardGeometry';
+import { CARD_DRAW_DISTANCE, COLLAPSED_COLUMN_WIDTH, COLUMN_PADDING } from './boardGeometry';
 import { useColumnPaging } from './useColumnPaging';
 
 /**
@@ -60,6 +60,7 @@ export const BoardColumn = memo(function BoardColumn({
       {isNearViewport && !isCollapsed && (
         <PagedList
           items={column.leads}
+          drawDistance={CARD_DRAW_DISTANCE}
           renderItem={renderCard}
           emptyState={
             isInViewport ? <EmptyColumn stage={column.stage} isBoardEmpty={isBoardEmpty} /> : null

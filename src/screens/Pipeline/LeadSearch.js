@@ -11,6 +11,7 @@ import { usePendingWrites } from '../../hooks/usePendingWrites';
 import { searchLeads } from '../../lib/leadSearch';
 import { selectAreRecordsLoaded, selectLeads } from '../../redux/selectors';
 import { LeadCard } from './LeadCard';
+import { CARD_DRAW_DISTANCE } from './boardGeometry';
 
 const renderResult = ({ item }) => <LeadCard lead={item} isStageShown />;
 
@@ -50,6 +51,7 @@ function TeamResults({ searchText, teamFilter }) {
 function ResultList(listProps) {
   return (
     <PagedList
+      drawDistance={CARD_DRAW_DISTANCE}
       renderItem={renderResult}
       emptyState={
         <EmptyState

@@ -20,6 +20,8 @@ import { clampNumber } from '../../lib/clampNumber';
 export const COLUMN_GAP = SPACING.lg;
 export const COLUMN_PADDING = 10;
 export const COLLAPSED_COLUMN_WIDTH = 50;
+/** How far beyond the viewport a list mounts cards: about one card. */
+export const CARD_DRAW_DISTANCE = 100;
 export const TARGET_PANEL_HEADER_HEIGHT = 38;
 export const TARGET_PANEL_BOTTOM_PADDING = SPACING.sm;
 
