@@ -79,3 +79,18 @@ test('the last manager deletes the account after naming a successor', async ({ p
   expect((await rep.api.get('/me')).member.role).toBe('manager');
   expect((await rep.api.get(`/leads/${lead.id}`)).ownerId).toBe(rep.member.id);
 });
+
+test('a session revoked while a sheet is open returns to Sign-in', async ({ page }) => {
+  const manager = await createAccount();
+  const successor = await inviteRep(manager);
+  await manager.api.patch(`/members/${successor.member.id}`, { role: 'manager' });
+  await signIn(page, manager);
+  await openTab(page, 'Pipeline');
+  await clickButton(page, 'Filter deals');
+  await expect(page.getByRole('radio', { name: 'Luis Ortega' })).toBeInViewport();
+
+  await successor.api.delete(`/members/${manager.member.id}?toMemberId=${successor.member.id}`);
+
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

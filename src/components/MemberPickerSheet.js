@@ -24,6 +24,8 @@ export function MemberPickerSheet({
   ...sheetProps
 }) {
   const members = listActiveMembers(useSelector(selectMembers), excludedMemberId);
+  // Selected here because the sheet's content outlives an ended session while it animates out.
+  const ownMemberId = useSelector(selectMember).id;
 
   function handleSelect(member) {
     onClose();
@@ -35,6 +37,7 @@ export function MemberPickerSheet({
       {members.length > 0 ? (
         <MemberOptions
           members={members}
+          ownMemberId={ownMemberId}
           selectedMemberId={selectedMemberId}
           allMembersLabel={allMembersLabel}
           onSelect={handleSelect}
@@ -51,8 +54,7 @@ export function MemberPickerSheet({
   );
 }
 
-function MemberOptions({ members, selectedMemberId, allMembersLabel, onSelect }) {
-  const ownMember = useSelector(selectMember);
+function MemberOptions({ members, ownMemberId, selectedMemberId, allMembersLabel, onSelect }) {
   const [query, setQuery] = useState('');
   const matchingMembers = members.filter(({ displayName }) =>
     displayName.toLowerCase().includes(query.trim().toLowerCase()),
@@ -76,7 +78,7 @@ function MemberOptions({ members, selectedMemberId, allMembersLabel, onSelect })
           key={member.id}
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
-          subtitle={joinDetails([member.id === ownMember.id && 'You', ROLE_LABELS[member.role]])}
+          subtitle={joinDetails([member.id === ownMemberId && 'You', ROLE_LABELS[member.role]])}
           isSelected={member.id === selectedMemberId}
           onPress={() => onSelect(member)}
         />
