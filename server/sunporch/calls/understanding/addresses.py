@@ -3,8 +3,9 @@
 import re
 
 from sunporch.addresses.abbreviations import DIRECTIONALS, STREET_SUFFIXES
+from sunporch.calls.understanding.corrections import VALUE_CORRECTION, split_corrections
 from sunporch.calls.understanding.numbers import replace_number_words, replace_ordinal_words
-from sunporch.calls.understanding.text import CORRECTION, normalize_utterance, restore_case
+from sunporch.calls.understanding.text import normalize_utterance, restore_case
 from sunporch.calls.understanding.vocabulary import COMMON_WORDS
 
 _MAX_LOCALITY_WORD_COUNT = 5
@@ -30,6 +31,7 @@ _STREET_ADDRESS = re.compile(
     r"(?P<house_number>\d{1,6}(?:[ -]\d{1,4}\b){0,5}[a-z]?),? (?:on )?"
     rf"(?P<street>{_ROUTE}|{_GRID_STREET}|{_SUFFIXED_STREET}|{_UNSUFFIXED_STREET})"
 )
+_ADDRESS_FRAGMENT = re.compile(rf"\d|\b(?:{'|'.join(STREET_SUFFIXES)})$")
 _UNIT = re.compile(
     r"(?:\b(?P<designator>apartment|apt|unit|suite|lot|space)(?: number)?,? #?|#|^,? number )"
     r"(?P<number>(?:[a-z] ?)?\d{1,4}(?: \d{1,2}\b){0,3}(?: ?[a-h])?|[a-z])\b"
@@ -44,13 +46,7 @@ def parse_spoken_address(utterance: str) -> str | None:
     """Return the house number and street, with the unit, city and ZIP code if given."""
     text = normalize_utterance(_ABBREVIATION_PERIOD.sub(r"\1", utterance))
     text = replace_ordinal_words(text)
-    # A number word after written digits belongs to the street: "45 Seven Oaks Drive".
-    variants = (
-        variant
-        for part in reversed(CORRECTION.split(text))
-        for variant in (part, replace_number_words(part))
-    )
-    match = next(filter(None, map(_find_street_address, variants)), None)
+    match = _find_corrected_address(text)
     if match is None:
         return None
     house_number = re.sub(r"[ -]", "", match["house_number"]).upper()
@@ -58,6 +54,17 @@ def parse_spoken_address(utterance: str) -> str | None:
     unit = _format_unit(f"{trailing_text}, {replace_number_words(match.string[: match.start()])}")
     street_line = f"{house_number} {_restore_words(match['street'], utterance)} {unit}".strip()
     return street_line + _format_locality(_UNIT.sub(",", trailing_text), utterance)
+
+
+def _find_corrected_address(text: str) -> re.Match[str] | None:
+    """Return None if only a part was corrected, as in "12 Oak Street, sorry, Avenue"."""
+    for part in reversed(split_corrections(text, VALUE_CORRECTION)):
+        digit_text = replace_number_words(part)
+        # A number word after written digits belongs to the street: "45 Seven Oaks Drive".
+        match = _find_street_address(part) or _find_street_address(digit_text)
+        if match or _ADDRESS_FRAGMENT.search(digit_text):
+            return match
+    return None
 
 
 def _find_street_address(text: str) -> re.Match[str] | None:

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from enum import IntEnum
 from statistics import fmean
 
+from sunporch.calls.understanding.corrections import VALUE_CORRECTION, split_corrections
 from sunporch.calls.understanding.numbers import replace_number_words
 from sunporch.calls.understanding.text import (
-    CORRECTION,
     apply_rules,
     compile_phrases,
     compile_rules,
@@ -59,7 +59,6 @@ _DIGIT_RULES = compile_rules(
     (r"\b(([1-9])[1-9]\d (?:or|to) )([2-9]\d)\b", r"\1\2\3"),
     (r"\b(\d{3} (?:or|to|and) [2-9])(?=,|$)", r"\g<1>00"),
     (r"\b(\d+)'?s\b", r"\1"),
-    (r"(?<=\d),? (?:no|sorry|actually)\b,? (?=\d)", ", i mean "),
 )
 _THOUSANDS_SUFFIX = re.compile(r"\b([0-9]{1,3}(?:\.[0-9])?) ?k\b")
 _NON_MONETARY_NUMBER = compile_phrases(
@@ -76,6 +75,10 @@ _IRRELEVANT_NUMBER = compile_phrases(
 _TYPICAL_AMOUNT = compile_phrases(
     r"averag\w+|usually|normally|typically|most months|now|these days|call it|say|more like",
     r"(?:comes|works) out|a month$",
+)
+_RANGE = re.compile(
+    r"\d(?: dollars| bucks| a month)?,?[ -](?:(?:to|or|and|maybe|up|about|like|around|even) )*\d"
+    r"|summer|winter|sometimes|some months|high|low"
 )
 _BOUND_PATTERNS = [
     (compile_phrases(r"(?:no|not|never|rarely)(?: \w+)? (?:\w+ than|over|under) \d+"), Bound.EXACT),
@@ -99,7 +102,7 @@ def parse_amount(utterance: str, question: str) -> Amount | None:
         text = _NUMBER.sub(_remove_implausible_amount, _NON_MONETARY_NUMBER.sub("", text))
     text = _select_relevant_text(_IRRELEVANT_NUMBER.sub("", text))
     values = {float(number) for number in _NUMBER.findall(text)}
-    if len(values) not in (1, 2):
+    if not (len(values) == 1 or (len(values) == 2 and _RANGE.search(text))):
         return None
     bounds = (bound for pattern, bound in _BOUND_PATTERNS if pattern.search(text))
     bound = next(bounds, Bound.EXACT) if len(values) == 1 else Bound.EXACT
@@ -122,7 +125,9 @@ def _get_month_count(text: str) -> float:
 
 def _select_relevant_text(text: str) -> str:
     """Keep the last correction and, within it, the clause that gives the typical amount."""
-    corrections = [part for part in CORRECTION.split(text) if _NUMBER.search(part)]
+    corrections = [
+        part for part in split_corrections(text, VALUE_CORRECTION) if _NUMBER.search(part)
+    ]
     text = corrections[-1] if corrections else text
     typical_clauses = [
         clause

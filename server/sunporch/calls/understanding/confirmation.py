@@ -3,6 +3,7 @@
 import re
 from datetime import date, datetime
 
+from sunporch.calls.understanding.corrections import split_corrections
 from sunporch.calls.understanding.mentions import (
     NONEXISTENT_POSITION,
     find_mentions,
@@ -11,7 +12,6 @@ from sunporch.calls.understanding.mentions import (
 from sunporch.calls.understanding.slot_choice import SlotRequest, parse_slot_choice
 from sunporch.calls.understanding.stance import AVAILABILITY_IDIOM
 from sunporch.calls.understanding.text import (
-    CORRECTION,
     DEFERRAL,
     compile_phrases,
     normalize_utterance,
@@ -52,7 +52,8 @@ _QUESTION = compile_phrases(
 )
 _NEGATED_TEXT = re.compile(r"\b(?:not|never)\b[^,]*$")
 _EXPLICIT_CONSENT = compile_phrases(r"yes|yeah|yep|book it|go ahead")
-_REFUSAL = compile_phrases(r"no(?! need)|nope|nah")
+_FINAL_CONSENT = compile_phrases(r"(?<!not )(?:yes|go ahead)(?:,? (?:and )?book it| please)?$")
+_REFUSAL = compile_phrases(r"no(?! need)|nope|nah|not (?:yet|(?:right )?now)")
 
 
 def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:
@@ -60,7 +61,7 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
     full_text = normalize_utterance(utterance)
     if full_text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[full_text]
-    text = CORRECTION.split(full_text)[-1].strip(" ,") or full_text
+    text = split_corrections(full_text)[-1]
     is_corrected = text != full_text
 
     mentions = find_mentions(normalize_time_utterance(text), [], today)
@@ -68,6 +69,8 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
     if any(mention.time_filter == NONEXISTENT_POSITION for mention in mentions):
         return False if is_corrected or _REFUSAL.search(text) else None
     answer = _read_named_time(utterance, slot, today) if mentions else _read_answer(text)
+    if answer is False and _FINAL_CONSENT.search(text):
+        return None
     # What follows "wait" or "no, actually" must be more than "okay" or "please".
     is_weak_correction = is_corrected and not _EXPLICIT_CONSENT.search(text)
     return None if answer is True and (is_weak_correction or _has_reservation(text)) else answer
@@ -75,8 +78,11 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
 
 def _read_named_time(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:
     choice = parse_slot_choice(utterance, [slot], today)
-    if not isinstance(choice, datetime):
-        return choice
+    if isinstance(choice, SlotRequest):
+        # "It's next week that I'm away" neither rejects `slot` nor proposes another time.
+        return None if choice.rejected and choice.matches_slot(slot) else choice
+    if choice is None:
+        return None
     return None if _REFUSAL.search(_remove_idioms(normalize_utterance(utterance))) else True
 
 

@@ -3,8 +3,8 @@
 import re
 from itertools import takewhile
 
+from sunporch.calls.understanding.corrections import VALUE_CORRECTION, split_corrections
 from sunporch.calls.understanding.text import (
-    CORRECTION,
     compile_phrases,
     normalize_utterance,
     restore_case,
@@ -45,12 +45,10 @@ def parse_name(utterance: str) -> str | None:
     source = _ABBREVIATION_PERIOD.sub(r"\1 ", _INTERRUPTION.sub(" ", utterance))
     # Normalization splits on hyphens, so an underscore holds a double-barrelled name together.
     text = _TITLE.sub("", normalize_utterance(re.sub(r"(?<=\w)-(?=\w)", "_", source)))
-    words = (
-        _find_labelled_name(text)
-        or _find_unlabelled_name(CORRECTION.split(text)[-1])
-        or _find_unlabelled_name(text)
-    )
-    if not words or len("".join(words)) < 2:
+    parts = split_corrections(text, VALUE_CORRECTION)
+    names = (_find_labelled_name(part) or _find_unlabelled_name(part) for part in reversed(parts))
+    words = next(filter(None, names), [])
+    if len("".join(words)) < 2:
         return None
     return " ".join(restore_case(word.replace("_", "-"), utterance) for word in words)
 

@@ -7,6 +7,7 @@ from datetime import date, datetime
 from functools import reduce
 from operator import or_
 
+from sunporch.calls.understanding.corrections import split_corrections
 from sunporch.calls.understanding.day_mentions import MONTH
 from sunporch.calls.understanding.mentions import (
     NONEXISTENT_POSITION,
@@ -15,7 +16,6 @@ from sunporch.calls.understanding.mentions import (
 )
 from sunporch.calls.understanding.stance import find_stances
 from sunporch.calls.understanding.text import (
-    CORRECTION,
     DEFERRAL,
     OPENING_FILLER,
     UNCERTAINTY,
@@ -61,7 +61,7 @@ _OTHER_TIMES_REQUEST = compile_phrases(
     rf"next month|{MONTH}(?! i)|is that all|alternatives?",
 )
 _ALTERNATIVE_REQUEST = compile_phrases(
-    r"else|another|different|(?:any|some) other",
+    r"else|another|different|(?:any|some) other|(?:none|neither) of th(?:ose|em)$",
     r"(?<!the )(?<!that )(?<!or )(?:later|earlier)(?! in| than| one| is)",
 )
 _REASON = re.compile(r"^.+ so\b(?! that| much|,? ?$)|\b(?:because|since|cause) [^,]*")
@@ -83,7 +83,7 @@ def parse_slot_choice(
     text = OPENING_FILLER.sub("", normalize_time_utterance(utterance))
     if any(pattern.search(text) for pattern in (UNCERTAINTY, DEFERRAL, _CLARIFYING_QUESTION)):
         return None
-    corrected_text = CORRECTION.split(text)[-1]
+    corrected_text = split_corrections(text)[-1]
     if find_mentions(corrected_text, offered_slots, today):
         text = corrected_text
     mentions = find_mentions(text, offered_slots, today)

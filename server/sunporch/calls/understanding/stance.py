@@ -49,13 +49,14 @@ _PREDICATE = re.compile(
     r"(?: (?:one|slot|option|time|really|definitely|probably|just|both))*"
     r"(?: (?:is|are|does|do|will|would|should|could|sounds?))?(?: not| no)?(?: going to| be)?"
     rf" (?:{_GOOD}|works?|out|bad|tough|hard|too \w+)(?: (?:for (?:me|us)|{_GOOD}|either))*\b"
+    r"|(?: one)?(?: no)+\b"
 )
 _CONTRAST = re.compile(r"(?: one)? (?:not|rather than|instead of) (?:on |the |at )?")
 _LIST_SEPARATOR = re.compile(r"(?: one)?,? (?:or|and|nor) (?:on |the |at )?")
 _COMPARISON = re.compile(r"\b(?:than|over|after|before|until|till|past) (?:on |the |at )?$")
 # A clause with any other word may be about something else: "I take my mom to dialysis on Thursday".
 _CHOICE_WORDS = compile_phrases(
-    r"the|that|this|an?|one|ones|it|i|we|me|us|you|your|my|those|them|there|guys|sir|ma'am",
+    r"the|that|this|an?|one|ones|it|i|we|me|us|you|your|my|those|them|there|guys|y'all|sir|ma'am",
     r"slots?|options?|choice|times?|appointments?|spots?|openings?|availability|day|bet",
     r"at|on|in|for|of|with|about|around|to(?= be \*| go| do| take| book| come)|then|and|or|if",
     r"oh|well|so|yes|yeah|yep|yup|correct|sure|please",

@@ -35,7 +35,7 @@ _REWRITE_RULES = compile_rules(
     (r"\b(do|does|did|is|are|was|were|has|have|had|would|could|should)n'?t\b", r"\1 not"),
     (r"\blet'?s\b", "let us"),
     (r"\b(it|that|there|what|who|he|she|how)'?s\b", r"\1 is"),
-    (r"\b(one|nothing|sun|roof|name)'s\b", r"\1 is"),
+    (r"\b(one|whichever|nothing|sun|roof|name)'s\b", r"\1 is"),
     (r"'s(?= the\b)", " is"),
     (r"\bi'?m\b", "i am"),
     (r"\b(?:alrighty|m?kay|okey doke\w*|okie dokie)\b|^k$", "okay"),
@@ -80,16 +80,6 @@ DEFERRAL = compile_phrases(
     r"(?:get|grab|find|pull up) my (?:calendar|schedule|planner)|let me see$",
     r"(?:let me|have to|need to|want to|should) (?:talk|speak|run (?:it|that))",
     r"call (?:you )?back|get back to you|let you know|(?:decide|confirm) later",
-)
-# "Wait" and "make it" correct nothing in "let's wait" and "I won't be able to make it".
-_NOT_AFTER_VERB = "".join(
-    rf"(?<!\b{word} )"
-    for word in ("not", "never", "to", "can", "could", "will", "would", "should", "rather", "us")
-)
-CORRECTION = compile_phrases(
-    rf"(?:no,? )?{_NOT_AFTER_VERB}(?:wait|make (?:that|it))|no,? (?:actually|sorry)",
-    r"(?:actually|sorry)(?=,? (?:no|never)\b)|(?<=, )actually|on (?:second|2nd) thought",
-    r"i meant?|scratch that|or rather|correction",
 )
 
 

@@ -52,6 +52,7 @@ OWNERSHIP = Topic(
             r"(?:(?<=i am )|(?<=we are )|(?<=i are )|(?<=been )|(?<=not )|(?<=, )|^)"
             r"(?:(?!my |not )\w+ ){0,2}"
             r"(?:home)?owners?(?!'| is| lives)",
+            r"(?<=we )bought it|(?<=i )bought it",
             rf"belongs to (?:me|us|my {_SPOUSE})",
         ),
         denying=compile_phrases(
@@ -61,6 +62,7 @@ OWNERSHIP = Topic(
             rf"(?<!'s )(?<!from my ){_THIRD_PARTY}(?:'s|s'|s)(?: (?:{_DWELLING}|name)|(?=,|$))",
             rf"(?:belongs to|owned by) (?!me|us|(?:my )?{_SPOUSE})\w+",
             r"rent(?:s|ing|al|ers?)?|leas(?:e|ing)|sublet(?:ting)?|(?<!have )tenants?",
+            r"(?<=we )sold it|(?<=i )sold it",
             rf"not (?:the|this) (?:{_DWELLING}|one)",
         ),
     ),
@@ -101,6 +103,7 @@ SUN = Topic(
         denying=compile_phrases(
             rf"(?:little|poor|bad|minimal|limited|terrible) (?:\w+ )?{_SUNLIGHT}",
             rf"only (?:\w+ ){{1,5}}hours?(?:(?: \w+){{0,3}} {_SUNLIGHT})?|more shade than sun",
+            r"(?:block|cover|shade)s? (?:it|most|all of|the (?:roof|whole))",
             rf"(?:{_MUCH}|mostly|all|heavy|total)(?: in(?: the)?)? {_SHADE}",
             r"(?:mostly|totally|completely|heavily|really|very|pretty|too|all) shad(?:y|ed)",
             r"(?:(?<=it is )|(?<=roof is ))shad(?:y|ed)"

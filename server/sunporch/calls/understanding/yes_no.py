@@ -6,9 +6,9 @@ replies such as "it does". The strongest evidence present decides, and only if a
 
 import re
 
+from sunporch.calls.understanding.corrections import split_corrections
 from sunporch.calls.understanding.negation import NEGATION, find_lexicon_polarities
 from sunporch.calls.understanding.text import (
-    CORRECTION,
     DEFERRAL,
     OPENING_FILLER,
     UNCERTAINTY,
@@ -91,7 +91,7 @@ _REPLY_START = (
     rf"(?:^|,) ?(?:(?:i|we|it|that|me|my|and|wife|husband|both|{_AUXILIARY}|be|gets?|sounds|think"
     r"|believe|guess|proud|happy|glad|to"
     r"|say|pretty(?: much)?|very|almost|just|oh|well|sorry|sure"
-    r"|please|afraid|for|rather|better|let us|\w+ly) )*"
+    r"|please|afraid|for|rather(?: you did)?|better|let us|\w+ly) )*"
 )
 _PRAISE = r"fine|good|great|perfect|excellent"
 _DISPRAISE = r"terrible|poor|bad|awful|lousy|doubtful|used to|only a (?:little|bit)"
@@ -110,12 +110,15 @@ _SHORT_AGREEMENT = re.compile(
     rf"|(?<=\w ){_AUXILIARY}(?=,|$| (?:\w+ly|now|since|for)\b))\b"
 )
 _SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
-_FINAL_DENIAL = re.compile(rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$")
+_FINAL_DENIAL = re.compile(rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$|\bnot really$")
+_FINAL_AGREEMENT = re.compile(
+    r"(?:^|,)(?![^,]*\b(?:not|doubt)\b)[^,]*\b(?:(?:i|we) do|it does|gets (?:plenty|lots|tons))$"
+)
 _DENIAL_WORDS = compile_phrases(
     rf"{NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
     r"\w+ly|at|all|so|too|as|very|pretty|almost|just|much|lot|whole|ton|any|enough|best|greatest",
     r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks|sir",
-    r"works|gets?|say|think|like|want|need|rather|better|let",
+    r"did|works|gets?|say|think|like|want|need|rather|better|let",
     r"going|to|work|make|sounds?|be|ready|okay|with",
     r"interested|for|oh|well|sure|ma'am|here|there|up|either|after",
 )
@@ -127,9 +130,10 @@ def parse_yes_no(utterance: str, question: str = "") -> bool | None:
     if text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[text]
     text = OPENING_FILLER.sub("", text)
-    if _NON_ANSWER.search(text) or (_AMBIGUOUS_NO.match(text) and not _AFFIRMING_IDIOM.match(text)):
+    corrected_text = _MIXED_OPENER.sub("", split_corrections(text)[-1]).strip(" ,")
+    has_ambiguous_no = _AMBIGUOUS_NO.match(corrected_text) and not _AFFIRMING_IDIOM.search(text)
+    if has_ambiguous_no or _NON_ANSWER.search(text):
         return None
-    corrected_text = _MIXED_OPENER.sub("", CORRECTION.split(text)[-1]).strip(" ,")
     polarities = _find_polarities(corrected_text, question) or _find_polarities(
         _MIXED_OPENER.sub("no", text), question
     )
@@ -147,7 +151,7 @@ def _find_polarities(text: str, question: str) -> set[bool]:
         is_contradicted = polarities == {True} and _FINAL_DENIAL.search(text)
         return set() if is_contradicted or _HEDGE.search(text) else polarities
     # "No, that's perfect" is not a refusal, and "Yeah, I don't" is not a yes.
-    if _SHORT_PRAISE.search(text):
+    if _SHORT_PRAISE.search(text) or _FINAL_AGREEMENT.search(text):
         explicit.add(True)
     has_denial = _has_short_denial(text, question) or _FINAL_DENIAL.search(text)
     if has_denial and not (stated or hinted):
