@@ -17,6 +17,7 @@ from sunporch.leads.models import SIGNED_STAGES, Lead, Stage
 from sunporch.tasks.schemas import TaskCreate, TaskUpdate
 from sunporch.tasks.service import create_lead_task, create_task, update_task
 from sunporch.teams.models import Member
+from sunporch.timeline.models import TimelineEntry
 
 VISIT_TIMES = [time(10), time(13), time(16, 30), time(18)]
 FEATURED_VISITS_TODAY = {
@@ -56,13 +57,19 @@ def list_visit_starts(member: Member, day_offset: int) -> list[datetime]:
     return [start for start in starts if start.isoweekday() in member.work_days]
 
 
+def get_stage_entry_time(lead: Lead, stage: Stage) -> datetime:
+    statement = select(TimelineEntry.at).where(
+        TimelineEntry.lead_id == lead.id, TimelineEntry.payload["to"].astext == stage.value
+    )
+    return db.session.scalars(statement).one()
+
+
 def seed_visit(lead: Lead, start: datetime, booked_by: BookedBy = BookedBy.REP) -> Appointment:
-    is_awaiting_visit = lead.stage == Stage.APPOINTMENT_SET
     appointment = Appointment(
         start=start,
         end=start + DEFAULT_DURATION,
         booked_by=booked_by,
-        created_at=lead.stage_changed_at if is_awaiting_visit else lead.created_at,
+        created_at=get_stage_entry_time(lead, Stage.APPOINTMENT_SET),
     )
     add_appointment(appointment, lead, lead.owner_id if booked_by == BookedBy.REP else None)
     return appointment
@@ -76,15 +83,12 @@ def seed_past_visits(member: Member, leads: list[Lead], random: Random) -> None:
     ]
     for lead in leads:
         if lead.stage in {Stage.PROPOSAL_SENT, *SIGNED_STAGES}:
-            status, earliest, latest = (
-                AppointmentStatus.DONE,
-                lead.created_at,
-                lead.stage_changed_at,
-            )
+            status, latest = AppointmentStatus.DONE, get_stage_entry_time(lead, Stage.PROPOSAL_SENT)
         elif lead.stage == Stage.APPOINTMENT_SET and random.random() < 0.4:
-            status, earliest, latest = AppointmentStatus.NO_SHOW, lead.stage_changed_at, now
+            status, latest = AppointmentStatus.NO_SHOW, now
         else:
             continue
+        earliest = get_stage_entry_time(lead, Stage.APPOINTMENT_SET)
         if starts := [
             start for start in free_starts if earliest < start < latest - DEFAULT_DURATION
         ]:

@@ -22,9 +22,14 @@ export function DayButton({ date, appointmentCount, isSelected, isToday, onPress
       accessibilityLabel={`${formatLongDate(date)}, ${formatCount(appointmentCount, 'appointment')}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, isToday && styles.today, isSelected && styles.selected]}
+      style={[styles.button, isToday && styles.today]}
     >
-      {isSelected && <LinearGradient colors={gradients.summary} style={StyleSheet.absoluteFill} />}
+      {isSelected && (
+        <LinearGradient
+          colors={gradients.summary}
+          style={[StyleSheet.absoluteFill, styles.selection]}
+        />
+      )}
       <AppText variant="caption" color={isSelected ? 'onSummarySecondary' : unselectedColor}>
         {dayjs(date).format('ddd')}
       </AppText>
@@ -45,11 +50,10 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     borderRadius: RADIUS.control,
     flex: 1,
-    overflow: 'hidden',
     paddingVertical: SPACING.sm,
   },
   dot: { backgroundColor: colors.accent, borderRadius: RADIUS.pill, width: DOT_SIZE },
   dots: { flexDirection: 'row', gap: 2, height: DOT_SIZE, marginTop: 2 },
-  selected: { outlineColor: tones.primary.border, outlineStyle: 'solid', outlineWidth: 1 },
+  selection: { borderColor: tones.primary.border, borderRadius: RADIUS.control, borderWidth: 1 },
   today: { backgroundColor: tones.primary.fill },
 }));
