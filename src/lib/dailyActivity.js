@@ -37,14 +37,17 @@ export function listNewLeads({ leads, notifications, previousVisitAt }) {
       .filter(({ createdAt }) => createdAt > previousVisitAt)
       .map(({ leadId }) => leadId),
   );
-  const isAlerted = (lead) => alertedLeadIds.has(lead.id);
-  return leads
-    .filter((lead) => isAlerted(lead) || (lead.createdAt > previousVisitAt && !lead.importedAt))
-    .sort(
-      (first, second) =>
-        isAlerted(second) - isAlerted(first) ||
-        Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    );
+  const alertedLeads = leads.filter(({ id }) => alertedLeadIds.has(id));
+  const createdLeads = leads.filter(
+    ({ id, createdAt, importedAt }) =>
+      createdAt > previousVisitAt && !importedAt && !alertedLeadIds.has(id),
+  );
+  return alertedLeads.sort(compareNewestFirst).concat(createdLeads.sort(compareNewestFirst));
+}
+
+// Timestamps are ISO 8601 in UTC, so comparing them as strings avoids parsing thousands of dates.
+function compareNewestFirst(first, second) {
+  return Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt);
 }
 
 /** Splits `knocks` (newest first) into one array per calendar day. */
