@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -12,6 +13,7 @@ from sunporch.sync.conflicts import FieldTimestampsMixin
 from sunporch.sync.versioning import SynchronizedRecord
 from sunporch.teams.models import Member
 
+US_PHONE_PATTERN = re.compile(r"^\+1(\d{3})(\d{3})(\d{4})$")
 # Accents, apostrophes and periods. PostgreSQL and Python read this pattern alike.
 UNSEARCHED_CHARACTERS = r"[\u0300-\u036f\u0027\u2019.]"
 SEARCH_TEXT_EXPRESSION = (
@@ -109,7 +111,8 @@ class Lead(FieldTimestampsMixin, AddressedRecord):
 
     @property
     def display_name(self) -> str:
-        return self.name or self.street_line or self.phone or "Unnamed lead"
+        formatted_phone = US_PHONE_PATTERN.sub(r"(\1) \2-\3", self.phone or "")
+        return self.name or self.street_line or formatted_phone or "Unnamed lead"
 
 
 class LeadAlias(SynchronizedRecord):
