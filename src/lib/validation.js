@@ -63,7 +63,6 @@ export const emailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE);
 export const optionalEmailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE, {
   isOptional: true,
 });
-export const phoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE);
 export const optionalPhoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE, {
   isOptional: true,
 });

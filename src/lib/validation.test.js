@@ -5,7 +5,6 @@ import {
   integerInRange,
   optionalEmailSchema,
   optionalPhoneSchema,
-  phoneSchema,
   systemKwSchema,
 } from './validation';
 
@@ -15,7 +14,6 @@ const SCHEMAS = {
   emailSchema,
   optionalEmailSchema,
   optionalPhoneSchema,
-  phoneSchema,
   systemKwSchema,
   integerInRange: integerInRange(0, 720, 'Enter 0 to 720.'),
 };
@@ -46,7 +44,7 @@ it.each([
   ['systemKwSchema', '8,4'],
   ['emailSchema', ''],
   ['optionalEmailSchema', 'dana@example'],
-  ['phoneSchema', ''],
+  ['optionalPhoneSchema', '555'],
   ['integerInRange', '721'],
   ['integerInRange', '1.5'],
   ['integerInRange', ''],

@@ -16,6 +16,12 @@ export const commonStyles = StyleSheet.create({
   center: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
+  screenHeader: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
   screenContent: {
     flexGrow: 1,
     gap: SPACING.md,

@@ -2,13 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useToast } from '../../hooks/useToast';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 function SheetHost({ route }) {
   const sheet = useDisclosure();
+  const showToast = useToast();
   return (
     <>
+      <Button label="Save" onPress={() => showToast({ message: 'Saved' })} />
       <Button label="Open" onPress={() => sheet.open()} />
       <Sheet visible={sheet.visible} onClose={sheet.close} title="Add note" {...route.params} />
     </>
@@ -43,4 +46,14 @@ it.each([
   await user.press(screen.getByRole('button', { name: buttonName }));
 
   expect(screen.queryAllByRole('heading', { name: 'Add note' })).toHaveLength(expectedCount);
+});
+
+it('hides a toast that would cover its controls', async () => {
+  const { user } = await renderScreen(SheetHost);
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Open' }));
+
+  expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });

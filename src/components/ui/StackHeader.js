@@ -13,7 +13,7 @@ export function StackHeader({ title, subtitle, isModal = false, style, children 
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
 
   return (
-    <View style={[commonStyles.row, styles.header, style]}>
+    <View style={[commonStyles.row, commonStyles.screenHeader, style]}>
       <View style={[styles.backSlot, { flexBasis: actionsWidth }]}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
@@ -44,12 +44,6 @@ export function StackHeader({ title, subtitle, isModal = false, style, children 
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
   backSlot: { flexShrink: 100, minWidth: MIN_TOUCH_SIZE },
   titles: { flexGrow: 1, flexShrink: 1 },
   actions: { justifyContent: 'flex-end', gap: SPACING.sm, minWidth: MIN_TOUCH_SIZE },

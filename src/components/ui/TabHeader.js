@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { View } from 'react-native';
 import { commonStyles } from '../../styles/common';
 import { AppText } from './AppText';
 
 /** The large header of a tab. `children` are its actions. */
 export function TabHeader({ title, subtitle, style, children }) {
   return (
-    <View style={[commonStyles.row, styles.header, style]}>
+    <View style={[commonStyles.row, commonStyles.screenHeader, style]}>
       <View style={commonStyles.fill}>
         <AppText variant="secondary" numberOfLines={1}>
           {subtitle}
@@ -19,12 +18,3 @@ export function TabHeader({ title, subtitle, style, children }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-});

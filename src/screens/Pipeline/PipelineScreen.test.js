@@ -106,3 +106,10 @@ it('re-renders only the two columns that a move changes', async () => {
   const renderedStages = ColumnHeader.mock.calls.map(([{ column }]) => column.stage);
   expect(renderedStages).toEqual(['knocked', 'proposal_sent']);
 });
+
+it('shows the cached board and says so while offline', async () => {
+  await renderScreen(PipelineScreen, { state: { leads: [buildLead()], isOnline: false } });
+
+  expect(screen.getByText('My deals · offline')).toBeOnTheScreen();
+  expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+});
