@@ -408,6 +408,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
     )
+    op.create_index(op.f("ix_leads_address_key"), "leads", ["address_key"], unique=False)
     op.create_index(
         op.f("ix_leads_credited_member_id"),
         "leads",
@@ -440,9 +441,6 @@ def upgrade() -> None:
         ["phone", "team_id"],
         unique=False,
         postgresql_where=sa.text("phone IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_leads_team_id_address_key"), "leads", ["team_id", "address_key"], unique=False
     )
     op.create_index(
         op.f("ix_leads_team_id_created_at"),

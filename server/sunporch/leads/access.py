@@ -16,13 +16,11 @@ KNOWN_LEAD_IDS = union_all(
     select(LeadAlias.id, LeadAlias.team_id, LeadAlias.lead_id),
 ).subquery()
 
+# The team is checked in Python, so that the primary keys are the planner's only indexes to use.
 FIND_KNOWN_LEADS_STATEMENT = (
-    select(KNOWN_LEAD_IDS.c.id, Lead)
+    select(KNOWN_LEAD_IDS.c.id, KNOWN_LEAD_IDS.c.team_id, Lead)
     .outerjoin_from(KNOWN_LEAD_IDS, Lead, Lead.id == KNOWN_LEAD_IDS.c.lead_id)
-    .where(
-        KNOWN_LEAD_IDS.c.team_id == bindparam("team_id"),
-        KNOWN_LEAD_IDS.c.id.in_(bindparam("lead_ids")),
-    )
+    .where(KNOWN_LEAD_IDS.c.id.in_(bindparam("lead_ids")))
 )
 
 
@@ -35,8 +33,8 @@ class LeadNotFoundError(NotFoundError):
 
 def find_known_leads(team_id: UUID, lead_ids: Collection[UUID]) -> dict[UUID, Lead | None]:
     """Map each id that was ever used to its lead, through aliases. None marks a deleted lead."""
-    parameters = {"team_id": team_id, "lead_ids": list(lead_ids)}
-    return {row.id: row.Lead for row in db.session.execute(FIND_KNOWN_LEADS_STATEMENT, parameters)}
+    rows = db.session.execute(FIND_KNOWN_LEADS_STATEMENT, {"lead_ids": list(lead_ids)})
+    return {row.id: row.Lead for row in rows if row.team_id == team_id}
 
 
 def can_access_lead(member: Member, lead: Lead) -> bool:

@@ -7,15 +7,22 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased
 
 from sunporch.addresses.index import AddressIndex, list_address_keys
 from sunporch.database import db
 from sunporch.leads.models import Lead
 
-FIND_CANDIDATES_STATEMENT = select(Lead).where(
-    Lead.team_id == bindparam("team_id"),
-    Lead.address_key.in_(bindparam("address_keys")) | Lead.phone.in_(bindparam("phones")),
+# The planner assumes that a team missing from its statistics has one row, and would scan all of
+# a new team's leads for each import batch. MATERIALIZED hides the team condition from that choice.
+CANDIDATE_LEADS = aliased(
+    Lead,
+    select(Lead)
+    .where(Lead.address_key.in_(bindparam("address_keys")) | Lead.phone.in_(bindparam("phones")))
+    .cte()
+    .prefix_with("MATERIALIZED"),
 )
+FIND_CANDIDATES_STATEMENT = select(CANDIDATE_LEADS).filter_by(team_id=bindparam("team_id"))
 
 
 class MatchedField(StrEnum):

@@ -55,7 +55,7 @@ class Lead(FieldTimestampsMixin, AddressedRecord):
             None, "owner_id", "stage", "stage_changed_at", "id", postgresql_include=["deal_value"]
         ),
         Index(None, "owner_id", "sync_version", "id"),
-        Index(None, "team_id", "address_key"),
+        Index(None, "address_key"),
         Index(None, "phone", "team_id", postgresql_where=text("phone IS NOT NULL")),
         Index(None, "team_id", "email", postgresql_where=text("email IS NOT NULL")),
         Index(None, "team_id", "last_contact_at"),
