@@ -33,10 +33,25 @@ OPT_INTENTS = (Intent.OPT_OUT, Intent.OPT_IN)
 
 def receive_sms(sms: InboundSms) -> None:
     intent = classify_message(sms.body, Channel.SMS)
-    if sms.to and (team_id := find_line_team_id(sms.to)):
+    if team_id := find_recipient_team_id(sms):
         receive_on_team_line(team_id, sms, intent)
     else:
         receive_on_default_line(sms, intent)
+
+
+def find_recipient_team_id(sms: InboundSms) -> UUID | None:
+    """A line that its team no longer uses still receives the replies to that team's texts."""
+    if not sms.to:
+        return None
+    return find_line_team_id(sms.to) or find_latest_texting_team_id(sms.from_number, sms.to)
+
+
+def find_latest_texting_team_id(phone: str, line_number: str | None) -> UUID | None:
+    return db.session.scalar(
+        select_latest_outbound_message()
+        .filter_by(contact_address=phone, line_number=line_number)
+        .with_only_columns(Message.team_id)
+    )
 
 
 def receive_on_team_line(team_id: UUID, sms: InboundSms, intent: Intent) -> None:
@@ -48,12 +63,8 @@ def receive_on_team_line(team_id: UUID, sms: InboundSms, intent: Intent) -> None
 
 def receive_on_default_line(sms: InboundSms, intent: Intent) -> None:
     phone = sms.from_number
-    sender_team_id = db.session.scalar(
-        select_latest_outbound_message()
-        .filter_by(contact_address=phone, line_number=None)
-        .with_only_columns(Message.team_id)
-    )
-    team_ids = {sender_team_id} if sender_team_id else set()
+    texting_team_id = find_latest_texting_team_id(phone, line_number=None)
+    team_ids = {texting_team_id} if texting_team_id else set()
     if intent in OPT_INTENTS:
         update_default_line_opt_out(phone, intent)
         team_ids |= list_default_line_team_ids(phone)
@@ -61,8 +72,8 @@ def receive_on_default_line(sms: InboundSms, intent: Intent) -> None:
     for team_id in sorted(team_ids):
         lock_team(team_id)
 
-    if sender_team_id:
-        route_to_lead(sender_team_id, sms, intent, line_number=None)
+    if texting_team_id:
+        route_to_lead(texting_team_id, sms, intent, line_number=None)
     if intent in OPT_INTENTS:
         for team_id in team_ids:
             apply_opt_request(team_id, phone, intent)
@@ -96,7 +107,7 @@ def route_to_lead(team_id: UUID, sms: InboundSms, intent: Intent, line_number: s
     if lead:
         record_reply(lead, Channel.SMS, sms.from_number, sms.body, intent)
     if intent is Intent.HELP:
-        queue_help_answer(db.session.get_one(Team, team_id), lead, sms.from_number, line_number)
+        queue_help_response(db.session.get_one(Team, team_id), lead, sms.from_number, line_number)
 
 
 def find_sender_lead(team_id: UUID, phone: str) -> Lead | None:
@@ -109,7 +120,7 @@ def find_sender_lead(team_id: UUID, phone: str) -> Lead | None:
     return leads[0] if leads and texted_lead not in leads else texted_lead
 
 
-def queue_help_answer(team: Team, lead: Lead | None, phone: str, line_number: str | None) -> None:
+def queue_help_response(team: Team, lead: Lead | None, phone: str, line_number: str | None) -> None:
     message = Message(
         team_id=team.id,
         lead=lead,

@@ -89,6 +89,18 @@ def test_team_line_routes_to_its_own_team(texted_enrollment, client):
     assert list_replying_leads() == [expected_lead]
 
 
+def test_former_team_line_routes_to_the_team_that_texted_from_it(team, rep, client):
+    call_agent = create_call_agent(team)
+    expected_lead = enroll_new_lead(rep).lead
+    enroll_new_lead(create_member(create_team()))
+    run_worker_pass()
+    call_agent.line_number = "+14805550111"
+
+    post_inbound_text(client, "Friday works", line_number=LINE_NUMBER)
+
+    assert list_replying_leads() == [expected_lead]
+
+
 def test_default_line_reply_reaches_no_team_that_never_texted(rep, client):
     create_lead(rep, phone=PHONE)
 
@@ -103,9 +115,9 @@ def test_help_is_answered_with_team_name_and_opt_out(texted_enrollment, client, 
 
     run_worker_pass()
 
-    answer = telephony.sent_messages[1].body
-    assert answer.startswith("Mesa Solar:")
-    assert "Reply STOP to opt out" in answer
+    body = telephony.sent_messages[1].body
+    assert body.startswith("Mesa Solar:")
+    assert "Reply STOP to opt out" in body
 
 
 def test_help_from_an_unknown_number_is_answered_on_a_team_line(team, client, telephony):

@@ -126,3 +126,14 @@ def test_stop_to_an_old_default_line_text_binds_its_sender(texted_enrollment, te
     post_inbound_text(client, "STOP")
 
     assert texted_enrollment.lead.opted_out_sms
+
+
+def test_stop_to_a_former_team_line_applies_to_its_team(team, rep, client):
+    call_agent = create_call_agent(team)
+    lead = enroll_new_lead(rep).lead
+    run_worker_pass()
+    call_agent.line_number = "+14805550111"
+
+    post_inbound_text(client, "STOP", line_number=LINE_NUMBER)
+
+    assert lead.opted_out_sms
