@@ -1,6 +1,7 @@
-"""The checks made immediately before each send attempt. Call these under the team lock."""
+"""The checks before each send attempt, and its result. Call these under the team lock."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
@@ -9,13 +10,14 @@ from sunporch.database import db
 from sunporch.messages.entries import add_message_entry, update_message_entry
 from sunporch.messages.models import FailureReason, Message, MessageOrigin
 from sunporch.messages.opt_outs import apply_opt_outs
-from sunporch.messages.outcomes import record_failure
+from sunporch.messages.outcomes import record_acceptance, record_failure
+from sunporch.messages.sending import SendResult
 from sunporch.sequences.models import Enrollment
 from sunporch.sequences.progress import find_skip_reason, get_contact_address
 from sunporch.sequences.send_window import is_in_send_window
 from sunporch.teams.models import Team
 
-# A text that is not a sequence step is dropped rather than sent late after a worker outage.
+# An immediate text (a member's, or a HELP response) is cancelled rather than sent late.
 IMMEDIATE_TEXT_TIMEOUT = timedelta(minutes=5)
 
 
@@ -25,16 +27,9 @@ def select_messages_with_context() -> Select[Message]:
     )
 
 
-def start_attempts(team: Team, now: datetime, limit: int) -> list[Message]:
-    """Return the team's next messages to send, and withdraw those that are no longer allowed."""
-    next_ids = (
-        select(Message.id)
-        .where(Message.team_id == team.id, Message.is_ready)
-        # A member's text goes ahead of a backlog of sequence steps.
-        .order_by(Message.origin == MessageOrigin.SEQUENCE, Message.at)
-        .limit(limit)
-    )
-    statement = select_messages_with_context().where(Message.id.in_(next_ids))
+def start_attempts(team: Team, message_ids: Select[UUID], now: datetime) -> list[Message]:
+    """Return the messages that may be sent now, and withdraw the others."""
+    statement = select_messages_with_context().where(Message.id.in_(message_ids))
     messages = db.session.scalars(statement).all()
     apply_opt_outs(team.id, [message.lead for message in messages if message.lead])
     allowed_messages = []
@@ -45,6 +40,20 @@ def start_attempts(team: Team, now: datetime, limit: int) -> list[Message]:
         else:
             withdraw_message(message, now)
     return allowed_messages
+
+
+def finish_attempts(results_by_id: dict[UUID, SendResult], now: datetime) -> None:
+    statement = select_messages_with_context().where(Message.id.in_(results_by_id))
+    # One flush for all messages, instead of one before each timeline update.
+    with db.session.no_autoflush:
+        for message in db.session.scalars(statement).all():
+            result = results_by_id[message.id]
+            if result.failure_reason is None:
+                message.provider_id = result.provider_id
+                record_acceptance(message, now)
+            elif message.sent_at is None:
+                record_failure(message, result.failure_reason, now)
+            update_message_entry(message)
 
 
 def is_send_allowed(message: Message, team: Team, now: datetime) -> bool:
@@ -58,7 +67,7 @@ def is_send_allowed(message: Message, team: Team, now: datetime) -> bool:
         )
     if now - message.at > IMMEDIATE_TEXT_TIMEOUT:
         return False
-    # The homeowner asked for the HELP answer, so it needs no consent.
+    # The homeowner asked for the HELP response, so it needs no consent.
     return message.origin is MessageOrigin.HELP or is_recipient_allowed(message)
 
 

@@ -1,7 +1,6 @@
 """Push delivery: claim a batch, send it with no lock held, then record the results."""
 
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
@@ -19,8 +18,10 @@ from sunporch.errors import NotFoundError
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError, PushData, PushSender
 from sunporch.notifications.models import Notification, PushStatus
 from sunporch.sync.versioning import team_transaction
+from sunporch.worker.send_pool import SendPool
 
 BATCH_SIZE = 20
+MAX_CONCURRENT_SENDS = 80
 MAX_ATTEMPT_COUNT = 3
 # APNs and FCM reject a payload over 4 KB.
 MAX_BODY_LENGTH = 300
@@ -34,6 +35,7 @@ logger = structlog.get_logger()
 class Push:
     notification_id: UUID
     team_id: UUID
+    recipient_id: UUID
     token: str | None
     platform: str | None
     title: str
@@ -42,24 +44,31 @@ class Push:
 
 
 def deliver_due_pushes() -> None:
-    send_with_gateway = partial(send_push, get_gateways().push_sender)
-    while pushes := claim_due_pushes():
-        with ThreadPoolExecutor(BATCH_SIZE) as executor:
-            errors = list(executor.map(send_with_gateway, pushes))
-        for push, error in zip(pushes, errors, strict=True):
-            # The team may have been deleted during the send.
-            with suppress(NotFoundError), team_transaction(push.team_id):
-                record_push_result(push, error)
+    push_sender = get_gateways().push_sender
+    with closing(SendPool[Push, Exception | None](MAX_CONCURRENT_SENDS)) as pool:
+        while True:
+            for push in claim_due_pushes(pool.pending_keys):
+                pool.start_send(push, partial(send_push, push_sender, push))
+            if not pool.pending_keys:
+                return
+            for push, error in pool.collect_results():
+                # The team may have been deleted during the send.
+                with suppress(NotFoundError), team_transaction(push.team_id):
+                    record_push_result(push, error)
 
 
-def claim_due_pushes() -> list[Push]:
+def claim_due_pushes(pending_pushes: list[Push]) -> list[Push]:
+    """Skip the recipients of `pending_pushes`, so that one slow token cannot use every thread."""
     now = get_current_time()
     notifications = db.session.scalars(
         select(Notification)
         .options(joinedload(Notification.recipient, innerjoin=True))
-        .where(Notification.push_due_at <= now)
+        .where(
+            Notification.push_due_at <= now,
+            Notification.recipient_id.not_in(push.recipient_id for push in pending_pushes),
+        )
         .order_by(Notification.push_due_at)
-        .limit(BATCH_SIZE)
+        .limit(min(BATCH_SIZE, MAX_CONCURRENT_SENDS - len(pending_pushes)))
         .with_for_update(of=Notification, skip_locked=True)
     )
     pushes = [build_push(notification) for notification in notifications]
@@ -80,6 +89,7 @@ def build_push(notification: Notification) -> Push:
     return Push(
         notification_id=notification.id,
         team_id=notification.team_id,
+        recipient_id=notification.recipient_id,
         token=notification.recipient.push_token,
         platform=notification.recipient.push_platform,
         title=notification.title,
@@ -92,7 +102,7 @@ def build_push(notification: Notification) -> Push:
     )
 
 
-def send_push(push_sender: PushSender, push: Push) -> GatewayError | None:
+def send_push(push_sender: PushSender, push: Push) -> Exception | None:
     if push.token is None:
         return PermanentGatewayError("push_token was cleared after the push was queued")
     try:
@@ -100,10 +110,14 @@ def send_push(push_sender: PushSender, push: Push) -> GatewayError | None:
     except GatewayError as error:
         logger.warning("push_failed", notification_id=str(push.notification_id), error=str(error))
         return error
+    except Exception as error:
+        # Raising would discard the results of other pushes, which would then be sent again.
+        logger.exception("push_failed", notification_id=str(push.notification_id))
+        return error
     return None
 
 
-def record_push_result(push: Push, error: GatewayError | None) -> None:
+def record_push_result(push: Push, error: Exception | None) -> None:
     notification = db.session.get(Notification, push.notification_id)
     if notification is None:
         return

@@ -1,3 +1,4 @@
+import time
 from collections import Counter
 from datetime import timedelta
 
@@ -5,11 +6,13 @@ import pytest
 
 from sunporch.database import db
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError
-from sunporch.messages.delivery import BATCH_SIZE, deliver_messages
+from sunporch.messages.channels import Channel
+from sunporch.messages.delivery import MAX_SENDS_PER_QUEUE, deliver_messages
 from sunporch.messages.models import Message, MessageStatus
 from sunporch.sequences.scheduler import run_scheduler
 from sunporch.tasks.models import Task
 from sunporch.worker.scheduler import run_all_jobs
+from sunporch.worker.send_pool import COLLECT_TIMEOUT_SECONDS
 from tests.factories.leads import list_timeline_payloads
 from tests.factories.sequences import (
     build_sms_step,
@@ -40,7 +43,8 @@ def failed_message(rep, telephony):
 
 
 def test_two_concurrent_workers_send_each_step_once(app, team, rep, telephony):
-    enrollments = enroll_new_leads(rep, create_sequence(team), BATCH_SIZE * 2 + 1)
+    lead_count = MAX_SENDS_PER_QUEUE[Channel.SMS] * 2 + 1
+    enrollments = enroll_new_leads(rep, create_sequence(team), lead_count)
 
     run_concurrently(lambda: run_all_jobs(app), lambda: run_all_jobs(app))
 
@@ -48,7 +52,7 @@ def test_two_concurrent_workers_send_each_step_once(app, team, rep, telephony):
     assert Counter(sms.to for sms in telephony.sent_messages) == expected_counts
 
 
-def test_worker_death_during_send_retries_the_same_message_id(queued_enrollment, telephony):
+def test_worker_crash_during_send_retries_the_same_message_id(queued_enrollment, telephony):
     message_id = list_records(Message)[0].id
     telephony.error = SystemExit()
     with pytest.raises(SystemExit):
@@ -88,9 +92,7 @@ def test_change_between_queueing_and_sending_prevents_the_send(
     assert telephony.sent_messages == []
 
 
-def test_step_queued_before_the_window_closes_waits_for_morning(
-    queued_enrollment, clock, telephony
-):
+def test_step_queued_before_the_window_closes_is_deferred(queued_enrollment, clock, telephony):
     clock.shift(timedelta(hours=10))
     deliver_messages()
     evening_count = len(telephony.sent_messages)
@@ -157,18 +159,12 @@ def test_repeated_rejections_create_one_task(rep, telephony):
     assert (task.assignee_id, task.title) == (rep.id, "Check the phone number for Elena Brooks")
 
 
-def test_unexpected_error_for_one_lead_does_not_block_others(team, rep, telephony):
-    failing_phone = enroll_new_leads(rep, create_sequence(team), 3)[0].lead.phone
+def test_slow_send_is_not_started_again_while_pending(queued_enrollment, telephony):
+    telephony.send_sms = lambda *_, **__: time.sleep(COLLECT_TIMEOUT_SECONDS * 3)
 
-    def send_sms(to, *_, **__):
-        if to == failing_phone:
-            raise ValueError("Adapter defect")
-        return "provider-id"
+    deliver_messages()
 
-    telephony.send_sms = send_sms
-    run_worker_pass()
-
-    assert Counter(message.status for message in list_records(Message)) == {"sent": 2, "failed": 1}
+    assert list_records(Message)[0].attempt_count == 1
 
 
 def test_team_lock_is_free_during_a_send(queued_enrollment, telephony):

@@ -6,6 +6,7 @@ from sunporch.database import db
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError
 from sunporch.notifications.delivery import (
     MAX_ATTEMPT_COUNT,
+    MAX_CONCURRENT_SENDS,
     RETRY_DELAY,
     claim_due_pushes,
     deliver_due_pushes,
@@ -16,6 +17,7 @@ from sunporch.notifications.service import create_notifications
 from sunporch.worker.scheduler import run_job
 from tests.factories.teams import create_member
 from tests.helpers import list_records, run_concurrently
+from tests.stalling import StallingSender
 
 
 @pytest.fixture
@@ -66,7 +68,7 @@ def test_concurrent_workers_send_each_push_once(app, recipient, push_sender):
 
 def test_push_claimed_by_terminated_worker_is_sent_after_lease(recipient, push_sender, clock):
     notify_member(recipient)
-    claim_due_pushes()
+    claim_due_pushes([])
     clock.shift(RETRY_DELAY)
 
     deliver_due_pushes()
@@ -74,9 +76,22 @@ def test_push_claimed_by_terminated_worker_is_sent_after_lease(recipient, push_s
     assert len(push_sender.sent_messages) == 1
 
 
-def test_gateway_error_sets_failed_status(recipient, push_sender):
+def test_stalled_push_token_does_not_block_other_recipients(team, recipient, push_sender, clock):
+    for _ in range(MAX_CONCURRENT_SENDS):
+        notify_member(recipient)
+    clock.shift(timedelta(seconds=1))
+    notify_member(create_member(team, push_token="other-token"))
+    push_sender.send = sender = StallingSender({recipient.push_token}, other_send_count=1)
+
+    deliver_due_pushes()
+
+    assert not sender.has_timed_out
+
+
+@pytest.mark.parametrize("error", [GatewayError("status 503"), ValueError("Adapter defect")])
+def test_send_error_sets_failed_status(recipient, push_sender, error):
     [notification] = notify_member(recipient)
-    push_sender.error = GatewayError()
+    push_sender.error = error
 
     deliver_due_pushes()
 
