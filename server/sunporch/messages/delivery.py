@@ -26,6 +26,7 @@ from sunporch.messages.sending import SendResult, build_send_function
 from sunporch.sync.versioning import team_transaction
 from sunporch.teams.models import Team
 from sunporch.worker.send_pool import SendPool
+from sunporch.worker.shutdown import shutdown_requested
 
 # A queue gets a quarter of its channel's concurrent sends, so its slow sends leave capacity free.
 MAX_SENDS_PER_QUEUE = {Channel.SMS: 25, Channel.EMAIL: 10}
@@ -93,6 +94,8 @@ class DeliveryPass:
         return Message.id.not_in(send.message_id for send in self.pool.pending_keys)
 
     def get_free_capacity(self, queue: Queue) -> int:
+        if shutdown_requested.is_set():
+            return 0
         sends = [send for send in self.pool.pending_keys if send.queue.channel is queue.channel]
         return min(
             MAX_SENDS_PER_QUEUE[queue.channel] - sum(send.queue == queue for send in sends),

@@ -19,6 +19,7 @@ from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError, Pu
 from sunporch.notifications.models import Notification, PushStatus
 from sunporch.sync.versioning import team_transaction
 from sunporch.worker.send_pool import SendPool
+from sunporch.worker.shutdown import shutdown_requested
 
 BATCH_SIZE = 20
 MAX_CONCURRENT_SENDS = 80
@@ -47,8 +48,9 @@ def deliver_due_pushes() -> None:
     push_sender = get_gateways().push_sender
     with closing(SendPool[Push, Exception | None](MAX_CONCURRENT_SENDS)) as pool:
         while True:
-            for push in claim_due_pushes(pool.pending_keys):
-                pool.start_send(push, partial(send_push, push_sender, push))
+            if not shutdown_requested.is_set():
+                for push in claim_due_pushes(pool.pending_keys):
+                    pool.start_send(push, partial(send_push, push_sender, push))
             if not pool.pending_keys:
                 return
             for push, error in pool.collect_results():

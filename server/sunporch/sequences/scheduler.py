@@ -30,12 +30,15 @@ from sunporch.sequences.send_window import (
 from sunporch.sequences.step_messages import queue_step_messages
 from sunporch.sync.versioning import team_transaction
 from sunporch.teams.models import Team
+from sunporch.worker.shutdown import shutdown_requested
 
 logger = structlog.get_logger()
 
 
 def run_scheduler() -> None:
     for team_id in list_teams_to_schedule(get_current_time()):
+        if shutdown_requested.is_set():
+            return
         try:
             schedule_team(team_id, get_current_time())
         except Exception:

@@ -1,10 +1,10 @@
 import signal
-import threading
 
 import click
 from flask.cli import ScriptInfo, pass_script_info
 
 from sunporch.worker.scheduler import run_all_jobs, start_scheduler
+from sunporch.worker.shutdown import shutdown_requested
 
 
 @click.command("run-worker")
@@ -15,13 +15,8 @@ def run_worker_command(script_info: ScriptInfo, once: bool) -> None:
     app = script_info.load_app()
     if once:
         raise SystemExit(0 if run_all_jobs(app) else 1)
-    scheduler = start_scheduler(app)
-    wait_for_termination_signal()
-    scheduler.shutdown()
-
-
-def wait_for_termination_signal() -> None:
-    terminated = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: terminated.set())
-    terminated.wait()
+        signal.signal(signal_number, lambda *_: shutdown_requested.set())
+    scheduler = start_scheduler(app)
+    shutdown_requested.wait()
+    scheduler.shutdown()

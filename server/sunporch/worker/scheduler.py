@@ -3,6 +3,7 @@
 import structlog
 from apscheduler.schedulers.background import BackgroundScheduler
 from flask import Flask
+from sqlalchemy.exc import OperationalError
 
 from sunporch.api.jobs import JOBS as API_JOBS
 from sunporch.auth.jobs import JOBS as AUTH_JOBS
@@ -25,6 +26,9 @@ def run_job(app: Flask, job: Job) -> bool:
         try:
             with app.app_context():
                 job.function()
+        except OperationalError as error:
+            logger.error("database_unavailable", error=str(error))
+            return False
         except Exception:
             logger.exception("job_failed")
             return False
