@@ -6,7 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from sunporch.api.error_handlers import register_error_handlers
 from sunporch.blueprints import BLUEPRINTS
-from sunporch.database import db
+from sunporch.database import CONNECTION_PARAMETERS, db
 from sunporch.gateways.interfaces import Gateways
 from sunporch.logs import register_request_logging
 from sunporch.realtime.command import run_realtime_command
@@ -16,7 +16,9 @@ from sunporch.worker.command import run_worker_command
 ENGINE_OPTIONS = {
     # Keeps message bodies and credentials out of logged exceptions.
     "hide_parameters": True,
-    "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+    # Otherwise each process fails its first request after PostgreSQL restarts.
+    "pool_pre_ping": True,
+    "connect_args": CONNECTION_PARAMETERS,
 }
 
 

@@ -14,6 +14,18 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from sunporch.errors import NotFoundError
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+# With TCP keepalives, each end detects a failed host within a minute. At the system's default of
+# two hours, a job would wait that long for its result, and a dead client would keep a team lock.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 30_000,
+    "options": (
+        "-c timezone=UTC -c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 "
+        "-c tcp_user_timeout=30000"
+    ),
+}
 
 
 def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:

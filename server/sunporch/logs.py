@@ -7,30 +7,41 @@ from uuid import uuid4
 
 import structlog
 from flask import Flask, Response, g, request
+from gunicorn import glogging
+from gunicorn.config import Config
 from structlog.stdlib import ProcessorFormatter
 from structlog.typing import Processor
+
+PROCESSORS: list[Processor] = [
+    structlog.contextvars.merge_contextvars,
+    structlog.processors.add_log_level,
+    structlog.processors.TimeStamper(fmt="iso"),
+    structlog.processors.format_exc_info,
+    structlog.processors.JSONRenderer(),
+]
+LIBRARY_FORMATTER = ProcessorFormatter(
+    processors=[ProcessorFormatter.remove_processors_meta, *PROCESSORS]
+)
 
 logger = structlog.get_logger()
 
 
+class GunicornLogger(glogging.Logger):  # type: ignore[misc]
+    def setup(self, cfg: Config) -> None:
+        super().setup(cfg)
+        for handler in self.error_log.handlers:
+            handler.setFormatter(LIBRARY_FORMATTER)
+
+
 def configure_logging(level: int = logging.INFO) -> None:
-    processors: list[Processor] = [
-        structlog.contextvars.merge_contextvars,
-        structlog.processors.add_log_level,
-        structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
-        structlog.processors.JSONRenderer(),
-    ]
     structlog.configure(
-        processors,
+        PROCESSORS,
         wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
     library_handler = logging.StreamHandler()
-    library_handler.setFormatter(
-        ProcessorFormatter(processors=[ProcessorFormatter.remove_processors_meta, *processors])
-    )
+    library_handler.setFormatter(LIBRARY_FORMATTER)
     logging.basicConfig(level=logging.ERROR, handlers=[library_handler])
 
 

@@ -1,10 +1,9 @@
 import asyncio
-import socket
 
 import click
 from flask.cli import ScriptInfo, pass_script_info
 
-from sunporch.realtime.server import RealtimeServer
+from sunporch.realtime.server import RealtimeServer, open_listener
 
 
 @click.command("run-realtime")
@@ -13,5 +12,5 @@ from sunporch.realtime.server import RealtimeServer
 @pass_script_info
 def run_realtime_command(script_info: ScriptInfo, host: str, port: int) -> None:
     """Serve the WebSocket that tells phones when their team's data changes."""
-    listener = socket.create_server((host, port))
+    listener = open_listener(host, port)
     asyncio.run(RealtimeServer(script_info.load_app()).serve_forever(listener))

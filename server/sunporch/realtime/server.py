@@ -1,6 +1,7 @@
 """Relays PostgreSQL notifications to WebSockets as `{"version": N}` messages."""
 
 import asyncio
+import errno
 import json
 import socket
 from contextlib import suppress
@@ -14,6 +15,7 @@ from websockets.asyncio.server import ServerConnection, broadcast, serve
 from websockets.exceptions import ConnectionClosed
 
 from sunporch.context import get_settings
+from sunporch.database import CONNECTION_PARAMETERS
 from sunporch.realtime.service import Subscription, get_versions_by_session, parse_subscription
 from sunporch.sync.versioning import TEAM_CHANGES_CHANNEL
 
@@ -25,6 +27,19 @@ REVALIDATION_INTERVAL_SECONDS = 300
 UNAUTHORIZED_CLOSE_CODE = 4401
 
 logger = structlog.get_logger()
+
+
+def open_listener(host: str, port: int) -> socket.socket:
+    """Bind a TCP socket, or exit with a one-line message."""
+    family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    try:
+        return socket.create_server((host, port), family=family)
+    except OSError as error:
+        if error.errno == errno.EADDRINUSE:
+            raise SystemExit(
+                f"Port {port} is in use: stop the process that listens on it."
+            ) from error
+        raise SystemExit(f"Cannot listen on {host}:{port}: {error.strerror}") from error
 
 
 class RealtimeServer:
@@ -82,7 +97,9 @@ class RealtimeServer:
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def consume_notifications(self, database_url: str) -> None:
-        connection = await psycopg.AsyncConnection.connect(database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(
+            database_url, autocommit=True, **CONNECTION_PARAMETERS
+        )
         async with connection:
             while True:
                 await connection.execute(f"LISTEN {TEAM_CHANGES_CHANNEL}")

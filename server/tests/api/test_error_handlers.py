@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from dev.database import connect_to_cluster, get_database_name
 from sunporch.api.parsing import MAX_BODY_BYTES
 from sunporch.app import create_app
 from sunporch.context import get_gateways
@@ -51,3 +52,15 @@ def test_unexpected_exception_is_not_disclosed(rep_client, monkeypatch):
 
     assert response.status_code == 500
     assert "internal state" not in response.text
+
+
+def test_request_succeeds_after_pooled_connections_are_terminated(client, settings):
+    client.get("/health")
+    with connect_to_cluster(settings.database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity "
+            "WHERE datname = %s AND usename = current_user",
+            [get_database_name(settings.database_url)],
+        )
+
+    assert client.get("/health").status_code == 200

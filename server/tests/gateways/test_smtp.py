@@ -1,38 +1,20 @@
 """The SMTP adapter against npm's smtp-server on loopback."""
 
-import json
 import subprocess
 from email import message_from_string, policy
 from email.message import EmailMessage
-from pathlib import Path
 
 import pytest
 
 from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError
-from sunporch.gateways.smtp import SmtpMailer
 from tests.factories.sequences import EMAIL, build_email_step, enroll_new_lead
+from tests.gateways.smtp_server import MAIL_FROM, SmtpServer
 from tests.messaging import run_worker_pass
 
-SCRIPT_PATH = Path(__file__).with_name("smtp_server.mjs")
-MAIL_FROM = "Sunporch <mail@sunporch.example.com>"
 CERTIFICATE_COMMAND = (
     "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=127.0.0.1 "
     "-addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem"
 )
-
-
-class SmtpServer:
-    def __init__(self, options):
-        command = ["node", SCRIPT_PATH, json.dumps(options)]
-        self.process = subprocess.Popen(command, stdout=subprocess.PIPE, text=True)
-        self.port = json.loads(self.process.stdout.readline())
-
-    def create_mailer(self, url_prefix="smtp://", mail_from=MAIL_FROM):
-        return SmtpMailer(f"{url_prefix}127.0.0.1:{self.port}", mail_from)
-
-    def stop_and_read_events(self):
-        self.process.terminate()
-        return [json.loads(line) for line in self.process.stdout]
 
 
 @pytest.fixture(scope="module")
