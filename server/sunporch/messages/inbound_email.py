@@ -1,17 +1,26 @@
 """Routing of an inbound email by the message that it answers."""
 
+import re
 from email.utils import parseaddr
 
 from sunporch.database import db
 from sunporch.leads.models import Lead
 from sunporch.messages.channels import Channel
 from sunporch.messages.emails import parse_message_id
-from sunporch.messages.intents import Intent, classify_message, extract_email_reply
+from sunporch.messages.intents import Intent, classify_message
 from sunporch.messages.models import Message
 from sunporch.messages.opt_outs import set_opt_out
 from sunporch.messages.replies import record_reply, select_latest_outbound_message
 from sunporch.messages.schemas import InboundEmail
 from sunporch.sync.versioning import lock_team
+
+# First line of the quoted original, as Gmail, Apple Mail and Outlook write it.
+QUOTE_START = re.compile(
+    r"^(?:>|On [^\n]{1,200}(?:\n[^\n]{0,200})?wrote:|-{2,10} ?Original Message|_{10}|From: )",
+    re.MULTILINE,
+)
+QUOTED_LINE = re.compile(r"^>.*", re.MULTILINE)
+SIGNATURE_START = re.compile(r"^(?:-- ?$|Sent from my )", re.MULTILINE)
 
 
 def receive_email(email: InboundEmail) -> None:
@@ -20,12 +29,10 @@ def receive_email(email: InboundEmail) -> None:
         return
     lock_team(original.team_id)
     body = extract_email_reply(email.body)
-    # START and HELP are SMS keywords, and mean nothing in an email.
-    is_opt_out = classify_message(body, Channel.EMAIL) is Intent.OPT_OUT
+    intent = classify_message(body, Channel.EMAIL)
     if lead := db.session.get(Lead, original.lead_id):
-        intent = Intent.OPT_OUT if is_opt_out else Intent.REPLY
         record_reply(lead, Channel.EMAIL, original.contact_address, body or email.body, intent)
-    if is_opt_out:
+    if intent is Intent.OPT_OUT:
         set_opt_out(original.team_id, Channel.EMAIL, original.contact_address, is_opted_out=True)
 
 
@@ -37,3 +44,16 @@ def find_original_message(email: InboundEmail) -> Message | None:
         return message
     sender_address = parseaddr(email.sender)[1].lower()
     return db.session.scalar(statement.filter_by(contact_address=sender_address))
+
+
+def extract_email_reply(body: str) -> str:
+    """Return the text above the quoted original, else below it. The quote says "Unsubscribe"."""
+    text = body.replace("\r\n", "\n")
+    if text_above := remove_signature(QUOTE_START.split(text, maxsplit=1)[0]):
+        return text_above
+    parts = QUOTED_LINE.split(text)
+    return remove_signature(parts[-1]) if len(parts) > 1 else ""
+
+
+def remove_signature(text: str) -> str:
+    return SIGNATURE_START.split(text, maxsplit=1)[0].strip()

@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 
 import pytest
 
+from sunporch.messages.inbound_email import extract_email_reply
 from sunporch.messages.models import Message, MessageOrigin
 from sunporch.sequences.models import StopReason
 from tests.factories.leads import build_lead_body
@@ -53,6 +54,27 @@ def test_quoted_unsubscribe_link_is_not_an_opt_out(enrollment, client):
 
     [reply] = list_records(Message, origin=MessageOrigin.HOMEOWNER)
     assert (reply.body, enrollment.lead.opted_out_email) == ("Friday works", False)
+
+
+@pytest.mark.parametrize(
+    "trailer",
+    [
+        "> Unsubscribe: https://example.com",
+        "On Fri, Jan 8, 2027 at 9:00 AM Dana <dana@example.com> wrote:\nUnsubscribe",
+        "On Fri, Jan 8, 2027 at 9:00 AM Dana at Mesa Solar\r\n<dana@example.com> wrote:\r\nHi",
+        "-----Original Message-----\nUnsubscribe",
+        "________________________________\nFrom: Dana\nUnsubscribe",
+        "Sent from my iPhone\n\n> Unsubscribe",
+    ],
+)
+def test_extract_email_reply_drops_quoted_original(trailer):
+    assert extract_email_reply(f"Friday works.\n\n{trailer}") == "Friday works."
+
+
+def test_stop_below_the_quoted_original_opts_out(enrollment, client):
+    post_reply(client, "On Tuesday, Luis wrote:\n> Hi Elena\n> Unsubscribe\n\nPlease stop")
+
+    assert enrollment.lead.opted_out_email
 
 
 def test_stop_reply_opts_out_of_email_only(enrollment, client):
