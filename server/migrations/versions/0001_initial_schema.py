@@ -233,6 +233,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
         sa.Column("clock_offset", sa.Interval(), nullable=False),
         sa.ForeignKeyConstraint(
             ["member_id"],

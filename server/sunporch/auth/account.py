@@ -40,6 +40,9 @@ def check_current_password(member: Member, body: PasswordUpdate) -> None:
 def update_password(member: Member, auth_session: AuthSession, new_password: str) -> None:
     member.get_user().password_hash = generate_password_hash(new_password)
     revoke_sessions(member, AuthSession.id != auth_session.id)
+    # A revoked device must not continue to receive the member's alerts.
+    if member.push_token != auth_session.push_token:
+        member.push_token = None
     publish_user_change(member)
 
 

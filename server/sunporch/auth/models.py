@@ -32,6 +32,8 @@ class AuthSession(Base):
         ForeignKey("members.id", ondelete="CASCADE"), index=True
     )
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The push token that this device last registered. The member's may be another device's.
+    push_token: Mapped[str | None]
     # Server time minus device time.
     clock_offset: Mapped[timedelta] = mapped_column(default=timedelta(0))
 

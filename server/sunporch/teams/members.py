@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import joinedload
 
 from sunporch.api.pagination import PageQuery, RecordPage, fetch_page
-from sunporch.auth.models import User
+from sunporch.auth.models import AuthSession, User
 from sunporch.database import assign_attributes, db, get_team_record
 from sunporch.errors import InvalidFieldError, NotFoundError
 from sunporch.teams.models import Member, Role, Team
@@ -70,7 +70,7 @@ def update_member(manager: Member, member_id: UUID, body: MemberUpdate) -> Membe
     return member
 
 
-def update_profile(member: Member, body: ProfileUpdate) -> None:
+def update_profile(member: Member, auth_session: AuthSession, body: ProfileUpdate) -> None:
     assign_attributes(member, body.get_changes())
     if member.work_start >= member.work_end:
         raise InvalidFieldError(
@@ -79,6 +79,7 @@ def update_profile(member: Member, body: ProfileUpdate) -> None:
             detail=f"workEnd must be after workStart {member.work_start}, got {member.work_end}",
         )
     if body.push_token:
+        auth_session.push_token = body.push_token
         # A sign-out while offline leaves the device's token with the previous member.
         db.session.execute(
             update(Member)

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sunporch.api.pagination import Page, PageQuery
 from sunporch.api.routing import Access, ApiBlueprint
+from sunporch.auth.models import AuthSession
 from sunporch.database import assign_attributes
 from sunporch.teams import members, overview, removal, time_zones
 from sunporch.teams.models import Member
@@ -28,9 +29,11 @@ def get_account(member: Member) -> AccountResponse:
 
 
 @blueprint.operation("PATCH", "/me", Access.MEMBER)
-def update_profile(member: Member, body: ProfileUpdate) -> AccountResponse:
+def update_profile(
+    member: Member, auth_session: AuthSession, body: ProfileUpdate
+) -> AccountResponse:
     """Change the caller's name, working hours, push token or notification toggles."""
-    members.update_profile(member, body)
+    members.update_profile(member, auth_session, body)
     return AccountResponse.from_member(member)
 
 

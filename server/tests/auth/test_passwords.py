@@ -61,6 +61,18 @@ def test_change_password_retains_callers_session(rep_client):
     assert rep_client.get("/me").status_code == 200
 
 
+@pytest.mark.parametrize(("is_own_device", "expected_token"), [(True, "token"), (False, None)])
+def test_change_password_retains_only_callers_push_token(
+    rep, rep_client, is_own_device, expected_token
+):
+    device_client = rep_client if is_own_device else create_client(rep)
+    device_client.patch("/me", json={"pushToken": "token"})
+
+    change_password(rep_client)
+
+    assert rep.push_token == expected_token
+
+
 @pytest.mark.parametrize("current_password", ["", "wrong"])
 def test_change_password_requires_current_password(rep_client, current_password):
     response = change_password(rep_client, current_password)
