@@ -6,7 +6,7 @@ from typing import TypeVar
 from uuid import UUID, uuid4
 
 import httpx
-from pydantic import ValidationError
+from pydantic import ConfigDict, ValidationError
 
 from sunporch.api.fields import Phone, ShortText
 from sunporch.api.schemas import RequestSchema
@@ -14,12 +14,18 @@ from sunporch.gateways.interfaces import GatewayError, PermanentGatewayError, Pu
 from sunporch.gateways.signatures import build_signature_headers
 
 REQUEST_TIMEOUT_SECONDS = 10
+# The callers bound their own concurrency. The default keeps only 20 connections alive.
+CONNECTION_LIMITS = httpx.Limits(max_connections=None, max_keepalive_connections=None)
 
 ResultT = TypeVar("ResultT", bound=RequestSchema)
 
 
 class SendSmsResult(RequestSchema):
-    provider_id: ShortText
+    """Lenient, because a rejected result makes the worker resend an accepted text."""
+
+    model_config = ConfigDict(coerce_numbers_to_str=True)
+
+    provider_id: ShortText | None = None
 
 
 class LineListResult(RequestSchema):
@@ -30,7 +36,7 @@ class SignedHttpAdapter:
     def __init__(self, base_url: str | None, secret: str | None) -> None:
         self.base_url = base_url
         self.secret = secret
-        self.client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        self.client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS, limits=CONNECTION_LIMITS)
 
     @property
     def is_connected(self) -> bool:
@@ -63,7 +69,9 @@ class SignedHttpAdapter:
 
 
 class HttpTelephonyGateway(SignedHttpAdapter):
-    def send_sms(self, to: str, body: str, *, message_id: UUID, from_number: str | None) -> str:
+    def send_sms(
+        self, to: str, body: str, *, message_id: UUID, from_number: str | None
+    ) -> str | None:
         response = self.send_request(
             "POST",
             "/messages",
@@ -93,6 +101,6 @@ class HttpPushSender(SignedHttpAdapter):
 
 def parse_result(schema: type[ResultT], response: httpx.Response) -> ResultT:
     try:
-        return schema.model_validate_json(response.content)
+        return schema.model_validate_json(response.content or b"{}")
     except ValidationError as error:
         raise GatewayError(f"The gateway response is not a valid {schema.__name__}") from error

@@ -20,8 +20,10 @@ class TelephonyGateway(Protocol):
     @property
     def is_connected(self) -> bool: ...
 
-    def send_sms(self, to: str, body: str, *, message_id: UUID, from_number: str | None) -> str:
-        """Return the provider's id. A `from_number` of None selects the default line."""
+    def send_sms(
+        self, to: str, body: str, *, message_id: UUID, from_number: str | None
+    ) -> str | None:
+        """Return the provider's id, if any. A `from_number` of None selects the default line."""
 
     def list_line_numbers(self, team_id: UUID) -> list[str]: ...
 

@@ -115,6 +115,15 @@ def test_status_decides_whether_failure_is_permanent(gateway, send_message, stat
     assert error_info.type is expected_error
 
 
+@pytest.mark.parametrize(
+    ("body", "expected_provider_id"), [("", None), ("{}", None), ('{"providerId": 7}', "7")]
+)
+def test_send_sms_accepts_a_missing_or_numeric_provider_id(gateway, body, expected_provider_id):
+    gateway.body = body
+
+    assert send_sms(gateway.url) == expected_provider_id
+
+
 def test_send_sms_fails_on_a_success_response_that_is_not_json(gateway):
     gateway.body = "<html>Maintenance</html>"
 
