@@ -1,6 +1,5 @@
 """Creation of the databases that development, tests and benchmarks use."""
 
-import os
 from pathlib import Path
 from typing import Any
 
@@ -10,13 +9,18 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
-DEFAULT_DATABASE_URL = "postgresql:///sunporch_dev"
+from sunporch.settings import DatabaseSettings, DatabaseUrl, load_settings
+
 SERVER_DIRECTORY = Path(__file__).parent.parent
+
+
+class DevDatabaseSettings(DatabaseSettings):
+    database_url: DatabaseUrl = "postgresql:///sunporch_dev"
 
 
 def get_database_url(suffix: str | None = None) -> str:
     """Return `DATABASE_URL`, with `_<suffix>` appended to the database name if given."""
-    url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = make_url(load_settings(DevDatabaseSettings).database_url)
     if suffix:
         url = url.set(database=f"{url.database}_{suffix}")
     return url.render_as_string(hide_password=False)
@@ -46,9 +50,19 @@ def prepare_database(database_url: str) -> None:
     name = get_database_name(database_url)
     with connect_to_cluster(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(name)))
+            create_database(connection, name)
     command.upgrade(build_alembic_config(database_url), "head")
+
+
+def create_database(connection: psycopg.Connection[tuple[Any, ...]], name: str) -> None:
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+    try:
+        connection.execute(statement.format(sql.Identifier(name)))
+    except psycopg.errors.InsufficientPrivilege as error:
+        role = sql.Identifier(connection.info.user).as_string()
+        raise SystemExit(
+            f"Cannot create the database {name}: as a superuser, run ALTER ROLE {role} CREATEDB."
+        ) from error
 
 
 def drop_database(database_url: str) -> None:
