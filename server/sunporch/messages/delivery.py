@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Iterator
 from contextlib import closing, contextmanager
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
@@ -31,6 +31,7 @@ from sunporch.worker.shutdown import shutdown_requested
 # A queue gets a quarter of its channel's concurrent sends, so its slow sends leave capacity free.
 MAX_SENDS_PER_QUEUE = {Channel.SMS: 25, Channel.EMAIL: 10}
 MAX_SENDS_PER_CHANNEL = {Channel.SMS: 100, Channel.EMAIL: 40}
+FAILED_QUEUE_RETRY_DELAY = timedelta(seconds=5)
 
 logger = structlog.get_logger()
 
@@ -53,7 +54,7 @@ class DeliveryPass:
         # Every send has a thread, so no message waits between its checks and its send.
         self.pool = SendPool[Send, SendResult](sum(MAX_SENDS_PER_CHANNEL.values()))
         self.locked_queues: set[Queue] = set()
-        self.failed_queues: set[Queue] = set()
+        self.retry_times: dict[Queue, datetime] = {}
 
     def drain_queues(self, *conditions: ColumnElement[bool]) -> None:
         """Return when each matching queue is empty, has failed or is locked by another worker."""
@@ -68,7 +69,7 @@ class DeliveryPass:
 
     def start_sends(self, queue: Queue) -> None:
         capacity = self.get_free_capacity(queue)
-        if capacity == 0 or queue in self.failed_queues or not self.try_lock_queue(queue):
+        if capacity == 0 or self.is_retry_delayed(queue) or not self.try_lock_queue(queue):
             return
         message_ids = select_queued_ids(queue).where(self.build_unstarted_filter()).limit(capacity)
         with self.isolate_failure(queue):
@@ -102,6 +103,9 @@ class DeliveryPass:
             MAX_SENDS_PER_CHANNEL[queue.channel] - len(sends),
         )
 
+    def is_retry_delayed(self, queue: Queue) -> bool:
+        return queue in self.retry_times and self.get_time() < self.retry_times[queue]
+
     def try_lock_queue(self, queue: Queue) -> bool:
         if queue not in self.locked_queues and self.locks.try_acquire_lock(queue):
             self.locked_queues.add(queue)
@@ -114,9 +118,9 @@ class DeliveryPass:
 
     @contextmanager
     def isolate_failure(self, queue: Queue) -> Iterator[None]:
-        """On an exception, leave `queue` to the next pass and continue with the other queues."""
+        """On an exception, delay `queue` and continue with the other queues."""
         try:
             yield
         except Exception:
             logger.exception("queue_delivery_failed", team_id=str(queue.team_id))
-            self.failed_queues.add(queue)
+            self.retry_times[queue] = self.get_time() + FAILED_QUEUE_RETRY_DELAY

@@ -2,10 +2,20 @@
 
 from collections import Counter
 
+import pytest
+from sqlalchemy import update
+
+from sunporch.database import db
 from sunporch.messages.channels import Channel
-from sunporch.messages.delivery import MAX_SENDS_PER_CHANNEL, MAX_SENDS_PER_QUEUE, deliver_messages
+from sunporch.messages.delivery import (
+    FAILED_QUEUE_RETRY_DELAY,
+    MAX_SENDS_PER_CHANNEL,
+    MAX_SENDS_PER_QUEUE,
+)
 from sunporch.messages.models import Message
 from sunporch.sequences.scheduler import run_scheduler
+from sunporch.teams.models import Team
+from tests.client import create_client
 from tests.factories.sequences import (
     EMAIL,
     PHONE,
@@ -21,6 +31,17 @@ from tests.stalling import StallingSender
 
 # More texts than a queue starts at once, so that some start while a send is stalled.
 TEXT_COUNT = MAX_SENDS_PER_QUEUE[Channel.SMS] * 2
+
+
+@pytest.fixture
+def failing_team(app):
+    """A team whose queue is served first, and raises because of an invalid time zone."""
+    rep = create_member(create_team())
+    lead = enroll_new_lead(rep).lead
+    run_scheduler()
+    create_client(rep).post(f"/leads/{lead.id}/messages", json={"body": "On my way"})
+    rep.team.time_zone = "Removed/Zone"
+    return rep.team
 
 
 def test_stalled_text_does_not_block_the_rest_of_its_queue(team, rep, telephony, clock):
@@ -61,16 +82,27 @@ def test_stalled_mail_relay_does_not_block_texts(team, rep, telephony, mailer):
     assert not sender.has_timed_out
 
 
-def test_exception_in_one_queue_does_not_block_other_teams(rep, telephony):
-    failing_team = create_team()
-    enroll_new_lead(create_member(failing_team))
+def test_failing_queue_does_not_block_other_teams(failing_team, rep, telephony):
     enroll_new_lead(rep)
-    run_scheduler()
-    failing_team.time_zone = "Removed/Zone"
 
-    deliver_messages()
+    run_worker_pass()
 
     assert len(telephony.sent_messages) == 1
+
+
+def test_failed_queue_is_retried_within_the_same_pass(failing_team, rep, telephony, clock):
+    enroll_new_lead(rep)
+    engine = db.engine
+
+    def repair_failing_team(*_, **__):
+        with engine.begin() as connection:
+            connection.execute(update(Team).values(time_zone="America/Phoenix"))
+        clock.shift(FAILED_QUEUE_RETRY_DELAY)
+
+    telephony.send_sms = repair_failing_team
+    run_worker_pass()
+
+    assert [message.status for message in list_records(Message)] == ["sent"] * 3
 
 
 def test_unexpected_error_for_one_lead_does_not_block_others(team, rep, telephony):
