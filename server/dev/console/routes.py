@@ -34,8 +34,12 @@ class WebhookEvent(RequestSchema):
 
 def list_sent_records(kind: str) -> list[SentRecord]:
     gateways = get_gateways()
-    gateway = {"mail": gateways.mailer, "texts": gateways.telephony, "pushes": gateways.push_sender}
-    return list(cast(RecordingGateway, gateway[kind]).records)
+    gateways_by_kind = {
+        "mail": gateways.mailer,
+        "texts": gateways.telephony,
+        "pushes": gateways.push_sender,
+    }
+    return list(cast(RecordingGateway, gateways_by_kind[kind]).records)
 
 
 @blueprint.get("")
@@ -52,7 +56,7 @@ def show_console() -> str:
 
 
 @blueprint.get("/api/<any(mail, texts, pushes):kind>")
-def list_sent(kind: str) -> dict[str, list[SentRecord]]:
+def filter_sent_records(kind: str) -> dict[str, list[SentRecord]]:
     recipient = request.args.get("to")
     records = list_sent_records(kind)
     return {"items": [record for record in records if recipient in (None, record["to"])]}

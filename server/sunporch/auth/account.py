@@ -1,4 +1,4 @@
-"""What a signed-in user does to their own account.
+"""Password change, email verification and deletion of the caller's account.
 
 A wrong password or code is a 422 here, because a 401 would end the caller's valid session.
 """

@@ -15,7 +15,7 @@ from sunporch.auth.sessions import (
     log_out_all_devices,
     revoke_sessions,
 )
-from sunporch.auth.users import claim_account, find_active_member
+from sunporch.auth.users import find_active_member, verify_email_ownership
 from sunporch.database import db
 from sunporch.errors import ForbiddenError, InvalidFieldError
 from sunporch.sync.versioning import lock_team
@@ -48,7 +48,7 @@ def log_in_with_password(email: str, password: str, client_network: str) -> Logi
 
 def log_in_with_code(email: str, code: str, client_network: str) -> LoginResult:
     member = redeem_code(email, code, client_network)
-    password_revoked = claim_account(member.get_user())
+    password_revoked = verify_email_ownership(member.get_user())
     if password_revoked:
         log_out_all_devices(member)
     return start_session(member, password_revoked=password_revoked)

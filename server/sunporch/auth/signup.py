@@ -8,7 +8,7 @@ from sunporch.auth.login import LoginResult, require_password, start_session
 from sunporch.auth.models import User
 from sunporch.auth.passwords import InvalidPasswordError, verify_password
 from sunporch.auth.schemas import SignupRequest
-from sunporch.auth.users import claim_account, find_active_member, find_user
+from sunporch.auth.users import find_active_member, find_user, verify_email_ownership
 from sunporch.database import db
 from sunporch.errors import InvalidFieldError
 from sunporch.invites.service import consume_invite
@@ -79,7 +79,7 @@ def create_team(body: SignupRequest) -> Team:
 def save_user(body: SignupRequest, password_hash: str | None) -> User:
     user = find_user(body.email) or User(email=body.email)
     if body.code or body.invite_token:
-        claim_account(user)
+        verify_email_ownership(user)
     if password_hash:
         user.password_hash = password_hash
     db.session.add(user)

@@ -13,11 +13,11 @@ def find_active_member(email: str) -> Member | None:
     return db.session.scalar(select(Member).join(User).where(User.email == email, Member.active))
 
 
-def claim_account(user: User) -> bool:
+def verify_email_ownership(user: User) -> bool:
     """Verify the email for a caller who proved access to the mailbox but not to the account.
 
     Someone else may have registered an unverified address, so its password is revoked.
-    Returns whether it was.
+    Return whether the email was unverified.
     """
     if user.email_verified:
         return False

@@ -28,7 +28,7 @@ def select_messages_with_context() -> Select[Message]:
 
 
 def start_attempts(team: Team, message_ids: Select[UUID], now: datetime) -> list[Message]:
-    """Return the messages that may be sent now, and withdraw the others."""
+    """Return the messages that may be sent now, and cancel the others."""
     statement = select_messages_with_context().where(Message.id.in_(message_ids))
     messages = db.session.scalars(statement).all()
     apply_opt_outs(team.id, [message.lead for message in messages if message.lead])
@@ -38,7 +38,7 @@ def start_attempts(team: Team, message_ids: Select[UUID], now: datetime) -> list
             count_attempt(message)
             allowed_messages.append(message)
         else:
-            withdraw_message(message, now)
+            cancel_message(message, now)
     return allowed_messages
 
 
@@ -89,8 +89,8 @@ def count_attempt(message: Message) -> None:
     message.attempt_count += 1
 
 
-def withdraw_message(message: Message, now: datetime) -> None:
-    """A withdrawn step stays due, so the scheduler later skips it or queues it again."""
+def cancel_message(message: Message, now: datetime) -> None:
+    """A cancelled step stays due, so the scheduler later skips it or queues it again."""
     if is_unattempted_step(message):
         db.session.delete(message)
     else:

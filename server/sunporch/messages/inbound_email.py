@@ -1,4 +1,4 @@
-"""Routing of an inbound email by the message that it answers."""
+"""Routing of an inbound email by the message that it replies to."""
 
 import re
 from email.utils import parseaddr
@@ -37,7 +37,7 @@ def receive_email(email: InboundEmail) -> None:
 
 
 def find_original_message(email: InboundEmail) -> Message | None:
-    """Match In-Reply-To first, because a homeowner may answer from another address."""
+    """Match In-Reply-To first, because a homeowner may reply from another address."""
     statement = select_latest_outbound_message().filter_by(channel=Channel.EMAIL)
     message_id = parse_message_id(email.in_reply_to or "")
     if message_id and (message := db.session.scalar(statement.filter_by(id=message_id))):

@@ -28,7 +28,7 @@ from sunporch.sequences.stopping import stop_enrollment
 from sunporch.sync.versioning import lock_team
 from sunporch.teams.models import Team
 
-OPT_INTENTS = (Intent.OPT_OUT, Intent.OPT_IN)
+SUBSCRIPTION_INTENTS = (Intent.OPT_OUT, Intent.OPT_IN)
 
 
 def receive_sms(sms: InboundSms) -> None:
@@ -57,15 +57,15 @@ def find_latest_texting_team_id(phone: str, line_number: str | None) -> UUID | N
 def receive_on_team_line(team_id: UUID, sms: InboundSms, intent: Intent) -> None:
     lock_team(team_id)
     route_to_lead(team_id, sms, intent, line_number=sms.to)
-    if intent in OPT_INTENTS:
-        apply_opt_request(team_id, sms.from_number, intent)
+    if intent in SUBSCRIPTION_INTENTS:
+        apply_subscription_intent(team_id, sms.from_number, intent)
 
 
 def receive_on_default_line(sms: InboundSms, intent: Intent) -> None:
     phone = sms.from_number
     texting_team_id = find_latest_texting_team_id(phone, line_number=None)
     team_ids = {texting_team_id} if texting_team_id else set()
-    if intent in OPT_INTENTS:
+    if intent in SUBSCRIPTION_INTENTS:
         update_default_line_opt_out(phone, intent)
         team_ids |= list_default_line_team_ids(phone)
     # A fixed order prevents a deadlock between two webhooks that lock the same teams.
@@ -74,9 +74,9 @@ def receive_on_default_line(sms: InboundSms, intent: Intent) -> None:
 
     if texting_team_id:
         route_to_lead(texting_team_id, sms, intent, line_number=None)
-    if intent in OPT_INTENTS:
+    if intent in SUBSCRIPTION_INTENTS:
         for team_id in team_ids:
-            apply_opt_request(team_id, phone, intent)
+            apply_subscription_intent(team_id, phone, intent)
 
 
 def update_default_line_opt_out(phone: str, intent: Intent) -> None:
@@ -95,7 +95,7 @@ def list_default_line_team_ids(phone: str) -> set[UUID]:
     return set(db.session.scalars(lead_teams.union(opt_out_teams)))
 
 
-def apply_opt_request(team_id: UUID, phone: str, intent: Intent) -> None:
+def apply_subscription_intent(team_id: UUID, phone: str, intent: Intent) -> None:
     is_opted_out = intent is Intent.OPT_OUT
     for lead in set_opt_out(team_id, Channel.SMS, phone, is_opted_out=is_opted_out):
         if is_opted_out:

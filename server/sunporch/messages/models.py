@@ -46,7 +46,7 @@ class Message(TeamRecord):
         Index("ix_messages_ready", "team_id", postgresql_where=text("is_ready")),
     )
 
-    # Null for the answer to a HELP from a number that matches no lead.
+    # Null for the response to a HELP from a number that matches no lead.
     lead_id: Mapped[UUID | None] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
     enrollment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("enrollments.id", ondelete="CASCADE")
@@ -89,7 +89,7 @@ class OptOut(TeamRecord):
 
 
 class DefaultLineOptOut(Base):
-    """An opt-out on the gateway's default line, which binds every team that uses that line."""
+    """An opt-out on the gateway's default line, which applies to every team that uses it."""
 
     __tablename__ = "default_line_opt_outs"
 

@@ -21,7 +21,7 @@ class Queue:
 class QueueLocks:
     """Reentrant advisory locks on a separate connection.
 
-    PostgreSQL releases them as soon as their worker dies, which a lease would not do. Row locks
+    PostgreSQL releases them as soon as their worker exits, which a lease would not do. Row locks
     would make a receipt or a lead's deletion wait for the gateway while holding the team lock.
     """
 

@@ -18,8 +18,8 @@ from sunporch.notifications.service import create_notifications
 from sunporch.sequences.models import StopReason
 from sunporch.sequences.stopping import find_active_enrollment, stop_enrollment
 
-MAX_ALERT_BODY_LENGTH = 200
-ALERT_TITLES = {
+MAX_NOTIFICATION_BODY_LENGTH = 200
+NOTIFICATION_TITLES = {
     Intent.REPLY: "{name} replied",
     Intent.HELP: "{name} asked for help",
     Intent.OPT_OUT: "{name} opted out",
@@ -60,19 +60,19 @@ def record_reply(lead: Lead, channel: Channel, address: str, body: str, intent: 
         lead.team_id,
         [lead.owner_id],
         NotificationKind.REPLY,
-        title=ALERT_TITLES[intent].format(name=lead.display_name),
-        body=body[:MAX_ALERT_BODY_LENGTH],
+        title=NOTIFICATION_TITLES[intent].format(name=lead.display_name),
+        body=body[:MAX_NOTIFICATION_BODY_LENGTH],
         lead_id=lead.id,
     )
     if intent is Intent.OPT_OUT:
         stop_enrollment(lead, StopReason.OPTED_OUT)
     elif intent is not Intent.OPT_IN:
-        attribute_reply(lead)
+        mark_enrollment_replied(lead)
         stop_enrollment(lead, StopReason.REPLIED)
         create_reply_task(lead)
 
 
-def attribute_reply(lead: Lead) -> None:
+def mark_enrollment_replied(lead: Lead) -> None:
     """Count the reply for the enrollment that sent the latest message, else the active one."""
     message = db.session.scalar(select_latest_outbound_message().filter_by(lead_id=lead.id))
     enrollment = (message.enrollment if message else None) or find_active_enrollment(lead)

@@ -26,7 +26,7 @@ MAX_CONCURRENT_SENDS = 80
 MAX_ATTEMPT_COUNT = 3
 # APNs and FCM reject a payload over 4 KB.
 MAX_BODY_LENGTH = 300
-# Also the lease of a claimed row: it is sent again if its worker dies before recording a result.
+# Also the lease of a claimed row: it is sent again if its worker crashes during the send.
 RETRY_DELAY = timedelta(minutes=1)
 
 logger = structlog.get_logger()

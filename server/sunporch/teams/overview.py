@@ -22,9 +22,7 @@ def get_team_overview(team: Team) -> TeamOverviewResponse:
     return TeamOverviewResponse(
         member_count=count_records(Member, Member.active.is_(True)),
         pending_invite_count=count_records(Invite, Invite.expires_at > get_current_time()),
-        active_sequence_count=count_records(
-            Sequence, Sequence.active & Sequence.deleted_at.is_(None)
-        ),
+        active_sequence_count=count_records(Sequence, Sequence.active.is_(True)),
         active_enrollment_count=count_records(
             Enrollment, Enrollment.status == EnrollmentStatus.ACTIVE
         ),

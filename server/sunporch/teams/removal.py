@@ -28,12 +28,12 @@ def remove_member(manager: Member, member_id: UUID, to_member_id: UUID) -> None:
     member = get_active_member(manager.team_id, member_id)
     if find_other_manager(member) is None:
         raise LastManagerError()
-    new_owner = get_recipient(member, to_member_id, field_name="toMemberId")
+    new_owner = get_other_owner(member, to_member_id, field_name="toMemberId")
     deactivate_member(member, new_owner, actor=manager)
 
 
 def leave_team(member: Member, successor_id: UUID | None, *, may_delete_team: bool) -> None:
-    """Hand the member's records to a manager, or delete the team if no manager would remain."""
+    """Transfer the member's records to a manager, or delete the team if none would remain."""
     manager = (
         promote_successor(member, successor_id) if successor_id else find_other_manager(member)
     )
@@ -47,19 +47,19 @@ def leave_team(member: Member, successor_id: UUID | None, *, may_delete_team: bo
 
 def promote_successor(manager: Member, successor_id: UUID) -> Member:
     require_manager(manager)
-    successor = get_recipient(manager, successor_id, field_name="successorId")
+    successor = get_other_owner(manager, successor_id, field_name="successorId")
     successor.role = Role.MANAGER
     return successor
 
 
-def get_recipient(member: Member, recipient_id: UUID, *, field_name: str) -> Member:
-    if recipient_id == member.id:
+def get_other_owner(member: Member, owner_id: UUID, *, field_name: str) -> Member:
+    if owner_id == member.id:
         raise InvalidFieldError(
             field_name,
             "Choose someone else to take the leads.",
             detail=f"{field_name} must not be the departing member {member.id}",
         )
-    return get_new_owner(member.team_id, recipient_id, field_name=field_name)
+    return get_new_owner(member.team_id, owner_id, field_name=field_name)
 
 
 def deactivate_member(member: Member, new_owner: Member, *, actor: Member) -> None:

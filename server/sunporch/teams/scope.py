@@ -1,4 +1,4 @@
-"""Whose records a list, aggregate or export covers."""
+"""The member filter of lists, aggregates and exports."""
 
 from enum import StrEnum
 from uuid import UUID

@@ -21,7 +21,7 @@ def test_login_with_password_returns_member(client, team, email):
     assert response.json["member"]["id"] == str(member.id)
 
 
-def test_login_answers_wrong_password_and_unknown_email_identically(client, team):
+def test_login_responses_for_wrong_password_and_unknown_email_are_equal(client, team):
     create_account(team)
 
     wrong_password_response = post_login(client, password="wrong")

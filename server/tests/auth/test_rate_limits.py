@@ -58,7 +58,7 @@ def test_successful_logins_are_not_counted(client, team):
     assert {post_login(client, password=PASSWORD).status_code for _ in range(11)} == {200}
 
 
-def test_100_reps_on_one_ip_address_sign_in_after_one_mistake_each(client, team):
+def test_100_reps_on_one_ip_address_sign_in_after_one_failure_each(client, team):
     emails = [f"rep{index}@example.com" for index in range(100)]
     for email in emails:
         create_account(team, email=email)

@@ -26,12 +26,15 @@ def test_signup_makes_user_manager_of_new_team(client):
     )
 
 
-def test_signup_applies_default_goal_and_working_hours(client):
-    session = post_signup(client).json
+def test_signup_applies_default_knock_goal(client):
+    assert post_signup(client).json["team"]["dailyKnockGoal"] == 60
 
-    assert session["team"]["dailyKnockGoal"] == 60
-    assert session["member"]["workDays"] == [1, 2, 3, 4, 5, 6]
-    assert (session["member"]["workStart"], session["member"]["workEnd"]) == ("09:00", "20:00")
+
+def test_signup_applies_default_working_hours(client):
+    member = post_signup(client).json["member"]
+
+    assert member["workDays"] == [1, 2, 3, 4, 5, 6]
+    assert (member["workStart"], member["workEnd"]) == ("09:00", "20:00")
 
 
 def test_signup_normalizes_email(client):

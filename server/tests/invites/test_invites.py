@@ -53,10 +53,17 @@ def test_create_invite_rejects_teammate(manager_client, rep):
     assert response.json["fields"] == {"email": "Luis Ortega is already on your team."}
 
 
-def test_mail_failure_is_reported_and_retains_invite(manager_client, mailer):
+def test_mail_failure_is_reported(manager_client, mailer):
     mailer.error = GatewayError("SMTP delivery failed")
 
     assert post_invite(manager_client).json["code"] == "email_not_sent"
+
+
+def test_mail_failure_retains_invite(manager_client, mailer):
+    mailer.error = GatewayError("SMTP delivery failed")
+
+    post_invite(manager_client)
+
     assert len(list_invites(manager_client)) == 1
 
 

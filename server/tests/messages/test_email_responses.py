@@ -1,4 +1,4 @@
-"""What a homeowner can do with an email: reply to it or unsubscribe."""
+"""Email replies and the unsubscribe link."""
 
 from datetime import timedelta
 from urllib.parse import urlsplit
@@ -90,13 +90,16 @@ def test_get_only_asks_for_confirmation(enrollment, unsubscribe_path, client):
     assert not enrollment.lead.opted_out_email
 
 
+def test_post_confirms_the_opt_out(unsubscribe_path, client):
+    assert "You’re unsubscribed" in client.post(unsubscribe_path).text
+
+
 def test_one_click_post_prevents_later_emails(unsubscribe_path, client, clock, mailer):
-    response = client.post(unsubscribe_path, data={"List-Unsubscribe": "One-Click"})
+    client.post(unsubscribe_path, data={"List-Unsubscribe": "One-Click"})
 
     clock.shift(timedelta(days=1))
     run_worker_pass()
 
-    assert "You’re unsubscribed" in response.text
     assert len(mailer.sent_messages) == 1
 
 

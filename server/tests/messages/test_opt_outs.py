@@ -15,11 +15,24 @@ from tests.messaging import post_inbound_text, run_worker_pass
 @pytest.mark.parametrize(
     "body", ["STOP", "please stop texting me", "STOP\x00", "Stop. " + "a" * 20_000], ids=len
 )
-def test_stop_sets_the_flag_and_stops_the_enrollment(texted_enrollment, client, body):
+def test_stop_sets_the_opt_out_flag(texted_enrollment, client, body):
     post_inbound_text(client, body)
 
     assert texted_enrollment.lead.opted_out_sms
+
+
+def test_stop_stops_the_enrollment(texted_enrollment, client):
+    post_inbound_text(client, "STOP")
+
     assert texted_enrollment.stop_reason is StopReason.OPTED_OUT
+
+
+def test_stop_before_the_first_text_stops_the_enrollment(rep, client):
+    enrollment = enroll_new_lead(rep)
+
+    post_inbound_text(client, "STOP")
+
+    assert enrollment.stop_reason is StopReason.OPTED_OUT
 
 
 def test_stop_prevents_later_steps(texted_enrollment, client, clock, telephony):
@@ -68,7 +81,7 @@ def test_opt_out_survives_lead_deletion(team, rep, rep_client, client):
     assert response.json["lead"]["optedOutSms"]
 
 
-def test_opt_out_follows_a_phone_into_a_merge(rep, rep_client, client):
+def test_opt_out_applies_to_a_phone_copied_by_a_merge(rep, rep_client, client):
     lead = create_lead(rep)
     post_inbound_text(client, "STOP")
 
@@ -101,7 +114,7 @@ def test_stop_applies_to_every_team_on_the_line(app, client, line_number, expect
     assert [lead.opted_out_sms for lead in leads] == expected_flags
 
 
-def test_default_line_stop_binds_a_team_created_later(app, client, telephony):
+def test_default_line_stop_applies_to_a_team_created_later(app, client, telephony):
     post_inbound_text(client, "STOP")
     enroll_new_lead(create_member(create_team()))
 
@@ -110,7 +123,7 @@ def test_default_line_stop_binds_a_team_created_later(app, client, telephony):
     assert telephony.sent_messages == []
 
 
-def test_default_line_stop_stays_after_the_team_gets_a_line(team, rep_client, client):
+def test_default_line_stop_persists_after_the_team_gets_a_line(team, rep_client, client):
     post_inbound_text(client, "STOP")
     lead_id = rep_client.post("/leads", json=build_lead_body(phone=PHONE)).json["lead"]["id"]
     create_call_agent(team)
@@ -120,7 +133,7 @@ def test_default_line_stop_stays_after_the_team_gets_a_line(team, rep_client, cl
     assert response.json["code"] == "opted_out"
 
 
-def test_stop_to_an_old_default_line_text_binds_its_sender(texted_enrollment, team, client):
+def test_default_line_stop_applies_to_a_team_that_texted_from_it(texted_enrollment, team, client):
     create_call_agent(team)
 
     post_inbound_text(client, "STOP")

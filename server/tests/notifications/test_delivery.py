@@ -15,6 +15,7 @@ from sunporch.notifications.jobs import JOBS
 from sunporch.notifications.models import Notification, NotificationKind, PushStatus
 from sunporch.notifications.service import create_notifications
 from sunporch.worker.scheduler import run_job
+from tests.factories.leads import create_lead
 from tests.factories.teams import create_member
 from tests.helpers import list_records, run_concurrently
 from tests.stalling import StallingSender
@@ -45,6 +46,19 @@ def test_delivery_sends_notification_to_push_token(recipient, push_sender):
 
     [push] = push_sender.sent_messages
     assert (push.push_token, push.title, push.body) == ("device-token", "New lead", "Grace called.")
+
+
+def test_push_data_identifies_the_notification_and_lead(recipient, push_sender):
+    lead = create_lead(recipient)
+    [notification] = notify_member(recipient, lead_id=lead.id)
+
+    deliver_due_pushes()
+
+    assert push_sender.sent_messages[0].data == {
+        "notificationId": str(notification.id),
+        "kind": "new_lead",
+        "leadId": str(lead.id),
+    }
 
 
 def test_delivery_does_not_repeat_sent_push(recipient, push_sender, clock):

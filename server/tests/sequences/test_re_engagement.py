@@ -55,7 +55,7 @@ def test_closed_lead_is_not_enrolled(team, rep, stage):
     assert count_records(Enrollment) == 0
 
 
-def test_inactive_campaign_enrolls_nobody(team, rep):
+def test_inactive_campaign_enrolls_no_lead(team, rep):
     create_campaign(team, active=False)
     create_quiet_lead(rep)
 
@@ -74,7 +74,9 @@ def test_lead_with_an_active_enrollment_is_skipped(team, rep):
 
 
 @pytest.mark.parametrize(("import_age_days", "expected_count"), [(15, 0), (16, 1)])
-def test_imported_lead_waits_for_its_first_contact(team, rep, import_age_days, expected_count):
+def test_imported_lead_is_skipped_until_its_first_contact(
+    team, rep, import_age_days, expected_count
+):
     create_campaign(team)
     create_quiet_lead(rep, quiet_days=15, imported_at=subtract_days(import_age_days))
 

@@ -90,7 +90,7 @@ def test_step_is_sent_only_in_the_window(rep, clock, telephony, local_time, expe
     assert len(telephony.sent_messages) == expected_count
 
 
-def test_outage_releases_one_step_at_a_time(rep, clock, telephony):
+def test_delay_runs_from_the_previous_send_after_an_outage(rep, clock, telephony):
     enroll_new_lead(rep, build_sms_step("A"), build_sms_step("B", delay_hours=1))
     clock.shift(timedelta(days=7))
 

@@ -132,4 +132,9 @@ def test_deleted_sequence_is_not_readable(team, manager_client):
     manager_client.delete(f"/sequences/{sequence.id}")
 
     assert manager_client.get(f"/sequences/{sequence.id}").status_code == 404
+
+
+def test_deleted_sequence_is_not_listed(team, manager_client):
+    manager_client.delete(f"/sequences/{create_sequence(team).id}")
+
     assert manager_client.get("/sequences").json["items"] == []

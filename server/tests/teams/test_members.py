@@ -15,6 +15,14 @@ def test_list_members_returns_active_members_of_team(team, manager, manager_clie
     assert [member["email"] for member in members] == [manager.user.email]
 
 
+def test_list_members_includes_last_synchronization_time(manager_client, rep, rep_client):
+    rep_client.get("/sync")
+
+    members_by_id = {item["id"]: item for item in manager_client.get("/members").json["items"]}
+
+    assert members_by_id[str(rep.id)]["lastSyncedAt"] == "2027-01-12T17:00:00Z"
+
+
 def test_list_members_query_count_is_constant(team, manager_client):
     initial_query_count = count_queries(lambda: manager_client.get("/members"))
     for _ in range(5):

@@ -32,12 +32,17 @@ def test_ending_membership_transfers_records(manager, rep, end_membership):
     assert {lead.owner_id, appointment.rep_id, task.assignee_id} == {manager.id}
 
 
-def test_ending_membership_revokes_session_and_push_token(rep, rep_client, end_membership):
+def test_ending_membership_revokes_session(rep_client, end_membership):
+    end_membership()
+
+    assert rep_client.get("/me").status_code == 401
+
+
+def test_ending_membership_clears_push_token(rep, end_membership):
     rep.push_token = "device-token"
 
     end_membership()
 
-    assert rep_client.get("/me").status_code == 401
     assert rep.push_token is None
 
 
@@ -54,19 +59,18 @@ def test_ending_membership_retains_team_figures(manager_client, rep, rep_client,
 
 
 @pytest.mark.parametrize(
-    "get_new_owner_id",
+    ("get_new_owner_id", "status"),
     [
-        pytest.param(lambda rep: "", id="missing"),
-        pytest.param(lambda rep: rep.id, id="same_member"),
-        pytest.param(lambda rep: create_member(rep.team, active=False).id, id="inactive"),
-        pytest.param(lambda rep: create_member(create_team()).id, id="other_team"),
+        pytest.param(lambda rep: "", 422, id="missing"),
+        pytest.param(lambda rep: rep.id, 422, id="same_member"),
+        pytest.param(lambda rep: create_member(rep.team, active=False).id, 422, id="inactive"),
+        pytest.param(lambda rep: create_member(create_team()).id, 404, id="other_team"),
     ],
 )
-def test_remove_member_rejects_invalid_new_owner(manager_client, rep, get_new_owner_id):
+def test_remove_member_rejects_invalid_new_owner(manager_client, rep, get_new_owner_id, status):
     response = manager_client.delete(f"/members/{rep.id}?toMemberId={get_new_owner_id(rep)}")
 
-    assert response.status_code in (404, 422)
-    assert rep.active
+    assert (response.status_code, rep.active) == (status, True)
 
 
 @pytest.mark.parametrize(
@@ -92,12 +96,17 @@ def test_rep_cannot_name_successor(team, manager, rep_client):
     assert response.status_code == 403
 
 
-def test_last_manager_deletes_team_with_confirmation(manager_client, rep, rep_client):
+def test_last_manager_deletes_team_with_confirmation(manager_client, rep):
     create_lead(rep)
 
     manager_client.delete("/me/membership?deleteTeam=true")
 
     assert (count_records(Team), count_records(Lead)) == (0, 0)
+
+
+def test_deleting_team_revokes_sessions_of_teammates(manager_client, rep_client):
+    manager_client.delete("/me/membership?deleteTeam=true")
+
     assert rep_client.get("/me").status_code == 401
 
 
