@@ -42,7 +42,7 @@ class MessageResponse(ResponseSchema):
 class InboundSms(RequestSchema):
     from_number: Phone = Field(alias="from")
     to: ShortText | None = None
-    """Null, or any number that is not a team's line, means the default line."""
+    """Null, or a number that no team has used, means the default line."""
     body: InboundBody
 
 
