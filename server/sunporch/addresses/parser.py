@@ -8,7 +8,12 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
-from sunporch.addresses.abbreviations import DIRECTIONALS, STATE_PATTERN, abbreviate_word
+from sunporch.addresses.abbreviations import (
+    DIRECTIONALS,
+    STATE_PATTERN,
+    STREET_SUFFIXES,
+    abbreviate_word,
+)
 
 # Unicode decomposition can lengthen text, and a B-tree index entry holds about 2,700 bytes.
 MAX_KEY_LENGTH = 300
@@ -20,13 +25,20 @@ _SECONDARY_SUFFIXES = {"aly", "cir", "ct", "hwy", "loop", "pkwy", "pl", "sq", "t
 _SUFFIXES = _PRIMARY_SUFFIXES | _SECONDARY_SUFFIXES
 
 _UNNUMBERED_UNITS = {
+    "back": "rear",
     "basement": "bsmt",
+    "casita": "casita",
+    "downstairs": "lowr",
     "front": "frnt",
+    "garage": "garage",
+    "lobby": "lbby",
     "lower": "lowr",
+    "office": "ofc",
     "penthouse": "ph",
     "rear": "rear",
     "side": "side",
     "upper": "uppr",
+    "upstairs": "uppr",
 }
 _STREET_QUALIFIERS = {
     "ext",
@@ -114,12 +126,20 @@ def _split_street_and_city(text: str) -> tuple[list[str], list[str]]:
     *middle_segments, city = _STATE.sub("", locality).strip(" ,").split(",")
     words = " ".join([first_segment, *middle_segments]).split()
     has_street_name = len(words) > 1
-    if has_street_name and not all(map(_is_street_qualifier, city.split())):
+    if has_street_name and _may_be_city(city.split()):
         return words, city.split()
 
     words += city.split()
     street_length = _find_street_length(words)
-    return words[:street_length], _STATE.sub("", " ".join(words[street_length:])).split()
+    city_words = _STATE.sub("", " ".join(words[street_length:])).split()
+    if _may_be_city(city_words):
+        return words[:street_length], city_words
+    return words[:street_length] + city_words, []
+
+
+def _may_be_city(words: list[str]) -> bool:
+    """A last word such as "B" or "2" indicates a unit with an unknown designator: "Duplex B"."""
+    return not all(map(_is_street_qualifier, words)) and not re.fullmatch(_UNIT_NUMBER, words[-1])
 
 
 def _find_street_length(words: list[str]) -> int:
@@ -131,10 +151,23 @@ def _find_street_length(words: list[str]) -> int:
         for index in suffix_indexes
         if abbreviations[index] in _PRIMARY_SUFFIXES and not _may_mean_saint(abbreviations, index)
     ]
-    length = max(primary_indexes or suffix_indexes, default=len(words) - 1) + 1
+    if not suffix_indexes:
+        return _find_street_length_before_state(words)
+    length = max(primary_indexes or suffix_indexes) + 1
     while length < len(words) and _is_street_qualifier(words[length]):
         length += 1
     return length
+
+
+def _find_street_length_before_state(words: list[str]) -> int:
+    """Accept any suffix before exactly one word and a state, as in "12 Citrus Cove Mesa AZ"."""
+    text, state_count = _STATE.subn("", " ".join(words))
+    street_length = len(text.split()) - 1
+    if not state_count or street_length < 3:
+        return len(words)
+    name, suffix, city = map(abbreviate_word, text.split()[-3:])
+    ends_street = suffix in STREET_SUFFIXES and city not in STREET_SUFFIXES
+    return street_length if ends_street and name not in DIRECTIONALS.values() else len(words)
 
 
 def _may_mean_saint(abbreviations: list[str], index: int) -> bool:
