@@ -18,7 +18,7 @@ class DoNotKnockAddressCreate(RequestSchema):
 
 class DoNotKnockBulkCreate(RequestSchema):
     addresses: list[ShortText] = Field(min_length=1, max_length=5000)
-    """One address per item. Blank items are ignored."""
+    """One address per item. A remark after it is added to its note. Blank items are ignored."""
     note: ShortText | None = None
 
 

@@ -7,6 +7,7 @@ from sunporch.addresses.parser import parse_address
 from sunporch.api.pagination import PageQuery, RecordPage, fetch_page
 from sunporch.database import db, find_team_record, get_team_record
 from sunporch.do_not_knock.models import DoNotKnockAddress
+from sunporch.do_not_knock.pasted_lines import parse_pasted_line
 from sunporch.do_not_knock.schemas import (
     DoNotKnockAddressCreate,
     DoNotKnockBulkCreate,
@@ -40,16 +41,21 @@ def create_address(member: Member, body: DoNotKnockAddressCreate) -> DoNotKnockA
 
 
 def create_addresses(member: Member, body: DoNotKnockBulkCreate) -> DoNotKnockBulkResponse:
-    index = load_address_index(DoNotKnockAddress, member.team_id, body.addresses)
+    entries = [parse_pasted_line(line) for line in body.addresses if line]
+    addresses = [address for address, _ in entries]
+    index = load_address_index(DoNotKnockAddress, member.team_id, addresses)
     result = DoNotKnockBulkResponse(added_count=0, duplicate_count=0, rejected_addresses=[])
-    for address in filter(None, body.addresses):
+    for address, remark in entries:
         if parse_address(address).key is None:
             result.rejected_addresses.append(address)
         elif index.find_records(address):
             result.duplicate_count += 1
         else:
             record = DoNotKnockAddress(
-                team_id=member.team_id, added_by_id=member.id, address=address, note=body.note or ""
+                team_id=member.team_id,
+                added_by_id=member.id,
+                address=address,
+                note=" · ".join(filter(None, [body.note, remark])),
             )
             db.session.add(record)
             index.add_record(record)

@@ -32,6 +32,14 @@ def test_pasted_list_reports_added_duplicate_and_rejected_addresses(manager, man
     assert count_records(DoNotKnockAddress) == 3
 
 
+def test_pasted_remark_is_added_to_the_note(manager_client):
+    body = {"addresses": ["1. 12 Oak St - dog"], "note": "City list"}
+
+    manager_client.post("/do-not-knock/bulk", json=body)
+
+    assert count_records(DoNotKnockAddress, address="12 Oak St", note="City list · dog") == 1
+
+
 def test_pasted_list_query_count_does_not_grow_with_its_length(manager_client):
     def count_paste_queries(address_count):
         body = {"addresses": [generate_address() for _ in range(address_count)]}
