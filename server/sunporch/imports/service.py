@@ -21,7 +21,7 @@ from sunporch.leads.access import find_known_leads
 from sunporch.leads.drafts import LeadDraft
 from sunporch.leads.intake import create_or_merge_leads
 from sunporch.leads.models import Stage
-from sunporch.leads.service import get_new_owner
+from sunporch.leads.owners import get_new_owner
 from sunporch.messages.channels import Channel
 from sunporch.messages.opt_outs import store_opt_outs
 from sunporch.teams.models import Member

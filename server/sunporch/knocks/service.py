@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
@@ -7,7 +8,7 @@ from sunporch.database import db, find_team_record, get_team_record
 from sunporch.errors import ForbiddenError, InvalidInputError
 from sunporch.knocks.models import Interest, Knock
 from sunporch.knocks.schemas import KnockCreate, KnockCreateResponse, KnockQuery
-from sunporch.leads.access import find_known_leads
+from sunporch.leads.access import can_access_lead, find_known_leads
 from sunporch.leads.alerts import notify_colleague_merge
 from sunporch.leads.contact import record_contact
 from sunporch.leads.drafts import LeadDraft
@@ -48,8 +49,12 @@ def resolve_lead(member: Member, body: KnockCreate) -> IntakeResult | None:
     """Find or create the knock's lead. A queued knock never restores a deleted one."""
     known_leads = find_known_leads(member.team_id, [body.lead_id]) if body.lead_id else {}
     draft = build_lead_draft(member, body)
+    lead = known_leads.get(draft.id)
+    if lead and not can_access_lead(member, lead):
+        # Only a matching address or phone may attach a rep's knock to a colleague's lead.
+        draft = replace(draft, id=uuid4())
     is_answered = body.interest != Interest.NOT_HOME
-    if is_answered and not known_leads:
+    if is_answered and draft.id not in known_leads:
         return create_or_merge_lead(member.team_id, draft, actor_id=member.id)
 
     lead = known_leads.get(draft.id) or find_duplicate_lead(member.team_id, address=body.address)

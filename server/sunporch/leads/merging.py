@@ -10,7 +10,7 @@ from sunporch.database import assign_attributes
 from sunporch.leads.contact import record_consent
 from sunporch.leads.drafts import LeadDraft
 from sunporch.leads.duplicates import DuplicateIndex, LeadMatch, MatchedField
-from sunporch.leads.models import Lead
+from sunporch.leads.models import Lead, Stage
 from sunporch.timeline.models import TimelineEntryType
 from sunporch.timeline.service import add_timeline_entry
 
@@ -37,6 +37,7 @@ def merge_draft(
         record_consent(lead, actor_id, draft.created_at)
 
     differing_fields = list_differing_fields(lead, details)
+    details |= get_typed_stage(draft)
     # A return visit to a lead that the rep chose is not a duplicate.
     if match.matched_field != MatchedField.ID or filled_values or differing_fields:
         payload = {
@@ -54,6 +55,12 @@ def get_typed_details(draft: LeadDraft) -> dict[str, Any]:
     field_names = (*MERGED_FIELDS, "sms_consent") if draft.phone else MERGED_FIELDS
     values = {name: getattr(draft, name) for name in field_names}
     return {name: value for name, value in values.items() if value not in EMPTY_VALUES}
+
+
+def get_typed_stage(draft: LeadDraft) -> dict[str, Any]:
+    """A merge never applies these values, so only its timeline entry keeps them."""
+    values = {"stage": draft.stage, "lost_reason": draft.lost_reason}
+    return {name: value for name, value in values.items() if value not in (None, Stage.KNOCKED)}
 
 
 def can_fill_field(lead: Lead, field_name: str, draft: LeadDraft) -> bool:

@@ -12,7 +12,7 @@ from sunporch.errors import InvalidFieldError
 from sunporch.leads.access import get_lead
 from sunporch.leads.alerts import notify_reassignment
 from sunporch.leads.models import Lead
-from sunporch.leads.service import get_new_owner
+from sunporch.leads.owners import get_new_owner
 from sunporch.sync.models import RecordType
 from sunporch.sync.tombstones import add_tombstones_where
 from sunporch.sync.versioning import lock_team
@@ -24,12 +24,15 @@ from sunporch.timeline.service import add_timeline_entries_where
 
 def reassign_lead(actor: Member, lead_id: UUID, to_member_id: UUID) -> Lead:
     lead = get_lead(actor, lead_id)
+    change_owner(actor, lead, get_new_owner(actor.team_id, to_member_id, field_name="toMemberId"))
+    return lead
+
+
+def change_owner(actor: Member, lead: Lead, to_member: Member) -> None:
     from_member = lead.owner
-    to_member = get_new_owner(actor.team_id, to_member_id, field_name="toMemberId")
     if to_member != from_member:
         transfer_leads(actor, from_member, to_member, Lead.id == lead.id)
         notify_reassignment(from_member, to_member, 1, lead)
-    return lead
 
 
 def reassign_member_leads(actor: Member, from_member_id: UUID, to_member_id: UUID) -> int:
@@ -45,9 +48,12 @@ def reassign_member_leads(actor: Member, from_member_id: UUID, to_member_id: UUI
 
 
 def reassign_member_records(actor: Member, from_member: Member, to_member: Member) -> int:
-    """Transfer everything that a departing member still has to do. Return the lead count."""
+    """Transfer a departing member's leads and open tasks. Return the lead count."""
+    # `reassign_leads` transfers the tasks of leads. A second transfer would address a tombstone
+    # for each of them to `to_member`.
     is_open_task = (Task.assignee_id == from_member.id) & Task.completed_at.is_(None)
-    transfer_records(RecordType.TASK, Task.assignee_id, is_open_task, to_member)
+    condition = is_open_task & Task.lead_id.is_(None)
+    transfer_records(RecordType.TASK, Task.assignee_id, condition, to_member)
     return reassign_leads(actor, from_member, to_member)
 
 
@@ -70,7 +76,7 @@ def transfer_leads(
         RecordType.APPOINTMENT, Appointment.rep_id, Appointment.lead_id.in_(lead_ids), to_member
     )
     transfer_records(RecordType.TASK, Task.assignee_id, Task.lead_id.in_(lead_ids), to_member)
-    # The leads go last, because `condition` may test their owner.
+    # The leads are updated last, because `condition` may test their owner.
     transfer_records(RecordType.LEAD, Lead.owner_id, condition, to_member)
 
 

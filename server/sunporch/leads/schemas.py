@@ -40,7 +40,7 @@ class ContactFields(RequestSchema):
 
 
 class StageFields(RequestSchema):
-    stage: Stage
+    stage: Omittable[Stage] = None
     lost_reason: ShortText | None = None
     """Required when `stage` is `lost`, and ignored otherwise."""
 
@@ -76,7 +76,9 @@ class LeadCreate(ContactFields, StageFields):
     created_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 
-class LeadUpdate(ContactFields):
+class LeadUpdate(ContactFields, StageFields):
+    owner_id: Omittable[UUID] = None
+    """Reassigns the lead. Only a manager may name another member."""
     address: Omittable[Address] = None
     system_kw: SystemKw | None = None
     deal_value: Money | None = None
@@ -85,6 +87,7 @@ class LeadUpdate(ContactFields):
 
 
 class StageUpdate(StageFields):
+    stage: Stage
     updated_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 

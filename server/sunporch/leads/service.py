@@ -2,21 +2,20 @@
 
 from uuid import UUID
 
-from sunporch.database import get_team_record
-from sunporch.errors import InvalidFieldError
 from sunporch.leads.access import LeadNotFoundError, can_access_lead, find_known_leads, get_lead
 from sunporch.leads.alerts import notify_colleague_merge, notify_owner
 from sunporch.leads.drafts import LeadDraft
 from sunporch.leads.editing import edit_lead
 from sunporch.leads.intake import IntakeResult, create_or_merge_lead
 from sunporch.leads.models import Lead
+from sunporch.leads.owners import resolve_new_owner
+from sunporch.leads.reassignment import change_owner
 from sunporch.leads.schemas import LeadCreate, LeadCreateResponse, LeadUpdate, StageUpdate
 from sunporch.leads.stages import change_stage
 from sunporch.messages.channels import Channel
 from sunporch.messages.opt_outs import store_opt_outs
 from sunporch.notifications.models import NotificationKind
 from sunporch.teams.models import Member
-from sunporch.teams.scope import require_manager
 
 
 def create_lead(member: Member, body: LeadCreate) -> IntakeResult:
@@ -26,10 +25,7 @@ def create_lead(member: Member, body: LeadCreate) -> IntakeResult:
     if body.id in known_leads:
         raise LeadNotFoundError(member.team_id, body.id)
 
-    owner = member
-    if body.owner_id and body.owner_id != member.id:
-        require_manager(member)
-        owner = get_new_owner(member.team_id, body.owner_id, field_name="ownerId")
+    owner = resolve_new_owner(member, body.owner_id, field_name="ownerId")
     store_declared_opt_outs(member.team_id, body)
     values = body.model_dump(exclude={"owner_id", "opted_out_sms", "opted_out_email"})
     draft = LeadDraft(owner_id=owner.id, **values)
@@ -49,17 +45,6 @@ def store_declared_opt_outs(team_id: UUID, body: LeadCreate) -> None:
         store_opt_outs(team_id, Channel.EMAIL, [body.email])
 
 
-def get_new_owner(team_id: UUID, member_id: UUID, *, field_name: str) -> Member:
-    member = get_team_record(Member, team_id, member_id, label="teammate")
-    if not member.active:
-        raise InvalidFieldError(
-            field_name,
-            "Choose someone who is still on the team.",
-            detail=f"{field_name} must be an active member, got {member_id}",
-        )
-    return member
-
-
 def build_intake_response(member: Member, result: IntakeResult | None) -> LeadCreateResponse:
     """Reveal only the owner's name for a lead that `member` may not see."""
     if result is None:
@@ -74,7 +59,14 @@ def build_intake_response(member: Member, result: IntakeResult | None) -> LeadCr
 
 def update_lead(member: Member, lead_id: UUID, body: LeadUpdate) -> Lead:
     lead = get_lead(member, lead_id)
-    edit_lead(lead, body.get_changes(exclude={"updated_at"}), member.id, body.updated_at)
+    details = body.get_changes(exclude={"updated_at", "stage", "lost_reason", "owner_id"})
+    edit_lead(lead, details, member.id, body.updated_at)
+    if body.stage:
+        change_stage(
+            lead, body.stage, actor_id=member.id, at=body.updated_at, lost_reason=body.lost_reason
+        )
+    if body.owner_id:
+        change_owner(member, lead, resolve_new_owner(member, body.owner_id, field_name="ownerId"))
     return lead
 
 

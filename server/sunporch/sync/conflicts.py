@@ -1,11 +1,20 @@
 """Last-write-wins conflict resolution, per field."""
 
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sunporch.clock import get_current_time
+
+
+@dataclass(frozen=True)
+class WriteResult:
+    """The values of a write that differed from the stored ones, by attribute name."""
+
+    applied_changes: dict[str, Any] = field(default_factory=dict)
+    superseded_changes: dict[str, Any] = field(default_factory=dict)
 
 
 class FieldTimestampsMixin:
@@ -25,3 +34,17 @@ class FieldTimestampsMixin:
         self.field_timestamps = self.field_timestamps | {field_name: written_at.isoformat()}
         self.updated_at = max(self.updated_at, written_at)
         return True
+
+    def apply_write(self, values: dict[str, Any], written_at: datetime) -> WriteResult:
+        """Assign each of `values` that has no newer write."""
+        result = WriteResult()
+        for field_name, value in values.items():
+            is_claimed = self.claim_field(field_name, written_at)
+            if value == getattr(self, field_name):
+                continue
+            if is_claimed:
+                setattr(self, field_name, value)
+                result.applied_changes[field_name] = value
+            else:
+                result.superseded_changes[field_name] = value
+        return result

@@ -7,8 +7,8 @@ from sqlalchemy import delete
 from sunporch.auth.sessions import log_out_all_devices
 from sunporch.database import db
 from sunporch.errors import InvalidFieldError, InvalidInputError
+from sunporch.leads.owners import get_new_owner
 from sunporch.leads.reassignment import reassign_member_records
-from sunporch.leads.service import get_new_owner
 from sunporch.teams.members import find_other_manager, get_active_member
 from sunporch.teams.models import Member, Role, Team
 from sunporch.teams.scope import require_manager

@@ -3,11 +3,14 @@ from decimal import Decimal
 
 import pytest
 
-from sunporch.leads.models import SIGNED_STAGES, Stage
+from sunporch.leads.models import SIGNED_STAGES, Lead, Stage
 from sunporch.leads.stages import change_stage
 from tests.dashboard.helpers import get_dashboard, get_metric_by_rep, get_statement
 from tests.factories.dashboard import create_signed_deal
+from tests.factories.imports import build_import_row, post_import_batch
+from tests.factories.leads import create_lead
 from tests.factories.teams import create_team
+from tests.helpers import list_records
 
 
 @pytest.fixture
@@ -83,7 +86,10 @@ def test_removed_member_commission_stays_in_team_total(rep, manager_client):
     assert get_dashboard(manager_client, scope="team")["commission"] == 3000
 
 
-@pytest.mark.parametrize("stages", [[Stage.PROPOSAL_SENT], [Stage.PROPOSAL_SENT, Stage.LOST]])
+@pytest.mark.parametrize(
+    "stages",
+    [[Stage.PROPOSAL_SENT], [Stage.PROPOSAL_SENT, Stage.LOST], [Stage.LOST, Stage.KNOCKED]],
+)
 def test_move_before_signed_suspends_credit(rep, rep_client, stages):
     lead = create_signed_deal(rep)
     for stage in stages:
@@ -102,6 +108,38 @@ def test_signing_again_keeps_original_date_for_24_hours(
     move_deal(lead, Stage.SIGNED)
 
     assert list_daily_commissions(rep_client)[-2:] == expected_commissions
+
+
+@pytest.mark.parametrize(("hour_count", "expected_name"), [(24, "Luis Ortega"), (25, "Dana Reed")])
+def test_signing_again_keeps_original_member_for_24_hours_after_suspension(
+    manager, rep, manager_client, clock, hour_count, expected_name
+):
+    lead = create_signed_deal(rep)
+    clock.shift(timedelta(days=9))
+    move_deal(lead, Stage.PROPOSAL_SENT)
+    lead.owner_id = manager.id
+    clock.shift(timedelta(hours=hour_count))
+    move_deal(lead, Stage.SIGNED)
+
+    [line] = get_statement(manager_client, period="30d", scope="team")["items"]
+
+    assert line["memberName"] == expected_name
+
+
+def test_deal_signed_by_manager_is_credited_to_its_owner(rep, rep_client, manager_client):
+    lead = create_lead(rep, deal_value=30000)
+
+    manager_client.patch(f"/leads/{lead.id}/stage", json={"stage": "signed"})
+
+    assert get_dashboard(rep_client)["commission"] == 3000
+
+
+def test_deal_imported_as_signed_earns_nothing_when_installed(rep, rep_client, manager_client):
+    post_import_batch(manager_client, rep, [build_import_row(stage="signed", dealValue=30000)])
+    [lead] = list_records(Lead)
+    move_deal(lead, Stage.INSTALLED)
+
+    assert get_dashboard(rep_client)["commission"] == 0
 
 
 def test_deal_lost_after_signing_counts_and_is_reported(rep, rep_client):

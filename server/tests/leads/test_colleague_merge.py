@@ -53,10 +53,15 @@ def test_both_members_are_notified_and_only_the_owner_gets_a_link(lead, rep, rep
     assert links == {lead.owner_id: lead.id, rep.id: None}
 
 
-def test_queued_note_reaches_the_owner_and_both_are_told(lead, alias_id, rep_client):
+def test_queued_note_is_added_to_the_colleague_lead(lead, alias_id, rep_client):
     rep_client.post(f"/leads/{alias_id}/notes", json={"id": uuid4(), "body": "Call after 5"})
 
     assert list_timeline_payloads(lead, "note") == [{"body": "Call after 5"}]
+
+
+def test_queued_note_notifies_both_members(alias_id, rep_client):
+    rep_client.post(f"/leads/{alias_id}/notes", json={"id": uuid4(), "body": "Call after 5"})
+
     assert {record.title for record in list_records(Notification)} >= {
         "Luis Ortega added a note to your lead",
         "Passed to Keisha Monroe",
@@ -79,3 +84,16 @@ def test_note_by_a_member_who_did_not_generate_the_id_returns_403(team, alias_id
     response = client.post(f"/leads/{alias_id}/notes", json={"id": uuid4(), "body": "Hello"})
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize("interest", ["not_home", "maybe"])
+def test_knock_at_another_address_does_not_attach_to_colleague_lead_id(lead, rep_client, interest):
+    rep_client.post("/knocks", json=build_knock_body(leadId=lead.id, interest=interest))
+
+    assert (count_records(Knock), count_records(Knock, lead_id=lead.id)) == (1, 0)
+
+
+def test_knock_queued_before_a_reassignment_attaches_to_its_lead(lead, rep_client):
+    rep_client.post("/knocks", json=build_knock_body(leadId=lead.id, address=lead.address))
+
+    assert count_records(Knock, lead_id=lead.id) == 1

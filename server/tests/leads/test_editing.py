@@ -31,6 +31,20 @@ def test_update_changes_only_the_fields_sent(lead, rep_client):
     assert response.json == original | changes
 
 
+def test_update_with_stage_records_a_stage_change(lead, rep_client):
+    rep_client.patch(f"/leads/{lead.id}", json={"stage": "signed"})
+
+    assert [payload["to"] for payload in list_timeline_payloads(lead, "stage_change")] == ["signed"]
+
+
+def test_update_with_the_unchanged_lead_adds_no_timeline_entry(lead, rep_client):
+    path = f"/leads/{lead.id}"
+
+    response = rep_client.patch(path, json=rep_client.get(path).json)
+
+    assert (response.status_code, list_records(TimelineEntry)) == (200, [])
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [
@@ -82,6 +96,12 @@ def test_consent_change_records_who_set_it_and_when(lead, manager, manager_clien
     [entry] = list_records(TimelineEntry, type="consent")
     assert (entry.actor_id, entry.at) == (manager.id, get_current_time())
     assert entry.payload == {"smsConsent": False, "phone": PHONE}
+
+
+def test_added_phone_records_its_consent(lead, rep_client):
+    rep_client.patch(f"/leads/{lead.id}", json={"phone": PHONE})
+
+    assert list_timeline_payloads(lead, "consent") == [{"smsConsent": True, "phone": PHONE}]
 
 
 def test_edited_address_is_used_for_duplicate_detection(lead, rep_client):

@@ -102,6 +102,15 @@ def test_merge_entry_keeps_typed_details_and_names_those_that_differ(rep, rep_cl
     ]
 
 
+def test_merge_entry_keeps_the_typed_stage(rep, rep_client):
+    lead = create_lead(rep)
+    details = {"address": lead.address, "stage": "lost", "lostReason": "Renting"}
+
+    rep_client.post("/leads", json=build_lead_body(**details))
+
+    assert [payload["details"] for payload in list_timeline_payloads(lead, "merge")] == [details]
+
+
 def test_return_visit_by_lead_id_adds_no_merge_entry(rep, rep_client):
     lead = create_lead(rep, address="The blue house")
 

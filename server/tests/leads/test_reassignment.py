@@ -2,6 +2,7 @@ import pytest
 
 from sunporch.leads.reassignment import reassign_member_records
 from sunporch.notifications.models import Notification
+from sunporch.sync.models import Tombstone
 from tests.client import create_client
 from tests.factories.appointments import create_appointment
 from tests.factories.leads import create_lead
@@ -104,6 +105,26 @@ def test_departure_also_transfers_open_tasks_without_a_lead(rep, new_owner, mana
     reassign_member_records(manager, rep, new_owner)
 
     assert (open_task.assignee_id, completed_task.assignee_id) == (new_owner.id, rep.id)
+
+
+def test_departure_gives_the_new_owner_no_tombstone(rep, new_owner, manager):
+    create_lead_with_records(rep)
+
+    reassign_member_records(manager, rep, new_owner)
+
+    assert count_records(Tombstone, member_id=new_owner.id) == 0
+
+
+def test_update_with_owner_id_reassigns_the_lead(rep, new_owner, manager_client):
+    response = manager_client.patch(f"/leads/{create_lead(rep).id}", json={"ownerId": new_owner.id})
+
+    assert response.json["ownerId"] == str(new_owner.id)
+
+
+def test_update_with_owner_id_returns_403_for_rep(rep, new_owner, rep_client):
+    response = rep_client.patch(f"/leads/{create_lead(rep).id}", json={"ownerId": new_owner.id})
+
+    assert response.status_code == 403
 
 
 def test_query_count_does_not_grow_with_lead_count(rep, new_owner, manager_client):
