@@ -18,7 +18,7 @@ def list_tasks(member: Member, query: AttachmentQuery) -> Page[TaskResponse]:
 
 @blueprint.operation("POST", "/tasks", Access.MEMBER, status=201)
 def create_task(member: Member, body: TaskCreate) -> TaskResponse:
-    """Create a task for the lead's owner, or for the caller if it has no lead."""
+    """Create a task for the lead's owner, or for `assigneeId` if it has no lead."""
     return TaskResponse.model_validate(service.create_task(member, body))
 
 

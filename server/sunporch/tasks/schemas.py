@@ -14,8 +14,11 @@ TaskTitle = Annotated[ShortText, Field(min_length=1)]
 class TaskCreate(RequestSchema):
     id: UUID
     lead_id: UUID | None = None
+    assignee_id: UUID | None = None
+    """Defaults to the caller. Only a manager may name another member. Ignored with `leadId`."""
     title: TaskTitle
-    due_at: Timestamp = Field(default_factory=get_current_time)
+    due_at: Timestamp | None = None
+    """Defaults to two hours from now, or from the start of the assignee's next working hours."""
     created_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 

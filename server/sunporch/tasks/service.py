@@ -10,9 +10,12 @@ from sunporch.leads.attachments import (
     require_attachment_access,
     select_attachments,
 )
+from sunporch.leads.editing import record_edit
 from sunporch.leads.models import Lead
+from sunporch.leads.owners import resolve_new_owner
 from sunporch.sync.models import RecordType
 from sunporch.sync.tombstones import add_tombstone
+from sunporch.tasks.due_times import compute_default_due_time
 from sunporch.tasks.models import Task
 from sunporch.tasks.schemas import TaskCreate, TaskUpdate
 from sunporch.teams.models import Member
@@ -35,13 +38,16 @@ def create_task(member: Member, body: TaskCreate) -> Task:
     if find_team_record(Task, member.team_id, body.id):
         return get_task(member, body.id)
     lead = get_lead_for_attachment(member, body.lead_id, "a task") if body.lead_id else None
+    assignee = (
+        lead.owner if lead else resolve_new_owner(member, body.assignee_id, field_name="assigneeId")
+    )
     task = Task(
         id=body.id,
         team_id=member.team_id,
         lead=lead,
-        assignee_id=lead.owner_id if lead else member.id,
+        assignee_id=assignee.id,
         title=body.title,
-        due_at=body.due_at,
+        due_at=body.due_at or compute_default_due_time(assignee),
         created_at=body.created_at,
     )
     db.session.add(task)
@@ -50,21 +56,35 @@ def create_task(member: Member, body: TaskCreate) -> Task:
     return task
 
 
-def create_lead_task(lead: Lead, title: str, note: str = "") -> Task:
-    """Give the lead's owner a task that is due now. Its cause is already on the timeline."""
-    task = Task(team_id=lead.team_id, lead=lead, assignee_id=lead.owner_id, title=title, note=note)
+def create_automatic_task(
+    assignee: Member, title: str, note: str, *, lead: Lead | None = None
+) -> Task:
+    """Create a task for an event that the timeline or the call log already records."""
+    task = Task(
+        team_id=assignee.team_id,
+        lead=lead,
+        assignee_id=assignee.id,
+        title=title,
+        note=note,
+        due_at=compute_default_due_time(assignee),
+    )
     db.session.add(task)
     return task
+
+
+def create_lead_task(lead: Lead, title: str, note: str) -> Task:
+    return create_automatic_task(lead.owner, title, note, lead=lead)
 
 
 def update_task(member: Member, task_id: UUID, body: TaskUpdate) -> Task:
     task = get_task(member, task_id)
     was_open = task.completed_at is None
-    for field_name, value in body.get_changes(exclude={"updated_at"}).items():
-        if task.claim_field(field_name, body.updated_at):
-            setattr(task, field_name, value)
+    result = task.apply_write(body.get_changes(exclude={"updated_at"}), body.updated_at)
     if was_open and task.completed_at:
         record_action(task, "completed", member.id, task.completed_at)
+    if task.lead and result.superseded_changes:
+        changes = {"title": task.title} | result.superseded_changes
+        record_edit(task.lead, changes, member.id, body.updated_at, is_superseded=True)
     return task
 
 
