@@ -6,6 +6,7 @@ from threading import Thread
 
 import click
 from flask import Flask
+from structlog.dev import ConsoleRenderer, plain_traceback
 from werkzeug.serving import is_running_from_reloader
 
 from dev.app import create_dev_app
@@ -20,7 +21,9 @@ from sunporch.worker.scheduler import start_scheduler
 
 def start_app(options: DevOptions) -> Flask:
     # A line per request would scroll Expo's QR code out of the shared terminal.
-    configure_logging(logging.WARNING)
+    configure_logging(
+        logging.WARNING, ConsoleRenderer(colors=False, exception_formatter=plain_traceback)
+    )
     logging.getLogger("werkzeug").setLevel(logging.ERROR)
     database_url = get_database_url(options.database_suffix)
     app = create_dev_app(database_url, options.public_host, options.port)

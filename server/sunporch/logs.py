@@ -17,11 +17,8 @@ PROCESSORS: list[Processor] = [
     structlog.processors.add_log_level,
     structlog.processors.TimeStamper(fmt="iso"),
     structlog.processors.format_exc_info,
-    structlog.processors.JSONRenderer(),
 ]
-LIBRARY_FORMATTER = ProcessorFormatter(
-    processors=[ProcessorFormatter.remove_processors_meta, *PROCESSORS]
-)
+JSON_RENDERER = structlog.processors.JSONRenderer()
 
 logger = structlog.get_logger()
 
@@ -30,19 +27,24 @@ class GunicornLogger(glogging.Logger):  # type: ignore[misc]
     def setup(self, cfg: Config) -> None:
         super().setup(cfg)
         for handler in self.error_log.handlers:
-            handler.setFormatter(LIBRARY_FORMATTER)
+            handler.setFormatter(create_library_formatter(JSON_RENDERER))
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging(level: int = logging.INFO, renderer: Processor = JSON_RENDERER) -> None:
     structlog.configure(
-        PROCESSORS,
+        [*PROCESSORS, renderer],
         wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
     library_handler = logging.StreamHandler()
-    library_handler.setFormatter(LIBRARY_FORMATTER)
+    library_handler.setFormatter(create_library_formatter(renderer))
     logging.basicConfig(level=logging.ERROR, handlers=[library_handler])
+
+
+def create_library_formatter(renderer: Processor) -> logging.Formatter:
+    processors = [ProcessorFormatter.remove_processors_meta, *PROCESSORS, renderer]
+    return ProcessorFormatter(processors=processors)
 
 
 def register_request_logging(app: Flask) -> None:
