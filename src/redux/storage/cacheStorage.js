@@ -3,6 +3,7 @@ import { parseJsonObject } from '../../lib/json';
 import { createEmptyCollections } from '../recordsSlice';
 import { addShardRecords, ALL_SHARD_INDEXES, buildShards, findChangedShardIndexes } from './shards';
 import { buildStartupShard } from './startupShard';
+import { logStorageFailure } from './storageErrors';
 
 // Increment when the shard layout or a record's shape changes: the next pull rebuilds the cache.
 const CACHE_FORMAT_VERSION = 1;
@@ -13,6 +14,7 @@ const STARTUP_SHARD_KEY = `${KEY_PREFIX}startup`;
 const SHARDS_PER_READ = 8;
 
 const buildShardKey = (index) => `${KEY_PREFIX}shard:${index}`;
+const buildResponseKey = (name) => `${KEY_PREFIX}response:${name}`;
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Stores the confirmed records. The load functions return null for a missing or damaged cache. */
@@ -88,6 +90,15 @@ export function createCacheStorage(storage) {
         const manifest = { formatVersion: CACHE_FORMAT_VERSION, cursor, lastSyncedAt };
         await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
       }),
+
+    /** Never rejects. A stored API response is erased with the records. */
+    saveResponse: (name, response) =>
+      enqueueTask(() => storage.setItem(buildResponseKey(name), JSON.stringify(response))).catch(
+        logStorageFailure,
+      ),
+
+    loadResponse: (name) =>
+      storage.getItem(buildResponseKey(name)).then(parseJsonObject, logStorageFailure),
 
     clearCache: () =>
       enqueueTask(async () => {

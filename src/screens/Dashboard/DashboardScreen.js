@@ -9,8 +9,9 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useRefresh } from '../../hooks/useRefresh';
 import { PERIOD_OPTIONS, SCOPE_LABELS } from '../../lib/dashboardMetrics';
+import { formatInlineDayAndTime } from '../../lib/formatDate';
 import { joinDetails } from '../../lib/formatText';
-import { selectIsRealtimeConnected } from '../../redux/connectionSlice';
+import { selectIsOnline, selectIsRealtimeConnected } from '../../redux/connectionSlice';
 import { selectIsManager } from '../../redux/sessionSlice';
 import { ActivityChartCard } from './ActivityChartCard';
 import { CommissionCard } from './CommissionCard';
@@ -21,16 +22,16 @@ import { RepBreakdownCard } from './RepBreakdownCard';
 
 export function DashboardScreen() {
   const isManager = useSelector(selectIsManager);
-  const isLive = useSelector(selectIsRealtimeConnected);
   const refresh = useRefresh();
   const [period, setPeriod] = useState('7d');
-  const [isTeamChosen, setIsTeamChosen] = useState(true);
+  const [isTeamSelected, setIsTeamSelected] = useState(true);
   // The cards unmount while another period loads, so their selections are held here.
   const [chartMetricKey, setChartMetricKey] = useState('knockCount');
   const [sortMetricKey, setSortMetricKey] = useState('knockCount');
-  const isTeam = isManager && isTeamChosen;
+  const isTeam = isManager && isTeamSelected;
   const filter = { period, scope: isTeam ? 'team' : 'own' };
   const query = useGetDashboardQuery(filter);
+  const updateStatus = useUpdateStatus(query);
 
   return (
     <ScrollScreen
@@ -38,13 +39,13 @@ export function DashboardScreen() {
       header={
         <TabHeader
           title="Dashboard"
-          subtitle={joinDetails([SCOPE_LABELS[filter.scope], isLive && 'live'])}
+          subtitle={joinDetails([SCOPE_LABELS[filter.scope], updateStatus])}
         >
           {isManager && (
             <IconButton
               icon={isTeam ? 'people-outline' : 'person-outline'}
               label={isTeam ? 'Show my numbers' : 'Show the whole team'}
-              onPress={() => setIsTeamChosen(!isTeam)}
+              onPress={() => setIsTeamSelected(!isTeam)}
             />
           )}
         </TabHeader>
@@ -75,4 +76,13 @@ export function DashboardScreen() {
       </QueryView>
     </ScrollScreen>
   );
+}
+
+/** Returns the time of figures that cannot be refreshed, "live" for pushed updates, or null. */
+function useUpdateStatus({ currentData: dashboard, error }) {
+  const isOnline = useSelector(selectIsOnline);
+  const isLive = useSelector(selectIsRealtimeConnected);
+
+  if (isOnline && !error) return isLive ? 'live' : null;
+  return dashboard ? `as of ${formatInlineDayAndTime(dashboard.fetchedAt)}` : null;
 }

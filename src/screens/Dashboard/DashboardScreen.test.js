@@ -6,6 +6,7 @@ import {
 } from '../../../test/dashboardFactories';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { createCacheStorage } from '../../redux/storage/cacheStorage';
 import { refetchLiveQueries } from '../../redux/sync/liveQueries';
 import { DashboardScreen } from './DashboardScreen';
 
@@ -22,6 +23,12 @@ async function renderDashboard(overrides, state) {
     nativeEvent: { layout: { width: 420 } },
   });
   return result;
+}
+
+async function restartOffline({ keyValueStorage }) {
+  await screen.unmountAsync();
+  const routes = { [ROUTE]: NETWORK_FAILURE };
+  await renderScreen(DashboardScreen, { routes, services: { keyValueStorage } });
 }
 
 const getLastParams = (api) => api.getRequests(ROUTE).at(-1).params;
@@ -79,7 +86,7 @@ describe('DashboardScreen', () => {
     ['Appointments: 0', { repMetrics }, { name: 'Pipeline', params: { stage: 'appointment_set' } }],
     ['Signed: 0', {}, { name: 'CommissionStatement' }],
     [/^Luis/, { repMetrics }, { name: 'Pipeline', params: { ownerId: repMetrics[1].memberId } }],
-  ])('opens the list behind %s', async (name, overrides, expectedRoute) => {
+  ])('opens the list for %s', async (name, overrides, expectedRoute) => {
     const { user, getCurrentRoute } = await renderDashboard(overrides);
 
     await user.press(screen.getByRole('button', { name }));
@@ -145,6 +152,25 @@ describe('DashboardScreen', () => {
     await act(() => store.dispatch(refetchLiveQueries()));
 
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows the stored figures and their time after an offline restart', async () => {
+    const { services } = await renderDashboard({ knockCount: 7 });
+
+    await restartOffline(services);
+
+    expect(await screen.findByLabelText('Knocks: 7')).toBeOnTheScreen();
+    expect(screen.getByText(/as of today/)).toBeOnTheScreen();
+  });
+
+  it('erases the stored figures with the cache', async () => {
+    const { services } = await renderDashboard({ knockCount: 7 });
+    await createCacheStorage(services.keyValueStorage).clearCache();
+
+    await restartOffline(services);
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Knocks: 7')).toBeNull();
   });
 
   it('loads the figures on retry after an error', async () => {
