@@ -101,7 +101,7 @@ test('call with custom questions and long text', async ({ page }) => {
   await captureWithText(page, /^Transcript$/i, 'call-detail-long-text');
   await clickButton(page, 'Back');
   await clickButton(page, 'Missed');
-  await captureWithText(page, 'No calls like that', 'call-log-no-results');
+  await captureWithText(page, 'No matching calls', 'call-log-no-results');
 });
 
 for (const [title, path, name] of [

@@ -1,13 +1,19 @@
+import { z } from 'zod';
 import { formatPercent } from './formatNumber';
 import { optionalAmount } from './validation';
 
-const PERCENT_FRACTION_DIGITS = 2;
+// The precision that the server stores, so that value × rate reproduces a commission.
+const PERCENT_FRACTION_DIGITS = 4;
 const RATE_MESSAGE = 'Enter a percentage from 0 to 100.';
 
-/** Parses the percentage "12.5" as the rate 0.125, and blank text as null. */
-export const optionalRateSchema = optionalAmount(100, RATE_MESSAGE).transform((percentage) =>
-  percentage === null ? null : Number((percentage / 100).toFixed(PERCENT_FRACTION_DIGITS + 2)),
-);
+/** Parses the percentage "12.5" or "12.5%" as the rate 0.125, and blank text as null. */
+export const optionalRateSchema = z
+  .string()
+  .transform((text) => text.trim().replace(/%$/, ''))
+  .pipe(optionalAmount(100, RATE_MESSAGE, PERCENT_FRACTION_DIGITS))
+  .transform((percentage) =>
+    percentage === null ? null : Number((percentage / 100).toFixed(PERCENT_FRACTION_DIGITS + 2)),
+  );
 export const rateSchema = optionalRateSchema.refine((rate) => rate !== null, RATE_MESSAGE);
 
 export function getCommissionRate(member, team) {

@@ -16,6 +16,11 @@ export function getInitials(fullName) {
   return [letters[0], letters.slice(1).at(-1)].join('').toUpperCase();
 }
 
+/** Replaces each space with a no-break space. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the truthy `details` with a middle dot. */
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');

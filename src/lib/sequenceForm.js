@@ -11,7 +11,7 @@ import {
 
 const DEFAULT_QUIET_DAYS = 14;
 
-function requiredTemplate(message, maxLength) {
+function buildTemplateSchema(message, maxLength) {
   return requiredText(message, maxLength).refine((text) => !findUnknownPlaceholder(text), {
     error: ({ input }) =>
       `${findUnknownPlaceholder(input)} can’t be filled in. Use {firstName} or {repName}.`,
@@ -26,13 +26,15 @@ const stepSchema = z
     z.object({
       ...stepFields,
       channel: z.literal('sms'),
-      body: requiredTemplate('Write the text.', MAX_BODY_LENGTHS.sms).transform(straightenQuotes),
+      body: buildTemplateSchema('Write the text.', MAX_BODY_LENGTHS.sms).transform(
+        straightenQuotes,
+      ),
     }),
     z.object({
       ...stepFields,
       channel: z.literal('email'),
-      subject: requiredTemplate('Add a subject.', MAX_SHORT_TEXT_LENGTH),
-      body: requiredTemplate('Write the email.', MAX_BODY_LENGTHS.email),
+      subject: buildTemplateSchema('Add a subject.', MAX_SHORT_TEXT_LENGTH),
+      body: buildTemplateSchema('Write the email.', MAX_BODY_LENGTHS.email),
     }),
   ])
   .transform(({ stepId, ...step }) => ({ id: stepId, ...step }));

@@ -1,14 +1,13 @@
 import { CHANNELS, SEQUENCE_KINDS, STOP_REASON_LABELS } from '../constants/sequences';
 import { formatInlineDayAndTime } from './formatDate';
 import { formatCount } from './formatNumber';
-import { joinDetails } from './formatText';
+import { joinDetails, preventWrapping } from './formatText';
 
 /** @typedef {import('../api/schema').components['schemas']['LeadResponse']} Lead */
 /** @typedef {import('../api/sequencesApi').Enrollment} Enrollment */
 /** @typedef {import('../api/sequencesApi').Sequence} Sequence */
 
 const HOURS_PER_DAY = 24;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function formatDelay(delayHours) {
   if (delayHours === 0) {
@@ -25,7 +24,7 @@ export function describeDelay(delayHours) {
 
 /** @param {Sequence} sequence */
 export function describeSequence({ kind, steps }) {
-  const stepCount = formatCount(steps.length, 'step').replace(' ', NO_BREAK_SPACE);
+  const stepCount = preventWrapping(formatCount(steps.length, 'step'));
   return joinDetails([SEQUENCE_KINDS[kind].label, stepCount]);
 }
 

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useListLineNumbersQuery } from '../../api/callsApi';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { Banner } from '../../components/ui/Banner';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -28,14 +29,7 @@ export function AgentLineCard({ control }) {
   return (
     <>
       <LineNotice query={query} />
-      {lineState.error && (
-        <Banner
-          role="alert"
-          tone="danger"
-          icon="alert-circle-outline"
-          message={lineState.error.message}
-        />
-      )}
+      {lineState.error && <ErrorBanner message={lineState.error.message} />}
       <ListGroup>
         <SwitchRow
           icon="headset"

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { FormFooter } from '../../components/FormFooter';
 import { Button } from '../../components/ui/Button';
-import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { CONTROL_HEIGHT } from '../../constants/theme';
-import { commonStyles } from '../../styles/common';
 import { AgentLineCard } from './AgentLineCard';
 import { BookingRules } from './BookingRules';
 import { QuestionList } from './QuestionList';
@@ -17,19 +16,11 @@ export function CallAgentForm({ header, config }) {
     <FormScreen
       header={header}
       footer={
-        <>
+        <FormFooter form={form} submitLabel="Save" onSubmit={submitForm}>
           <Button label="Test your agent" onPress={startSimulation} />
-          <Button
-            label="Save"
-            variant="accent"
-            isLoading={form.formState.isSubmitting}
-            onPress={submitForm}
-            style={commonStyles.fill}
-          />
-        </>
+        </FormFooter>
       }
     >
-      <FormError form={form} />
       <AgentLineCard control={form.control} />
       <FormTextField
         control={form.control}

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildCallAgentConfig, LINE_NUMBER } from '../../../test/callFactories';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { CallAgentSetupScreen } from './CallAgentSetupScreen';
 
@@ -15,15 +16,13 @@ async function renderSetup(configOverrides, routes) {
   });
   await screen.findByLabelText('Greeting');
 
-  const pressButton = async (name) => view.user.press(await screen.findByRole('button', { name }));
-
   async function saveConfig() {
-    await pressButton('Save');
+    await pressButtons(view.user, 'Save');
     await screen.findByText(/^Saved\./);
     return view.api.getRequests('PUT /call-agent')[0].body;
   }
 
-  return { ...view, pressButton, saveConfig };
+  return { ...view, saveConfig };
 }
 
 it('selects the assigned line when the agent is turned on', async () => {
@@ -46,11 +45,11 @@ it('disables the switch while the team has no line', async () => {
 });
 
 it('saves a new question with its condition', async () => {
-  const { user, pressButton, saveConfig } = await renderSetup({ questions: [], qualifyRule: '' });
+  const { user, saveConfig } = await renderSetup({ questions: [], qualifyRule: '' });
 
-  await pressButton('Add question');
+  await pressButtons(user, 'Add question');
   await user.paste(screen.getByLabelText('Question 1'), 'How old is your roof?');
-  await pressButton('At most');
+  await pressButtons(user, 'At most');
   await user.paste(screen.getByLabelText('Question 1 number'), '15');
 
   expect(await saveConfig()).toMatchObject({
@@ -64,20 +63,18 @@ it.each([
   [['Question 3 options', 'Move up'], 'q1 = yes and q3 >= 100'],
   [['Question 1 options', 'Remove question', 'Remove'], 'q1 >= 100'],
 ])('renumbers the rule after %j', async (buttonNames, qualifyRule) => {
-  const { pressButton, saveConfig } = await renderSetup();
+  const { user, saveConfig } = await renderSetup();
 
-  for (const name of buttonNames) {
-    await pressButton(name);
-  }
+  await pressButtons(user, ...buttonNames);
 
   expect(await saveConfig()).toMatchObject({ qualifyRule });
 });
 
 it('shows a missing threshold beside its field and sends nothing', async () => {
-  const { api, user, pressButton } = await renderSetup();
+  const { api, user } = await renderSetup();
   await user.clear(screen.getByLabelText('Question 2 number'));
 
-  await pressButton('Save');
+  await pressButtons(user, 'Save');
 
   expect(await screen.findByText('Enter a number, like 100.')).toBeOnTheScreen();
   expect(api.getRequests('PUT /call-agent')).toEqual([]);
@@ -85,31 +82,31 @@ it('shows a missing threshold beside its field and sends nothing', async () => {
 
 it('shows the server’s rejection of the line number', async () => {
   const fields = { lineNumber: 'Choose a number that’s assigned to your team.' };
-  const { pressButton } = await renderSetup(
+  const { user } = await renderSetup(
     {},
     { 'PUT /call-agent': buildErrorResponse(422, { fields }) },
   );
 
-  await pressButton('Save');
+  await pressButtons(user, 'Save');
 
   expect(await screen.findByText(fields.lineNumber)).toBeOnTheScreen();
 });
 
 it('keeps the edits after a failed save', async () => {
-  const { user, pressButton } = await renderSetup({}, { 'PUT /call-agent': NETWORK_FAILURE });
+  const { user } = await renderSetup({}, { 'PUT /call-agent': NETWORK_FAILURE });
   await user.paste(screen.getByLabelText('Greeting'), 'Howdy.');
 
-  await pressButton('Save');
+  await pressButtons(user, 'Save');
 
   await screen.findByRole('alert');
   expect(screen.getByLabelText('Greeting')).toHaveDisplayValue('Howdy.');
 });
 
 it('opens the simulation with the unsaved script', async () => {
-  const { user, pressButton, getCurrentRoute } = await renderSetup();
+  const { user, getCurrentRoute } = await renderSetup();
   await user.paste(screen.getByLabelText('Greeting'), 'Howdy.');
 
-  await pressButton('Test your agent');
+  await pressButtons(user, 'Test your agent');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('CallSimulation'));
   expect(getCurrentRoute().params.script.greeting).toBe('Howdy.');

@@ -9,6 +9,8 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { CALL_OUTCOMES } from '../../constants/callOutcomes';
+import { useTeamOverview } from '../../hooks/useTeamOverview';
+import { formatPhone } from '../../lib/phone';
 import { CallerRow } from './CallerRow';
 
 const OUTCOME_OPTIONS = [
@@ -35,20 +37,14 @@ export function CallLogScreen({ navigation }) {
   const emptyState = outcome ? (
     <EmptyState
       icon="funnel"
-      title="No calls like that"
+      title="No matching calls"
       message={`None of your calls ended as “${CALL_OUTCOMES[outcome].label}”.`}
       actionLabel="Show all calls"
       actionVariant="tinted"
       onAction={() => setOutcome(undefined)}
     />
   ) : (
-    <EmptyState
-      icon="call"
-      title="No calls yet"
-      message="Every call to your business line shows up here, with its transcript."
-      actionLabel="Set up the call agent"
-      onAction={openSetup}
-    />
+    <NoCalls onSetUp={openSetup} />
   );
 
   return (
@@ -70,4 +66,19 @@ export function CallLogScreen({ navigation }) {
       />
     </Screen>
   );
+}
+
+function NoCalls({ onSetUp }) {
+  const overview = useTeamOverview();
+  const nextStepProps = overview?.callAgentEnabled
+    ? {
+        message: `Your agent is answering ${formatPhone(overview.callAgentLineNumber)}. Put that number on your cards and door hangers.`,
+      }
+    : {
+        message: 'Every call to your business line shows up here, with its transcript.',
+        actionLabel: 'Set up the call agent',
+        onAction: onSetUp,
+      };
+
+  return <EmptyState icon="call" title="No calls yet" {...nextStepProps} />;
 }

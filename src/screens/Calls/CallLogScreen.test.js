@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildCall } from '../../../test/callFactories';
 import { buildPage } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
+import { buildTeamOverview } from '../../../test/teamFactories';
 import { CallLogScreen } from './CallLogScreen';
 
-function renderCallLog(calls) {
+function renderCallLog(calls, routes) {
   const listCalls = ({ params }) =>
     buildPage(calls.filter(({ outcome }) => !params.outcome || outcome === params.outcome));
-  return renderScreen(CallLogScreen, { routes: { 'GET /calls': listCalls } });
+  return renderScreen(CallLogScreen, { routes: { 'GET /calls': listCalls, ...routes } });
 }
 
 it.each([
@@ -35,13 +36,24 @@ it('filters by outcome', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Missed' }));
 
-  expect(await screen.findByText('No calls like that')).toBeOnTheScreen();
+  expect(await screen.findByText('No matching calls')).toBeOnTheScreen();
 });
 
-it('leads from an empty log to the setup screen', async () => {
+it('opens the setup screen from an empty log', async () => {
   const { user, getCurrentRoute } = await renderCallLog([]);
 
   await user.press(await screen.findByRole('button', { name: 'Set up the call agent' }));
 
   expect(getCurrentRoute().name).toBe('CallAgentSetup');
+});
+
+it('shows the line of an enabled agent in an empty log', async () => {
+  const overview = buildTeamOverview({
+    callAgentEnabled: true,
+    callAgentLineNumber: '+14805550100',
+  });
+
+  await renderCallLog([], { 'GET /team/overview': overview });
+
+  expect(await screen.findByText(/answering \(480\) 555-0100/)).toBeOnTheScreen();
 });

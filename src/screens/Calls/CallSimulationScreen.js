@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { IconButton } from '../../components/ui/IconButton';
 import { LoadingState } from '../../components/ui/LoadingState';
 import { Screen } from '../../components/ui/Screen';
@@ -14,7 +15,7 @@ import { Transcript } from './Transcript';
 import { useCallSimulation } from './useCallSimulation';
 
 export function CallSimulationScreen({ route }) {
-  const { query, turns, isAwaitingReply, sayUtterance, restartCall } = useCallSimulation(
+  const { query, turns, isAwaitingReply, sendUtterance, restartCall } = useCallSimulation(
     route.params.script,
   );
   const simulation = query.data;
@@ -35,7 +36,7 @@ export function CallSimulationScreen({ route }) {
         step={simulation.step}
         disabled={isAwaitingReply}
         isSending={query.isFetching}
-        onSend={sayUtterance}
+        onSend={sendUtterance}
       />
     )
   );
@@ -65,10 +66,12 @@ export function CallSimulationScreen({ route }) {
         <Transcript turns={turns} outgoingSpeaker="caller" />
         {query.isLoading && <LoadingState />}
         {query.isError && (
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            message="The agent didn’t answer. Check your signal."
+          <ErrorBanner
+            message={
+              query.error.status
+                ? query.error.message
+                : 'The agent didn’t answer. Check your signal.'
+            }
             actionLabel="Retry"
             onAction={query.refetch}
           />

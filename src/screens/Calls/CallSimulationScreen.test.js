@@ -25,18 +25,18 @@ async function renderSimulation() {
     routes: { [ROUTE]: simulateCall },
   });
 
-  async function sayUtterance(text, expectedText) {
+  async function sendUtterance(text, expectedText) {
     await view.user.paste(await screen.findByLabelText('Your answer'), text);
     await view.user.press(screen.getByRole('button', { name: 'Send' }));
     await screen.findByText(expectedText);
   }
 
   async function finishCall() {
-    await sayUtterance('Yes', 'Second?');
-    await sayUtterance('No', 'Goodbye.');
+    await sendUtterance('Yes', 'Second?');
+    await sendUtterance('No', 'Goodbye.');
   }
 
-  return { ...view, sayUtterance, finishCall };
+  return { ...view, sendUtterance, finishCall };
 }
 
 it('sends the script with every utterance so far', async () => {
@@ -67,10 +67,10 @@ it('clears the conversation on "Call again"', async () => {
 });
 
 it('retries an utterance that failed to send', async () => {
-  const { api, user, sayUtterance } = await renderSimulation();
+  const { api, user, sendUtterance } = await renderSimulation();
   await screen.findByText('First?');
   api.setRoute(ROUTE, NETWORK_FAILURE);
-  await sayUtterance('Yes', 'Retry');
+  await sendUtterance('Yes', 'Retry');
   api.setRoute(ROUTE, simulateCall);
 
   await user.press(screen.getByRole('button', { name: 'Retry' }));

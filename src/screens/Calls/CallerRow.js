@@ -2,8 +2,8 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { ListRow } from '../../components/ui/ListRow';
 import { CALL_OUTCOMES } from '../../constants/callOutcomes';
-import { formatDayAndTime, formatDuration } from '../../lib/formatDate';
-import { joinDetails } from '../../lib/formatText';
+import { formatDay, formatDuration, formatTime } from '../../lib/formatDate';
+import { joinDetails, preventWrapping } from '../../lib/formatText';
 import { formatPhone } from '../../lib/phone';
 
 /** @typedef {import('../../api/schema').components['schemas']['CallResponse']} Call */
@@ -11,8 +11,8 @@ import { formatPhone } from '../../lib/phone';
 /** @param {{call: Call, hasDuration?: boolean, onPress?: () => void}} props */
 export function CallerRow({ call, hasDuration = false, onPress }) {
   const number = call.fromNumber ? formatPhone(call.fromNumber) : 'Private number';
-  // Non-breaking spaces keep the duration on one line.
-  const duration = hasDuration && formatDuration(call.durationSec).replaceAll(' ', '\u00a0');
+  const startTime = `${formatDay(call.startedAt)}, ${preventWrapping(formatTime(call.startedAt))}`;
+  const duration = hasDuration && preventWrapping(formatDuration(call.durationSec));
 
   return (
     <ListRow
@@ -20,7 +20,8 @@ export function CallerRow({ call, hasDuration = false, onPress }) {
       icon={call.callerName ? undefined : 'call'}
       tone="neutral"
       title={call.callerName || number}
-      subtitle={joinDetails([formatDayAndTime(call.startedAt), duration])}
+      subtitle={joinDetails([startTime, duration])}
+      subtitleLineCount={3}
       trailing={call.outcome && <Badge {...CALL_OUTCOMES[call.outcome]} />}
       onPress={onPress}
     />

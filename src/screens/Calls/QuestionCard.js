@@ -1,30 +1,31 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { FieldArrayItemMenu } from '../../components/FieldArrayItemMenu';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { FormTextField } from '../../components/ui/FormTextField';
-import { IconButton } from '../../components/ui/IconButton';
 import { DECIMAL_INPUT_PROPS } from '../../constants/inputProps';
 import { CONTROL_HEIGHT, SPACING } from '../../constants/theme';
 import { isNumericRequirement, REQUIREMENT_OPTIONS } from '../../lib/callAgentForm';
 import { commonStyles } from '../../styles/common';
 
-export function QuestionCard({ control, index, onOpenMenu }) {
+/** @param props.questions The result of `useFieldArray` for the form's questions. */
+export function QuestionCard({ control, questions, index }) {
   const name = `questions.${index}`;
   const title = `Question ${index + 1}`;
+  const text = useWatch({ control, name: `${name}.text` });
   const { field: requirement } = useController({ control, name: `${name}.requirement` });
 
   return (
     <Card style={commonStyles.stack}>
       <View style={commonStyles.rowBetween}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <IconButton
-          variant="plain"
-          icon="ellipsis-horizontal"
-          label={`${title} options`}
-          onPress={onOpenMenu}
-          style={styles.menuButton}
+        <FieldArrayItemMenu
+          fieldArray={questions}
+          index={index}
+          itemName="question"
+          isEmpty={!text}
         />
       </View>
       <FormTextField
@@ -65,7 +66,6 @@ export function QuestionCard({ control, index, onOpenMenu }) {
 }
 
 const styles = StyleSheet.create({
-  menuButton: { marginRight: -SPACING.sm, marginVertical: -SPACING.md },
   requirements: { columnGap: SPACING.xs },
   questionInput: { minHeight: CONTROL_HEIGHT },
 });

@@ -14,7 +14,7 @@ export function useCallSimulation(script) {
     query,
     isAwaitingReply,
     turns: [...(query.data?.turns ?? []), ...unansweredTurns],
-    sayUtterance: (text) => setUtterances([...utterances, text]),
+    sendUtterance: (text) => setUtterances([...utterances, text]),
     restartCall: () => setUtterances([]),
   };
 }

@@ -5,14 +5,12 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { STAGE, STAGE_LABELS, STAGE_TONES } from '../../constants/stages';
 import { SPACING } from '../../constants/theme';
+import { formatRate } from '../../lib/commissionRate';
 import { formatDate } from '../../lib/formatDate';
-import { formatCurrency, formatExactCurrency, formatPercent } from '../../lib/formatNumber';
+import { formatCurrency, formatExactCurrency } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
 import { getLeadTitle } from '../../lib/lead';
 import { commonStyles } from '../../styles/common';
-
-// The precision that the server stores, so that value × rate reproduces the amount.
-const RATE_FRACTION_DIGITS = 4;
 
 export function CommissionLineCard({ line, isMemberShown }) {
   const navigation = useNavigation();
@@ -40,7 +38,7 @@ export function CommissionLineCard({ line, isMemberShown }) {
           style={commonStyles.shrink}
         >
           {hasValue
-            ? `${formatCurrency(line.dealValue)} × ${formatPercent(line.commissionRate, RATE_FRACTION_DIGITS)}`
+            ? `${formatCurrency(line.dealValue)} × ${formatRate(line.commissionRate)}`
             : 'No deal value yet'}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
@@ -24,13 +24,7 @@ export function ImportFileStep({ isReading, errorMessage, onChoose }) {
       }
     >
       {errorMessage ? (
-        <Banner
-          role="alert"
-          tone="danger"
-          icon="alert-circle-outline"
-          title="Nothing was imported."
-          message={errorMessage}
-        />
+        <ErrorBanner title="Nothing was imported." message={errorMessage} />
       ) : (
         <OfflineBanner />
       )}

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMember } from '../../../test/factories';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { ImportLeadsScreen } from './ImportLeadsScreen';
 
@@ -26,9 +27,8 @@ function acceptBatch({ body }) {
 async function renderAfterChoosingFile(previewResponse, options) {
   const routes = { [PREVIEW_ROUTE]: () => previewResponse, [BATCH_ROUTE]: acceptBatch };
   const view = await renderScreen(ImportLeadsScreen, { routes, ...options });
-  const pressButton = async (name) => view.user.press(await screen.findByRole('button', { name }));
-  await pressButton('Choose a file');
-  return { ...view, pressButton };
+  await pressButtons(view.user, 'Choose a file');
+  return view;
 }
 
 it('shows why the server refused a file', async () => {
@@ -55,13 +55,13 @@ it('disables the import until an address or phone column is mapped', async () =>
 it('applies the chosen mapping and owner', async () => {
   const rep = buildMember({ id: 'rep-id', role: 'rep', displayName: 'Luis Ortega' });
   const state = { members: [buildMember(), rep] };
-  const { api, user, pressButton } = await renderAfterChoosingFile(buildPreview(1), { state });
-  await pressButton('Column Tel.: Skipped');
+  const { api, user } = await renderAfterChoosingFile(buildPreview(1), { state });
+  await pressButtons(user, 'Column Tel.: Skipped');
   await user.press(screen.getByLabelText('Phone'));
-  await pressButton(/^Owner/);
+  await pressButtons(user, /^Owner/);
   await user.press(screen.getByText('Luis Ortega'));
 
-  await pressButton('Import 1 row');
+  await pressButtons(user, 'Import 1 row');
 
   await screen.findByText('Import finished');
   expect(api.getRequests(BATCH_ROUTE)[0].body).toMatchObject({
@@ -71,11 +71,11 @@ it('applies the chosen mapping and owner', async () => {
 });
 
 it('reports the counts and each rejected row', async () => {
-  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(4));
+  const { api, user } = await renderAfterChoosingFile(buildPreview(4));
   const rejectedRows = [{ rowNumber: 5, reason: 'No address or phone.' }];
   api.setRoute(BATCH_ROUTE, { importedCount: 2, mergedCount: 1, rejectedRows });
 
-  await pressButton('Import 4 rows');
+  await pressButtons(user, 'Import 4 rows');
 
   expect(await screen.findByLabelText(/2 imported, 1 merged, 1 rejected/)).toBeOnTheScreen();
   expect(screen.getByText('Row 5')).toBeOnTheScreen();
@@ -83,11 +83,11 @@ it('reports the counts and each rejected row', async () => {
 });
 
 it('resumes a failed batch with the same idempotency key', async () => {
-  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(250));
+  const { api, user } = await renderAfterChoosingFile(buildPreview(250));
   api.setRoute(BATCH_ROUTE, jest.fn(acceptBatch).mockReturnValueOnce(NETWORK_FAILURE));
-  await pressButton('Import 250 rows');
+  await pressButtons(user, 'Import 250 rows');
 
-  await pressButton('Resume');
+  await pressButtons(user, 'Resume');
 
   await screen.findByLabelText(/250 imported/);
   const keys = api.getRequests(BATCH_ROUTE).map(({ headers }) => headers['Idempotency-Key']);
@@ -95,13 +95,13 @@ it('resumes a failed batch with the same idempotency key', async () => {
 });
 
 it('sends no further batch after the import is stopped', async () => {
-  const { api, pressButton } = await renderAfterChoosingFile(buildPreview(250));
+  const { api, user } = await renderAfterChoosingFile(buildPreview(250));
   let resolveBatch;
   api.setRoute(BATCH_ROUTE, () => new Promise((resolve) => (resolveBatch = resolve)));
-  await pressButton('Import 250 rows');
+  await pressButtons(user, 'Import 250 rows');
 
-  await pressButton('Stop import');
-  await pressButton('Stop');
+  await pressButtons(user, 'Stop import');
+  await pressButtons(user, 'Stop');
   await act(async () => resolveBatch({ importedCount: 200, mergedCount: 0, rejectedRows: [] }));
 
   expect(api.getRequests(BATCH_ROUTE)).toHaveLength(1);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { PagedList } from '../../components/ui/PagedList';
 import { ProgressRing } from '../../components/ui/ProgressRing';
@@ -34,8 +35,9 @@ export function ImportProgressStep({ file, run, isFinished, onResume }) {
 
   function getButtonProps() {
     if (run.error) return { variant: 'accent', label: 'Resume', onPress: onResume };
-    if (!isFinished)
+    if (!isFinished) {
       return { variant: 'outline', label: 'Stop import', onPress: () => navigation.goBack() };
+    }
     const pipelineParams = { screen: 'Pipeline', params: { scope: 'team' } };
     return {
       variant: 'accent',
@@ -102,15 +104,7 @@ function ImportStatusBanner({ run, isFinished }) {
   if (run.error) {
     const cause = run.error.status ? run.error.message : 'The connection dropped.';
     const message = `${cause} The rows so far are saved.`;
-    return (
-      <Banner
-        role="alert"
-        tone="danger"
-        icon="pause-circle-outline"
-        title="Paused."
-        message={message}
-      />
-    );
+    return <ErrorBanner icon="pause-circle-outline" title="Paused." message={message} />;
   }
   if (!isFinished) {
     const message = 'Keep Sunporch open. Your team can keep knocking.';

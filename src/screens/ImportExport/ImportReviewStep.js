@@ -25,11 +25,6 @@ export function ImportReviewStep({ file: { name, preview }, onChangeFile, onStar
   const rowCountText = formatCount(preview.rows.length, 'row');
   const canImport = 'address' in columnMapping || 'phone' in columnMapping;
 
-  function selectOwner(member) {
-    setOwner(member);
-    ownerSheet.close();
-  }
-
   return (
     <ScrollScreen
       header={<StackHeader title="Review import" />}
@@ -79,7 +74,7 @@ export function ImportReviewStep({ file: { name, preview }, onChangeFile, onStar
         visible={ownerSheet.visible}
         title="Who gets these leads?"
         selectedMemberId={owner.id}
-        onSelect={selectOwner}
+        onSelect={setOwner}
         onClose={ownerSheet.close}
       />
     </ScrollScreen>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { commonStyles } from '../../styles/common';
@@ -15,7 +15,11 @@ export function CardHeading({ icon, tone, title, subtitle, children }) {
           {subtitle}
         </AppText>
       </View>
-      <View>{children}</View>
+      <View style={[commonStyles.center, styles.trailing]}>{children}</View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { alignSelf: 'stretch' },
+});

@@ -1,6 +1,5 @@
 import { useGetSequenceQuery } from '../../api/sequencesApi';
-import { ErrorState } from '../../components/ui/ErrorState';
-import { LoadingState } from '../../components/ui/LoadingState';
+import { QueryView } from '../../components/ui/QueryView';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { STARTER_SEQUENCES } from '../../constants/starterSequences';
@@ -8,12 +7,13 @@ import { SequenceForm } from './SequenceForm';
 
 export function SequenceEditorScreen({ route }) {
   const { sequenceId, starterKey } = route.params ?? {};
-  const { data: sequence, error, refetch } = useGetSequenceQuery(sequenceId, { skip: !sequenceId });
+  const query = useGetSequenceQuery(sequenceId, { skip: !sequenceId });
+  const sequence = query.currentData;
 
   if (sequenceId && !sequence) {
     return (
       <ScrollScreen header={<StackHeader title="Edit sequence" />}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+        <QueryView query={query} />
       </ScrollScreen>
     );
   }

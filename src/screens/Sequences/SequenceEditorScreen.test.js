@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTeam } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { buildSequence, buildStep } from '../../../test/messagingFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { STARTER_SEQUENCES } from '../../constants/starterSequences';
@@ -23,19 +24,13 @@ async function renderEditor(overrides, params = { sequenceId: 'sequence-1' }) {
   });
   await screen.findByLabelText('Sequence name');
 
-  async function pressButtons(...names) {
-    for (const name of names) {
-      await view.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-
   async function saveSequence(route = 'PATCH /sequences/:id') {
-    await pressButtons('Save sequence');
+    await pressButtons(view.user, 'Save sequence');
     await screen.findByText('Sequence saved');
     return view.api.getRequests(route)[0].body;
   }
 
-  return { ...view, pressButtons, saveSequence };
+  return { ...view, saveSequence };
 }
 
 describe('SequenceEditorScreen', () => {
@@ -61,22 +56,32 @@ describe('SequenceEditorScreen', () => {
   });
 
   it('names an unknown placeholder beside its step', async () => {
-    const { pressButtons } = await renderEditor({ steps: [buildStep({ body: 'Hi {city}' })] });
+    const { user } = await renderEditor({ steps: [buildStep({ body: 'Hi {city}' })] });
 
-    await pressButtons('Save sequence');
+    await pressButtons(user, 'Save sequence');
 
     expect(await screen.findByText(/^\{city\} can’t be filled in/)).toBeOnTheScreen();
   });
 
   it('inserts a placeholder at the cursor', async () => {
-    const { pressButtons } = await renderEditor({ steps: [buildStep({ body: 'Hi, welcome' })] });
-    await pressButtons(/^Edit step 1/);
+    const { user } = await renderEditor({ steps: [buildStep({ body: 'Hi, welcome' })] });
+    await pressButtons(user, /^Edit step 1/);
     const input = screen.getByLabelText('Step 1 message');
     fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 2, end: 2 } } });
 
-    await pressButtons('+ First name');
+    await pressButtons(user, '+ First name');
 
     expect(input).toHaveDisplayValue('Hi {firstName}, welcome');
+  });
+
+  it('inserts a placeholder into the body once an email becomes a text', async () => {
+    const { user } = await renderEditor({ steps: [EMAIL_STEP] });
+    await pressButtons(user, /^Edit step 1/);
+    fireEvent(screen.getByLabelText('Step 1 subject'), 'focus');
+
+    await pressButtons(user, 'Step 1 options', 'Change to text', '+ First name');
+
+    expect(screen.getByLabelText('Step 1 message')).toHaveDisplayValue('Your quote {firstName}');
   });
 
   it('shows the segment count of a text', async () => {
@@ -86,18 +91,18 @@ describe('SequenceEditorScreen', () => {
   });
 
   it('previews a text with a name and the opt-out notice', async () => {
-    const { pressButtons } = await renderEditor();
+    const { user } = await renderEditor();
 
-    await pressButtons('Preview');
+    await pressButtons(user, 'Preview');
 
     expect(screen.getByText('Hi Jordan Mesa Solar: Reply STOP to opt out.')).toBeOnTheScreen();
   });
 
-  it('keeps step ids when a step moves', async () => {
+  it('retains step ids when a step moves', async () => {
     const textStep = buildStep();
-    const { pressButtons, saveSequence } = await renderEditor({ steps: [textStep, EMAIL_STEP] });
+    const { user, saveSequence } = await renderEditor({ steps: [textStep, EMAIL_STEP] });
 
-    await pressButtons('Step 2 options', 'Move up');
+    await pressButtons(user, 'Step 2 options', 'Move up');
 
     expect((await saveSequence()).steps).toMatchObject([
       { id: EMAIL_STEP.id },
@@ -107,52 +112,52 @@ describe('SequenceEditorScreen', () => {
 
   it.each([1, 2])('removes step %i after confirmation', async (stepOrder) => {
     const steps = [buildStep(), EMAIL_STEP];
-    const { pressButtons, saveSequence } = await renderEditor({ steps });
+    const { user, saveSequence } = await renderEditor({ steps });
 
-    await pressButtons(`Step ${stepOrder} options`, 'Remove step', 'Remove');
+    await pressButtons(user, `Step ${stepOrder} options`, 'Remove step', 'Remove');
 
     expect((await saveSequence()).steps).toMatchObject([{ id: steps[2 - stepOrder].id }]);
   });
 
   it('stops offering new steps at ten', async () => {
-    const { pressButtons } = await renderEditor({ steps: Array.from({ length: 9 }, buildStep) });
+    const { user } = await renderEditor({ steps: Array.from({ length: 9 }, buildStep) });
 
-    await pressButtons('Add step', 'Email');
+    await pressButtons(user, 'Add step', 'Email');
 
     expect(screen.getByLabelText('Step 10 subject')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add step' })).toBeNull();
   });
 
   it('saves a preset delay in hours', async () => {
-    const { pressButtons, saveSequence } = await renderEditor();
+    const { user, saveSequence } = await renderEditor();
 
-    await pressButtons(/^Step 1 timing/, '3 days');
+    await pressButtons(user, /^Step 1 timing/, '3 days');
 
     expect((await saveSequence()).steps[0].delayHours).toBe(72);
   });
 
   it('rejects a delay over 720 hours', async () => {
-    const { user, pressButtons } = await renderEditor();
-    await pressButtons(/^Step 1 timing/);
+    const { user } = await renderEditor();
+    await pressButtons(user, /^Step 1 timing/);
     await user.paste(screen.getByLabelText('Hours to wait'), '721');
 
-    await pressButtons('Set wait');
+    await pressButtons(user, 'Set wait');
 
     expect(await screen.findByText(/^Choose a wait of 30 days/)).toBeOnTheScreen();
   });
 
   it('rejects quiet days over 180', async () => {
-    const { pressButtons } = await renderEditor({ kind: 're_engagement', quietDays: 181 });
+    const { user } = await renderEditor({ kind: 're_engagement', quietDays: 181 });
 
-    await pressButtons('Save sequence');
+    await pressButtons(user, 'Save sequence');
 
     expect(await screen.findByText('Choose 1 to 180 days.')).toBeOnTheScreen();
   });
 
-  it('says how many leads a re-engagement sequence reaches before saving it', async () => {
-    const { api, pressButtons } = await renderEditor({ kind: 're_engagement', quietDays: 14 });
+  it('shows the audience size before saving a re-engagement sequence', async () => {
+    const { api, user } = await renderEditor({ kind: 're_engagement', quietDays: 14 });
 
-    await pressButtons('Save sequence');
+    await pressButtons(user, 'Save sequence');
 
     expect(await screen.findByText('This will reach 37 leads now')).toBeOnTheScreen();
     expect(api.getRequests('PATCH /sequences/:id')).toEqual([]);
@@ -160,7 +165,7 @@ describe('SequenceEditorScreen', () => {
 
   it('asks for the postal address when a step is an email', async () => {
     const { api, user, saveSequence } = await renderEditor({ steps: [EMAIL_STEP] });
-    await user.paste(screen.getByLabelText('Your business address'), '1 Main St, Mesa, AZ');
+    await user.paste(screen.getByLabelText('Business address'), '1 Main St, Mesa, AZ');
 
     await saveSequence();
 
@@ -170,19 +175,19 @@ describe('SequenceEditorScreen', () => {
   });
 
   it('stays open with the error when saving fails', async () => {
-    const { api, pressButtons, getCurrentRoute } = await renderEditor();
+    const { api, user, getCurrentRoute } = await renderEditor();
     api.setRoute('PATCH /sequences/:id', NETWORK_FAILURE);
 
-    await pressButtons('Save sequence');
+    await pressButtons(user, 'Save sequence');
 
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('Subject');
   });
 
   it('deletes the sequence after confirmation', async () => {
-    const { api, pressButtons, getCurrentRoute } = await renderEditor();
+    const { api, user, getCurrentRoute } = await renderEditor();
 
-    await pressButtons('Delete sequence', 'Delete');
+    await pressButtons(user, 'Delete sequence', 'Delete');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
     expect(api.getRequests('DELETE /sequences/:id')).toHaveLength(1);

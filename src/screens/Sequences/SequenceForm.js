@@ -1,8 +1,7 @@
 import { Controller, useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/ui/Button';
-import { FormError } from '../../components/ui/FormError';
+import { FormFooter } from '../../components/FormFooter';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
@@ -12,7 +11,6 @@ import { Switch } from '../../components/ui/Switch';
 import { ADDRESS_INPUT_PROPS, INTEGER_INPUT_PROPS } from '../../constants/inputProps';
 import { SEQUENCE_KINDS } from '../../constants/sequences';
 import { selectTeam } from '../../redux/sessionSlice';
-import { commonStyles } from '../../styles/common';
 import { SendingRulesNote } from './SendingRulesNote';
 import { StepList } from './StepList';
 import { useSequenceForm } from './useSequenceForm';
@@ -31,17 +29,7 @@ export function SequenceForm({ initialSequence }) {
           )}
         </StackHeader>
       }
-      footer={
-        <View style={[commonStyles.fill, commonStyles.stack]}>
-          <FormError form={form} />
-          <Button
-            variant="accent"
-            label="Save sequence"
-            onPress={submitForm}
-            isLoading={form.formState.isSubmitting}
-          />
-        </View>
-      }
+      footer={<FormFooter form={form} submitLabel="Save sequence" onSubmit={submitForm} />}
     >
       <NameField control={form.control} />
       <KindFields control={form.control} />
@@ -111,7 +99,7 @@ function PostalAddressField({ control }) {
       {...ADDRESS_INPUT_PROPS}
       control={control}
       name="postalAddress"
-      label="Your business address"
+      label="Business address"
       icon="business-outline"
       placeholder="Street, city, state and ZIP"
       hint="US law requires it at the bottom of marketing emails."

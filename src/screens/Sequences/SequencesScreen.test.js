@@ -63,7 +63,7 @@ describe('SequencesScreen', () => {
     expect(screen.queryByRole('button', { name: /New sequence|Write your own|knock/ })).toBeNull();
   });
 
-  it('says when no gateway is connected', async () => {
+  it('shows a notice when no gateway is connected', async () => {
     await renderSequences([], { capabilities: { telephonyConnected: false } });
 
     expect(await screen.findByText('Texting isn’t connected.')).toBeOnTheScreen();

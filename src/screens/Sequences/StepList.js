@@ -36,7 +36,7 @@ export function StepList({ form }) {
             isSelected={stepId === selection.stepId}
             isEditing={stepId === selection.stepId && selection.isEditing}
             onEdit={() => setSelection({ stepId, isEditing: true })}
-            menu={<StepMenu form={form} steps={steps} index={index} />}
+            menu={<StepMenu control={form.control} steps={steps} index={index} />}
           />
         </Fragment>
       ))}

@@ -20,7 +20,9 @@ export function usePlaceholderInsertion(form, stepName, onEdit) {
   }
 
   function insertAtCursor(placeholder) {
-    const { fieldName, selections } = cursor.current;
+    const { selections } = cursor.current;
+    const hasSubject = form.getValues(`${stepName}.channel`) === 'email';
+    const fieldName = hasSubject ? cursor.current.fieldName : 'body';
     const name = `${stepName}.${fieldName}`;
     const template = form.getValues(name);
     const selection = selections[fieldName] ?? { start: template.length, end: template.length };

@@ -6,7 +6,7 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatRate, getCommissionRate } from '../../lib/commissionRate';
-import { selectMember, selectTeam } from '../../redux/sessionSlice';
+import { selectIsManager, selectMember, selectTeam } from '../../redux/sessionSlice';
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileSheet } from './ProfileSheet';
 
@@ -14,8 +14,10 @@ export function ProfileSection() {
   const navigation = useNavigation();
   const member = useSelector(selectMember);
   const team = useSelector(selectTeam);
+  const isManager = useSelector(selectIsManager);
   const profileSheet = useDisclosure();
   const passwordSheet = useDisclosure();
+  const rateRouteName = member.commissionRate === null ? 'TeamSettings' : 'Team';
 
   return (
     <>
@@ -45,6 +47,8 @@ export function ProfileSection() {
           tone="success"
           title="Commission rate"
           trailing={<Badge tone="success" label={formatRate(getCommissionRate(member, team))} />}
+          hasChevron={isManager}
+          onPress={isManager ? () => navigation.navigate(rateRouteName) : undefined}
         />
       </ListGroup>
       {profileSheet.visible && <ProfileSheet member={member} onClose={profileSheet.close} />}

@@ -41,6 +41,18 @@ describe('SettingsScreen', () => {
     },
   );
 
+  it.each([
+    [null, 'TeamSettings'],
+    [0.12, 'Team'],
+  ])('links a manager’s rate of %s to %s', async (commissionRate, routeName) => {
+    const state = { member: { commissionRate } };
+    const { user, getCurrentRoute } = await renderScreen(SettingsScreen, { state });
+
+    await user.press(screen.getByRole('button', { name: /Commission rate/ }));
+
+    expect(getCurrentRoute().name).toBe(routeName);
+  });
+
   it('changes the appearance', async () => {
     const { store, user } = await renderScreen(SettingsScreen);
 

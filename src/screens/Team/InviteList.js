@@ -16,7 +16,14 @@ export function InviteList({ query }) {
   const invites = getPageItems(query.data);
 
   if (query.error && !query.data) {
-    return <Banner message="Couldn’t load invites." actionLabel="Retry" onAction={query.refetch} />;
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message="Couldn’t load invites."
+        actionLabel="Retry"
+        onAction={query.refetch}
+      />
+    );
   }
   if (invites.length === 0) return null;
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { buildMember, buildPage } from '../../../test/factories';
 import { buildErrorResponse } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { buildInvite, buildRep } from '../../../test/teamFactories';
 import { TeamScreen } from './TeamScreen';
@@ -22,10 +23,6 @@ function renderTeam(routes) {
       ...routes,
     },
   });
-}
-
-async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
 }
 
 async function chooseNewOwner(user, actionName) {

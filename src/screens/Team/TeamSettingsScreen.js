@@ -1,12 +1,10 @@
+import { FormFooter } from '../../components/FormFooter';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { TEAM_NAME_INPUT_PROPS } from '../../constants/accountInputProps';
 import { ADDRESS_INPUT_PROPS, INTEGER_INPUT_PROPS } from '../../constants/inputProps';
-import { commonStyles } from '../../styles/common';
 import { RateField } from './RateField';
 import { TimeZoneField } from './TimeZoneField';
 import { useTeamSettingsForm } from './useTeamSettingsForm';
@@ -17,17 +15,8 @@ export function TeamSettingsScreen() {
   return (
     <FormScreen
       header={<StackHeader title="Team settings" />}
-      footer={
-        <Button
-          label="Save changes"
-          variant="accent"
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-          style={commonStyles.fill}
-        />
-      }
+      footer={<FormFooter form={form} submitLabel="Save changes" onSubmit={submitForm} />}
     >
-      <FormError form={form} />
       <FormTextField
         control={form.control}
         name="name"
@@ -54,7 +43,7 @@ export function TeamSettingsScreen() {
       <FormTextField
         control={form.control}
         name="postalAddress"
-        label="Postal address"
+        label="Business address"
         placeholder="Street, city, state and ZIP"
         hint="Shown at the bottom of emails to homeowners."
         {...ADDRESS_INPUT_PROPS}

@@ -17,11 +17,20 @@ import {
 } from '../../lib/timeZones';
 
 export function TimeZoneSheet({ selectedName, onSelect, onClose }) {
+  return (
+    <Sheet visible icon="globe-outline" title="Where does your team work?" onClose={onClose}>
+      <TimeZoneSearch selectedName={selectedName} onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+// The search text is held inside the sheet: state that crosses its portal moves the cursor.
+function TimeZoneSearch({ selectedName, onSelect }) {
   const timeZonesQuery = useListTimeZonesQuery();
   const [searchText, setSearchText] = useState('');
 
   return (
-    <Sheet visible icon="globe-outline" title="Where does your team work?" onClose={onClose}>
+    <>
       <SearchField label="Search by city or zone" value={searchText} onChangeText={setSearchText} />
       <QueryView query={timeZonesQuery}>
         {({ timeZones }) => (
@@ -32,7 +41,7 @@ export function TimeZoneSheet({ selectedName, onSelect, onClose }) {
           />
         )}
       </QueryView>
-    </Sheet>
+    </>
   );
 }
 

@@ -1,0 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+/** Presses the buttons in order, waiting for each one to appear. */
+export async function pressButtons(user, ...names) {
+  for (const name of names) await user.press(await screen.findByRole('button', { name }));
+}
