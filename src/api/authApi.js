@@ -17,6 +17,8 @@ export const authApi = baseApi.injectEndpoints({
     }),
     previewInvite: build.query({
       query: (inviteToken) => ({ method: 'POST', url: '/invites/preview', body: { inviteToken } }),
+      // An invite works once, so a cached preview would outlive its acceptance.
+      keepUnusedDataFor: 0,
     }),
   }),
 });

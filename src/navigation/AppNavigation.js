@@ -6,7 +6,7 @@ import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { selectSessionStatus } from '../redux/sessionSlice';
 import { RootNavigator } from './RootNavigator';
-import { useLinkingOptions } from './useLinkingOptions';
+import { buildLinkingOptions } from './linkingOptions';
 
 function buildNavigationTheme({ isDark, colors }) {
   return {
@@ -24,7 +24,7 @@ export function AppNavigation() {
   const sessionStatus = useSelector(selectSessionStatus);
   const [isReady, setIsReady] = useState(false);
   const isSignedIn = sessionStatus === 'signedIn';
-  const linking = useLinkingOptions(isSignedIn);
+  const linking = useMemo(() => buildLinkingOptions(isSignedIn), [isSignedIn]);
 
   function handleReady() {
     setIsReady(true);

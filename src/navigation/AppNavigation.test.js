@@ -45,14 +45,6 @@ it('passes the token of an invite link to SignUp', async () => {
   });
 });
 
-it('explains an invite link that is opened while signed in', async () => {
-  Linking.getInitialURL.mockResolvedValueOnce(INVITE_URL);
-
-  await renderApp({ session: buildSession() });
-
-  expect(await screen.findByText(/To accept this invite/)).toBeOnTheScreen();
-});
-
 it.each([
   [{ kind: 'new_lead', leadId: lead.id }, lead.name],
   [{ kind: 'reassignment', leadId: null }, 'Pipeline'],

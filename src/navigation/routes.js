@@ -1,4 +1,4 @@
-import { authRoutes } from '../screens/Auth/routes';
+import { authRoutes, inviteRoute } from '../screens/Auth/routes';
 import { calendarRoutes } from '../screens/Calendar/routes';
 import { callsRoutes } from '../screens/Calls/routes';
 import { conversationRoutes } from '../screens/Conversation/routes';
@@ -53,6 +53,7 @@ const SIGNED_IN_ROUTES = [
   ...syncRoutes,
   ...tasksRoutes,
   ...teamRoutes,
+  inviteRoute,
 ];
 
 export const SIGNED_OUT_ROUTES = authRoutes;

@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useZodForm } from '../../hooks/useZodForm';
 import { inviteLinkSchema } from '../../lib/accountValidation';
 
 const linkFormSchema = z.object({ inviteToken: inviteLinkSchema });
 
-/** Takes a pasted invite link. `error` and `isLoading` describe the lookup of `inviteToken`. */
-export function InviteLinkForm({ inviteToken = '', error, isLoading, onSubmit }) {
-  const form = useZodForm(linkFormSchema, { inviteToken });
+/** Takes a pasted invite link. `query` is the lookup of the last opened or pasted link. */
+export function InviteLinkForm({ query, onSubmit }) {
+  const { error, isFetching, refetch } = query;
+  const form = useZodForm(linkFormSchema, { inviteToken: '' });
   const submitForm = form.handleSubmit((values) => onSubmit(values.inviteToken));
 
   return (
@@ -28,10 +29,14 @@ export function InviteLinkForm({ inviteToken = '', error, isLoading, onSubmit })
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      {error && !isLoading && (
-        <Banner role="alert" tone="danger" icon="alert-circle-outline" message={error.message} />
+      {error && !isFetching && (
+        <ErrorBanner
+          message={error.message}
+          actionLabel={error.kind === 'rejected' ? undefined : 'Retry'}
+          onAction={refetch}
+        />
       )}
-      <Button label="Continue" variant="accent" isLoading={isLoading} onPress={submitForm} />
+      <Button label="Continue" variant="accent" isLoading={isFetching} onPress={submitForm} />
     </>
   );
 }

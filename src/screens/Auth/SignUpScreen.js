@@ -15,7 +15,7 @@ const MODE_OPTIONS = [
 
 const HEADERS_BY_MODE = {
   create: { title: 'Start a team', subtitle: 'Work on your own, or invite reps later.' },
-  join: { title: 'Join your team', subtitle: 'Use the invite that your manager emailed you.' },
+  join: { title: 'Join your team', subtitle: 'Use the link from your invite email.' },
 };
 
 /** `credentials` come from a sign-in that succeeded for a user who has no team. */
@@ -47,14 +47,7 @@ export function SignUpScreen({ navigation, route }) {
         />
       );
     }
-    return (
-      <InviteLinkForm
-        inviteToken={inviteToken}
-        error={inviteQuery.error}
-        isLoading={inviteQuery.isFetching}
-        onSubmit={loadInvite}
-      />
-    );
+    return <InviteLinkForm query={inviteQuery} onSubmit={loadInvite} />;
   }
 
   const headerProps = invite

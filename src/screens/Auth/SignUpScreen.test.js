@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
-import { buildErrorResponse } from '../../../test/fakeApi';
+import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderAuthScreen, waitForSession } from '../../../test/renderAuthScreen';
 import { SignUpScreen } from './SignUpScreen';
 
@@ -97,5 +98,18 @@ describe('SignUpScreen', () => {
     });
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  it('retries an opened link after a network failure', async () => {
+    const { api, user } = await renderAuthScreen(SignUpScreen, {
+      params: { inviteToken: INVITE_TOKEN },
+      routes: { 'POST /invites/preview': NETWORK_FAILURE },
+    });
+    await screen.findByText('Couldn’t reach Sunporch. Check your signal and try again.');
+    api.setRoute('POST /invites/preview', INVITE);
+
+    await pressButtons(user, 'Retry');
+
+    expect(await screen.findByText('Join Mesa Solar')).toBeOnTheScreen();
   });
 });

@@ -1,29 +1,14 @@
-import { useDispatch, useSelector } from 'react-redux';
 import { useDeleteAccountMutation, useLeaveTeamMutation } from '../../api/accountApi';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useConfirm } from '../../hooks/useConfirm';
-import { describeSignOut } from '../../lib/departure';
-import { selectPendingMutationCount } from '../../redux/outboxSlice';
-import { signOut } from '../../redux/sessionThunks';
+import { useSignOut } from '../../hooks/useSignOut';
 import { DepartureRow } from './DepartureRow';
 
 export function AccountSection() {
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const pendingMutationCount = useSelector(selectPendingMutationCount);
+  const confirmSignOut = useSignOut();
   const [leaveTeam] = useLeaveTeamMutation();
   const [deleteAccount] = useDeleteAccountMutation();
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: 'Sign out?',
-      message: describeSignOut(pendingMutationCount),
-      confirmLabel: 'Sign out now',
-    });
-    if (isConfirmed) await dispatch(signOut());
-  }
 
   return (
     <>
