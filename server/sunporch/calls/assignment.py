@@ -1,4 +1,4 @@
-"""Which member gets a caller, and when that member is free."""
+"""Selects a caller's assignee and queries that member's availability."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -26,7 +26,7 @@ from sunporch.teams.models import Member, Role, Team
 
 @dataclass
 class DatabaseDirectory:
-    """Answers the dialogue's questions without writing. `assignee_id` records its choice."""
+    """A read-only TeamDirectory. `assignee_id` is the member selected for a new caller."""
 
     team: Team
     assignee_id: UUID | None = None

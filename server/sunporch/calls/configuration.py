@@ -1,4 +1,4 @@
-"""The call agent's settings, and trying them out."""
+"""The call agent's configuration and its simulation."""
 
 from sqlalchemy import update
 

@@ -1,4 +1,4 @@
-"""The records that a finished dialogue leaves: lead, appointment, task, alert, timeline entry."""
+"""Creates the records of a finished dialogue: lead, appointment, task, alert, timeline entry."""
 
 from typing import Any
 
@@ -27,6 +27,7 @@ _SUMMARIES = {
     EndReason.HAS_APPOINTMENT: "Called again and already has an appointment",
     EndReason.UNQUALIFIED: "Called, but didn’t qualify",
     EndReason.VOICEMAIL: "Their call went to voicemail",
+    EndReason.CALLER_DECLINED: "Called, but didn’t want a visit",
     EndReason.CALLER_HUNG_UP: "Called and hung up before booking",
 }
 
@@ -49,7 +50,7 @@ def record_outcome(call: Call, state: DialogueState, directory: DatabaseDirector
 
 
 def create_voicemail_task(call: Call) -> None:
-    """Make sure that someone reads a voicemail for which `record_outcome` created no task."""
+    """Create a task for the voicemail of `call`, unless `record_outcome` created one."""
     if call.lead is None:
         # The caller withheld the number, so any way to reach them is in the message.
         assignee, _ = DatabaseDirectory(call.team).choose_assignee()
@@ -86,7 +87,7 @@ def _save_lead(state: DialogueState, lead: Lead | None, directory: DatabaseDirec
         name=caller.name,
         phone=caller.phone,
         address=caller.address,
-        sms_consent=state.is_qualified,
+        sms_consent=state.is_qualified and state.end_reason != EndReason.CALLER_DECLINED,
     )
     return create_or_merge_lead(directory.team.id, draft, actor_id=None).lead
 

@@ -1,4 +1,4 @@
-"""Which appointment times the agent may offer."""
+"""Computes the bookable appointment start times."""
 
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass

@@ -1,46 +1,14 @@
-from dataclasses import dataclass, field
-from datetime import UTC, datetime, time
-
 import pytest
 
-from sunporch.calls.configuration import DEFAULT_QUALIFY_RULE, DEFAULT_QUESTIONS
+from sunporch.calls.configuration import DEFAULT_QUESTIONS
 from sunporch.calls.dialogue import phrases
-from sunporch.calls.dialogue.machine import MAX_OFFER_COUNT, Availability, Dialogue
-from sunporch.calls.dialogue.state import Caller, DialogueState, EndReason, Speaker, Step
-from sunporch.calls.slots import WorkingHours, list_free_slots
-from tests.factories.calls import CALLER_DETAILS, CALLER_PHONE, QUALIFYING_ANSWERS
-
-NOW = datetime(2027, 1, 12, 23, tzinfo=UTC)
-UNTIL_OFFER = (*QUALIFYING_ANSWERS, *CALLER_DETAILS)
-
-
-@dataclass
-class FakeDirectory:
-    stored_details: set[Step] = field(default_factory=set)
-
-    def find_stored_details(self, caller):
-        return self.stored_details
-
-    def find_availability(self, caller):
-        hours = WorkingHours(range(1, 7), time(9), time(20), UTC)
-        return Availability("Dana", list_free_slots(hours, [], NOW))
-
-
-def run_dialogue(*utterances, directory=None, **overrides):
-    defaults = {
-        "questions": DEFAULT_QUESTIONS,
-        "qualify_rule": DEFAULT_QUALIFY_RULE,
-        "caller": Caller(phone=CALLER_PHONE),
-    }
-    dialogue = Dialogue(DialogueState(**defaults | overrides), directory or FakeDirectory(), NOW)
-    dialogue.greet_caller("Thanks for calling.")
-    for utterance in utterances:
-        dialogue.handle_utterance(utterance)
-    return dialogue.state
+from sunporch.calls.dialogue.state import Caller, EndReason, Speaker, Step
+from tests.calls.dialogue_runner import PRE_OFFER_ANSWERS, FakeDirectory, run_dialogue
+from tests.factories.calls import CALLER_DETAILS, QUALIFYING_ANSWERS
 
 
 def test_agent_speaks_in_the_documented_order():
-    state = run_dialogue(*UNTIL_OFFER, "Tomorrow's good.", "Yes.")
+    state = run_dialogue(*PRE_OFFER_ANSWERS, "Tomorrow's good.", "Yes.")
 
     assert [turn.text for turn in state.turns if turn.speaker == Speaker.AGENT] == [
         "Thanks for calling. I'm an automated assistant, and this call is transcribed. "
@@ -69,10 +37,10 @@ def test_question_without_a_condition_keeps_the_answer_as_spoken():
     assert (state.answers[0].text, state.step) == ("A neighbor.", Step.NAME)
 
 
-@pytest.mark.parametrize("answer_count", range(len(UNTIL_OFFER) + 2))
+@pytest.mark.parametrize("answer_count", range(len(PRE_OFFER_ANSWERS) + 2))
 @pytest.mark.parametrize(("silence_count", "expected"), [(2, None), (3, EndReason.VOICEMAIL)])
 def test_every_step_is_asked_again_twice_before_voicemail(answer_count, silence_count, expected):
-    answers = (*UNTIL_OFFER, "The first one")[:answer_count]
+    answers = (*PRE_OFFER_ANSWERS, "The first one")[:answer_count]
 
     assert run_dialogue(*answers, *[""] * silence_count).end_reason == expected
 
@@ -81,13 +49,115 @@ def test_retry_count_restarts_at_each_step():
     assert run_dialogue("", "", "Yes", "", "").end_reason is None
 
 
-def test_repeat_request_gets_the_prompt_without_an_apology():
-    assert run_dialogue("Can you repeat that?").turns[-1].text == DEFAULT_QUESTIONS[0]
+@pytest.mark.parametrize(
+    ("utterance", "expected_preface"),
+    [
+        ("Can you repeat that?", ""),
+        ("Hello?", ""),
+        ("", phrases.NOT_HEARD),
+        ("Purple", phrases.NOT_UNDERSTOOD),
+        ("Are you a real person?", phrases.IDENTITY),
+        ("Hang on a second", phrases.HOLD_ACKNOWLEDGED),
+        ("How much does it cost?", phrases.QUESTION_DEFERRED),
+    ],
+)
+def test_repeated_prompt_has_a_preface_that_fits_the_utterance(utterance, expected_preface):
+    preface, _ = run_dialogue(utterance).turns[-1].text.split(DEFAULT_QUESTIONS[0])
+
+    assert preface.strip() == expected_preface
 
 
-@pytest.mark.parametrize("answer_count", range(len(UNTIL_OFFER) + 1))
+@pytest.mark.parametrize(("greeting", "expected"), [("Welcome", "Welcome."), ("Hi!", "Hi!")])
+def test_greeting_ends_with_punctuation(greeting, expected):
+    assert phrases.format_greeting(greeting) == f"{expected} {phrases.NOTICE}"
+
+
+def test_keypad_entries_may_end_with_the_pound_key():
+    state = run_dialogue("1#", "180#", "1#", *CALLER_DETAILS, "2#", "1#")
+
+    assert state.end_reason == EndReason.BOOKED
+
+
+@pytest.mark.parametrize(
+    ("utterances", "expected"),
+    [
+        (["Yes, and the bill is about 250"], ["Yes", "$250"]),
+        (["We do, the bill's 250 and we get lots of sun"], ["Yes", "$250", "Yes"]),
+        (["Yes, for 25 years"], ["Yes"]),
+        (["Yes, since 2015, and the bill is huge"], ["Yes"]),
+        (["Yes", "Yeah, about 200"], ["Yes", "$200"]),
+    ],
+)
+def test_only_an_explicit_statement_answers_the_next_question(utterances, expected):
+    assert [answer.text for answer in run_dialogue(*utterances).answers] == expected
+
+
+@pytest.mark.parametrize(
+    ("utterances", "expected"),
+    [
+        (["Yes", "Actually, we rent"], "No"),
+        (["No", "Sorry, I meant yes, we own it"], "Yes"),
+        (["Yes", "My tenants pay it"], "Yes"),
+    ],
+)
+def test_only_a_correction_replaces_an_earlier_answer(utterances, expected):
+    assert run_dialogue(*utterances).answers[0].text == expected
+
+
+@pytest.mark.parametrize(
+    "utterance",
+    [
+        "Yes, I wasn't interested before",
+        "Yes, my husband's not interested but I am",
+        "Yes, I'm not interested in a battery",
+    ],
+)
+def test_past_or_partial_disinterest_does_not_end_the_call(utterance):
+    assert run_dialogue(utterance).end_reason is None
+
+
+def test_disinterest_answers_a_question_about_interest():
+    questions = ["Are you interested in a battery?"]
+
+    assert run_dialogue("Not interested", questions=questions, qualify_rule="").step == Step.NAME
+
+
+def test_correction_after_the_offer_disqualifies():
+    assert run_dialogue(*PRE_OFFER_ANSWERS, "Wait, we rent").end_reason == EndReason.UNQUALIFIED
+
+
+@pytest.mark.parametrize(
+    ("utterance", "expected"),
+    [
+        ("I'm Ann Lee and I live at 12 Oak Street", {"address": "12 Oak Street"}),
+        ("Ann Lee, 602 555 0177", {"phone": "+16025550177"}),
+    ],
+)
+def test_detail_given_with_the_name_is_stored(utterance, expected):
+    state = run_dialogue(*QUALIFYING_ANSWERS, utterance, caller=Caller())
+
+    assert state.caller == Caller(name="Ann Lee", **expected)
+
+
+@pytest.mark.parametrize("answer_count", range(len(PRE_OFFER_ANSWERS) + 2))
+@pytest.mark.parametrize(
+    ("utterance", "expected"),
+    [
+        ("Sorry, wrong number", EndReason.CALLER_DECLINED),
+        ("I'm not interested", EndReason.CALLER_DECLINED),
+        ("I'll call you back", EndReason.CALLER_HUNG_UP),
+        ("Goodbye", EndReason.CALLER_HUNG_UP),
+    ],
+)
+def test_caller_can_end_the_call_at_every_step(answer_count, utterance, expected):
+    answers = (*PRE_OFFER_ANSWERS, "The first one")[:answer_count]
+
+    assert run_dialogue(*answers, utterance).end_reason == expected
+
+
+@pytest.mark.parametrize("answer_count", range(len(PRE_OFFER_ANSWERS) + 1))
 def test_person_request_goes_to_voicemail(answer_count):
-    state = run_dialogue(*UNTIL_OFFER[:answer_count], "Can I talk to a real person?")
+    state = run_dialogue(*PRE_OFFER_ANSWERS[:answer_count], "Can I talk to a real person?")
 
     assert state.end_reason == EndReason.VOICEMAIL
 
@@ -107,62 +177,4 @@ def test_stored_details_are_not_asked_for(stored_details, expected):
 
 
 def test_withheld_number_is_asked_for():
-    assert run_dialogue(*UNTIL_OFFER, caller=Caller()).step == Step.PHONE
-
-
-def test_declined_offer_is_followed_by_different_slots():
-    first_offer = run_dialogue(*UNTIL_OFFER).offered_slots
-
-    second_offer = run_dialogue(*UNTIL_OFFER, "None of those").offered_slots
-
-    assert len(set(first_offer + second_offer)) == 6
-
-
-def test_declining_every_offer_ends_with_no_slot():
-    state = run_dialogue(*UNTIL_OFFER, *["None of those"] * MAX_OFFER_COUNT)
-
-    assert state.end_reason == EndReason.NO_SLOT
-
-
-@pytest.mark.parametrize(
-    ("utterance", "expected"),
-    [
-        ("How about tomorrow at 4?", datetime(2027, 1, 13, 16, tzinfo=UTC)),
-        ("Saturday at ten", datetime(2027, 1, 16, 10, tzinfo=UTC)),
-    ],
-)
-def test_free_time_that_was_not_offered_goes_to_confirmation(utterance, expected):
-    state = run_dialogue(*UNTIL_OFFER, utterance)
-
-    assert (state.step, state.offered_slots) == (Step.CONFIRMATION, [expected])
-
-
-def test_requested_weekday_is_offered_on_its_next_date():
-    state = run_dialogue(*UNTIL_OFFER, "Anything on Saturday?")
-
-    assert [slot.day for slot in state.offered_slots] == [16, 16, 16]
-
-
-def test_request_outside_working_days_gets_other_slots():
-    state = run_dialogue(*UNTIL_OFFER, "Can you come Sunday?")
-
-    assert state.turns[-1].text.startswith(f"{phrases.NO_MATCHING_SLOT} Dana can come")
-
-
-def test_two_acceptable_slots_are_offered_again():
-    state = run_dialogue(*UNTIL_OFFER, "Thursday or Friday")
-
-    assert [slot.day for slot in state.offered_slots] == [14, 15]
-
-
-def test_refused_confirmation_offers_other_slots():
-    state = run_dialogue(*UNTIL_OFFER, "The first one", "No")
-
-    assert state.step == Step.SLOT
-    assert datetime(2027, 1, 13, 10, tzinfo=UTC) not in state.offered_slots
-
-
-def test_time_changed_during_confirmation_is_confirmed_again():
-    state = run_dialogue(*UNTIL_OFFER, "Thursday", "Yes, but can we do three instead?")
-
-    assert state.turns[-1].text == "Dana can be there Thursday at 3 PM. Shall I book it?"
+    assert run_dialogue(*PRE_OFFER_ANSWERS, caller=Caller()).step == Step.PHONE

@@ -1,22 +1,27 @@
-from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
 from sunporch.calls.dialogue import phrases
-from sunporch.calls.dialogue.answers import read_answer
+from sunporch.calls.dialogue.answers import find_unprompted_answer, read_answer
+from sunporch.calls.dialogue.details import DETAIL_STEPS, add_unprompted_detail
 from sunporch.calls.dialogue.offers import filter_slots, select_offer
-from sunporch.calls.dialogue.state import Caller, DialogueState, EndReason, Speaker, Step
-from sunporch.calls.qualify_rule import parse_qualify_rule
-from sunporch.calls.understanding.addresses import parse_spoken_address
-from sunporch.calls.understanding.confirmation import parse_confirmation
-from sunporch.calls.understanding.intents import is_person_request, is_repeat_request
-from sunporch.calls.understanding.names import parse_name
-from sunporch.calls.understanding.phones import parse_phone
+from sunporch.calls.dialogue.state import Answer, Caller, DialogueState, EndReason, Speaker, Step
+from sunporch.calls.qualify_rule import Condition, parse_qualify_rule
+from sunporch.calls.understanding.confirmation import find_changed_choice, parse_confirmation
+from sunporch.calls.understanding.corrections import has_correction
+from sunporch.calls.understanding.intents import (
+    is_farewell,
+    is_person_request,
+    is_refusal,
+    is_repeat_request,
+)
 from sunporch.calls.understanding.slot_choice import SlotRequest, parse_slot_choice
 
 MAX_RETRY_COUNT = 2
 MAX_OFFER_COUNT = 4
+# The limit while the caller keeps asking for times that are free.
+MAX_REQUESTED_OFFER_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -36,21 +41,6 @@ class TeamDirectory(Protocol):
         """Return the free slots of the member who would visit the caller."""
 
 
-@dataclass(frozen=True)
-class DetailStep:
-    prompt: str
-    parse_detail: Callable[[str], str | None]
-    hint: str = ""
-
-
-# Each step's value names the attribute of Caller that it fills.
-DETAIL_STEPS = {
-    Step.NAME: DetailStep(phrases.ASK_NAME, parse_name),
-    Step.ADDRESS: DetailStep(phrases.ASK_ADDRESS, parse_spoken_address, phrases.ADDRESS_HINT),
-    Step.PHONE: DetailStep(phrases.ASK_PHONE, parse_phone, phrases.PHONE_HINT),
-}
-
-
 @dataclass
 class Dialogue:
     """Advances `state`. Every public method ends with one turn by the agent."""
@@ -60,7 +50,7 @@ class Dialogue:
     local_time: datetime
 
     def greet_caller(self, greeting: str) -> None:
-        self._ask_next(f"{greeting} {phrases.NOTICE}")
+        self._ask_next(phrases.format_greeting(greeting))
 
     def send_to_voicemail(self) -> None:
         self._end_dialogue(EndReason.VOICEMAIL, phrases.VOICEMAIL)
@@ -69,8 +59,10 @@ class Dialogue:
         self.state.add_turn(Speaker.CALLER, utterance)
         if is_person_request(utterance):
             self.send_to_voicemail()
+        elif is_refusal(utterance, self.state.prompt):
+            self._end_dialogue(EndReason.CALLER_DECLINED, phrases.FAREWELL)
         elif is_repeat_request(utterance):
-            self._ask_again(preface="")
+            self._handle_non_answer(utterance)
         elif self.state.step == Step.QUESTION:
             self._handle_answer(utterance)
         elif self.state.step == Step.SLOT:
@@ -81,43 +73,78 @@ class Dialogue:
             self._handle_detail(utterance)
 
     def _handle_answer(self, utterance: str) -> None:
-        questions, index = self.state.questions, len(self.state.answers)
-        condition = parse_qualify_rule(self.state.qualify_rule, len(questions)).get(index)
-        if answer := read_answer(utterance, questions[index], condition):
-            self.state.answers.append(answer)
+        answers = self.state.answers
+        question, condition = self._get_question(len(answers))
+        if answer := read_answer(utterance, question, condition):
+            answers.append(answer)
+            while next_answer := self._find_unprompted_answer(utterance, len(answers)):
+                answers.append(next_answer)
             self._ask_next(phrases.QUALIFIED if self.state.is_qualified else "")
         elif condition:
-            self._ask_again(phrases.AMOUNT_HINT if condition.is_numeric else phrases.YES_NO_HINT)
+            hint = phrases.AMOUNT_HINT if condition.is_numeric else phrases.YES_NO_HINT
+            self._handle_non_answer(utterance, hint)
         else:
-            self._ask_again()
+            self._handle_non_answer(utterance)
+
+    def _get_question(self, index: int) -> tuple[str, Condition | None]:
+        questions = self.state.questions
+        conditions = parse_qualify_rule(self.state.qualify_rule, len(questions))
+        return questions[index], conditions.get(index)
+
+    def _find_unprompted_answer(self, utterance: str, index: int) -> Answer | None:
+        if index == len(self.state.questions):
+            return None
+        return find_unprompted_answer(utterance, *self._get_question(index))
 
     def _handle_detail(self, utterance: str) -> None:
         detail_step = DETAIL_STEPS[self.state.step]
         if detail := detail_step.parse_detail(utterance):
             setattr(self.state.caller, self.state.step, detail)
-            self._ask_next("Thanks.")
+            if self.state.step == Step.NAME:
+                add_unprompted_detail(self.state.caller, utterance)
+            self._ask_next(phrases.THANKS)
         else:
-            self._ask_again(detail_step.hint)
+            self._handle_non_answer(utterance, detail_step.hint)
 
     def _handle_slot_choice(self, utterance: str) -> None:
         choice = parse_slot_choice(utterance, self.state.offered_slots, self.local_time.date())
         if isinstance(choice, datetime):
-            rep_name = self.directory.find_availability(self.state.caller).rep_name
-            self._present_slots(rep_name, [choice])
+            self._ask_confirmation(choice)
         elif choice:
             self._offer_slots(choice)
         else:
-            self._ask_again(phrases.SLOT_HINT)
+            self._handle_non_answer(utterance, phrases.SLOT_HINT)
 
     def _handle_confirmation(self, utterance: str) -> None:
-        slot = self.state.offered_slots[0]
-        confirmation = parse_confirmation(utterance, slot, self.local_time.date())
+        slot, today = self.state.offered_slots[0], self.local_time.date()
+        confirmation = parse_confirmation(utterance, slot, today)
         if confirmation is True:
             self._book_slot(slot)
-        elif confirmation is None:
-            self._ask_again(phrases.YES_NO_HINT)
+        elif other_slot := find_changed_choice(utterance, slot, self.state.previous_offer, today):
+            self._ask_confirmation(other_slot)
+        elif confirmation is None or is_farewell(utterance):
+            self._handle_non_answer(utterance, phrases.YES_NO_HINT)
         else:
             self._offer_slots(confirmation or SlotRequest())
+
+    def _handle_non_answer(self, utterance: str, hint: str = "") -> None:
+        answers = [
+            self._find_unprompted_answer(utterance, index) or answer
+            for index, answer in enumerate(self.state.answers)
+        ]
+        if has_correction(utterance) and answers != self.state.answers:
+            self.state.answers = answers
+            self._resume_after_correction()
+        elif is_farewell(utterance):
+            self._end_dialogue(EndReason.CALLER_HUNG_UP, phrases.FAREWELL)
+        else:
+            self._ask_again(phrases.select_retry_preface(utterance), hint)
+
+    def _resume_after_correction(self) -> None:
+        if self.state.offered_slots and self.state.is_qualified:
+            self._ask_caller(self.state.step, self.state.prompt, phrases.THANKS)
+        else:
+            self._ask_next(phrases.THANKS)
 
     def _book_slot(self, slot: datetime) -> None:
         availability = self.directory.find_availability(self.state.caller)
@@ -153,17 +180,23 @@ class Dialogue:
             self._end_dialogue(EndReason.HAS_APPOINTMENT, phrases.CALLBACK)
             return
         state.offer_count += 1
-        state.declined_slots += request.list_declined_slots(state.offered_slots)
+        state.declined_slots.update(request.list_declined_slots(state.offered_slots))
+        state.declined_slots.update(filter(request.rejects_slot, availability.free_slots))
         slots = filter_slots(availability.free_slots, request, state)
+        is_requested = slots and request.has_preference
+        max_offer_count = MAX_REQUESTED_OFFER_COUNT if is_requested else MAX_OFFER_COUNT
         if not slots:
             preface = phrases.NO_MATCHING_SLOT
             any_other_time = SlotRequest(rejected=request.rejected)
             slots = filter_slots(availability.free_slots, any_other_time, state)
-        if slots and state.offer_count <= MAX_OFFER_COUNT:
+        if slots and state.offer_count <= max_offer_count:
             offer = select_offer(slots, self.local_time)
             self._present_slots(availability.rep_name, offer, preface)
         else:
             self._end_dialogue(EndReason.NO_SLOT, phrases.NO_SLOT)
+
+    def _ask_confirmation(self, slot: datetime) -> None:
+        self._present_slots(self.directory.find_availability(self.state.caller).rep_name, [slot])
 
     def _present_slots(self, rep_name: str, slots: list[datetime], preface: str = "") -> None:
         self.state.offered_slots = slots
@@ -172,6 +205,7 @@ class Dialogue:
             prompt = phrases.format_confirmation(rep_name, slots[0], today)
             self._ask_caller(Step.CONFIRMATION, prompt, preface)
         else:
+            self.state.previous_offer = slots
             self._ask_caller(Step.SLOT, phrases.format_offer(rep_name, slots, today), preface)
 
     def _ask_caller(self, step: Step, prompt: str, preface: str) -> None:
@@ -180,12 +214,14 @@ class Dialogue:
         self.state.retry_count = 0
         self.state.add_turn(Speaker.AGENT, preface, prompt)
 
-    def _ask_again(self, hint: str = "", preface: str = phrases.NOT_UNDERSTOOD) -> None:
+    def _ask_again(self, preface: str, hint: str) -> None:
         self.state.retry_count += 1
         if self.state.retry_count > MAX_RETRY_COUNT:
-            self._end_dialogue(EndReason.VOICEMAIL, preface, phrases.VOICEMAIL)
-        else:
+            self._end_dialogue(EndReason.VOICEMAIL, phrases.RETRIES_EXHAUSTED, phrases.VOICEMAIL)
+        elif preface in (phrases.NOT_UNDERSTOOD, phrases.NOT_HEARD):
             self.state.add_turn(Speaker.AGENT, preface, self.state.prompt, hint)
+        else:
+            self.state.add_turn(Speaker.AGENT, preface, self.state.prompt)
 
     def _end_dialogue(self, end_reason: EndReason, *sentences: str) -> None:
         self.state.end_reason = end_reason

@@ -1,12 +1,11 @@
-"""Which of the free slots to say to the caller."""
+"""Selects the free slots that form an offer."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 
-from sunporch.calls.dialogue.state import DialogueState, Step
+from sunporch.calls.dialogue.state import DialogueState
 from sunporch.calls.slots import MIN_NOTICE
 from sunporch.calls.understanding.slot_choice import SlotRequest
-from sunporch.calls.understanding.time_filter import TimeFilter
 
 # A slot that is offered must still have MIN_NOTICE when the caller confirms it.
 DECISION_TIME = timedelta(minutes=10)
@@ -21,18 +20,23 @@ def filter_slots(
 ) -> list[datetime]:
     """Return the slots that fit `request`. A declined slot fits only if the caller asks for it."""
     slots = list(filter(request.matches_slot, free_slots))
-    if request.preferred == TimeFilter():
+    if not request.has_preference:
         slots = [slot for slot in slots if slot not in state.declined_slots]
         return [slot for slot in slots if not _is_near(slot, state.declined_slots)] or slots
-    # "Can we do three instead?" refers to the day that is being confirmed.
-    days = {state.offered_slots[0].date()} if state.step == Step.CONFIRMATION else set()
-    if same_day_slots := [slot for slot in slots if slot.date() in days]:
-        return same_day_slots
+    slots = _narrow_to_offered_days(slots, state.offered_slots) or slots
     # "Saturday" means the next Saturday that has a matching slot.
     return [slot for slot in slots if (slot.date() - slots[0].date()).days < 7]
 
 
-def _is_near(slot: datetime, other_slots: Sequence[datetime]) -> bool:
+def _narrow_to_offered_days(slots: list[datetime], offer: Sequence[datetime]) -> list[datetime]:
+    """Read "at three" as the offer's only day, and "Tuesday" as in the offer's week or later."""
+    first_day = offer[0].date()
+    monday = first_day - timedelta(days=first_day.weekday())
+    same_day_slots = [slot for slot in slots if slot.date() == first_day == offer[-1].date()]
+    return same_day_slots or [slot for slot in slots if slot.date() >= monday]
+
+
+def _is_near(slot: datetime, other_slots: Iterable[datetime]) -> bool:
     return any(abs(slot - other_slot) <= DECLINED_SLOT_MARGIN for other_slot in other_slots)
 
 

@@ -21,6 +21,7 @@ class EndReason(StrEnum):
     HAS_APPOINTMENT = "has_appointment"
     UNQUALIFIED = "unqualified"
     VOICEMAIL = "voicemail"
+    CALLER_DECLINED = "caller_declined"
     CALLER_HUNG_UP = "caller_hung_up"
 
 
@@ -42,6 +43,7 @@ OUTCOMES_BY_END_REASON = {
     EndReason.HAS_APPOINTMENT: CallOutcome.QUALIFIED_NO_SLOT,
     EndReason.UNQUALIFIED: CallOutcome.UNQUALIFIED,
     EndReason.VOICEMAIL: CallOutcome.ABANDONED,
+    EndReason.CALLER_DECLINED: CallOutcome.ABANDONED,
     EndReason.CALLER_HUNG_UP: CallOutcome.ABANDONED,
 }
 
@@ -81,7 +83,9 @@ class DialogueState(BaseModel):
     offer_count: int = 0
     # Slots keep the offset of the team's time zone. A confirmation offers exactly one.
     offered_slots: list[datetime] = []
-    declined_slots: list[datetime] = []
+    # The last offer of several slots, which the caller can still refer to during confirmation.
+    previous_offer: list[datetime] = []
+    declined_slots: set[datetime] = set()
 
     @property
     def outcome(self) -> CallOutcome | None:

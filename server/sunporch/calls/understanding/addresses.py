@@ -36,6 +36,9 @@ _UNIT = re.compile(
     r"(?:\b(?P<designator>apartment|apt|unit|suite|lot|space)(?: number)?,? #?|#|^,? number )"
     r"(?P<number>(?:[a-z] ?)?\d{1,4}(?: \d{1,2}\b){0,3}(?: ?[a-h])?|[a-z])\b"
 )
+_TRAILING_HOUSE_NUMBER = re.compile(
+    rf"^(?:\D* )??(?P<street>{_SUFFIXED_STREET}),? (?:house )?number (?P<number>\d+(?: \d+)*)"
+)
 _ZIP_CODE = re.compile(r"\b\d(?:[ -]?\d){4}\b")
 _LOCALITY_SEPARATOR = re.compile(r",|\b(?:in|and|zip(?: code)?)\b")
 _LOCALITY = re.compile(rf"{_PROPER_WORD}(?: {_PROPER_WORD}){{0,{_MAX_LOCALITY_WORD_COUNT - 1}}}")
@@ -59,7 +62,9 @@ def parse_spoken_address(utterance: str) -> str | None:
 def _find_corrected_address(text: str) -> re.Match[str] | None:
     """Return None if only a part was corrected, as in "12 Oak Street, sorry, Avenue"."""
     for part in reversed(split_corrections(text, VALUE_CORRECTION)):
-        digit_text = replace_number_words(part)
+        digit_text = _TRAILING_HOUSE_NUMBER.sub(
+            r"\g<number> \g<street>", replace_number_words(part)
+        )
         # A number word after written digits belongs to the street: "45 Seven Oaks Drive".
         match = _find_street_address(part) or _find_street_address(digit_text)
         if match or _ADDRESS_FRAGMENT.search(digit_text):

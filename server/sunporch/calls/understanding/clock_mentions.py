@@ -3,11 +3,10 @@
 import re
 
 from sunporch.calls.understanding.text import compile_phrases
-from sunporch.calls.understanding.time_filter import TimeFilter
+from sunporch.calls.understanding.time_filter import MINUTES_PER_DAY, TimeFilter
 
 _HOUR = 60
 _NOON = 12 * _HOUR
-_MIDNIGHT = 24 * _HOUR
 # Without AM or PM, 1 to 7 are in the afternoon or evening.
 _FIRST_MORNING_HOUR = 8
 
@@ -37,8 +36,9 @@ CLOCK_EXPRESSION = compile_phrases(
     rf"(?:between|from) (?P<range_start>{_TIME.pattern})(?: (?:and|to|until|till?) |-)"
     rf"(?P<range_end>{_TIME.pattern})",
     rf"(?:(?P<after>{_LOWER_LIMIT}) |(?P<before>{_UPPER_LIMIT}) |(?P<from>from) )?"
-    r"(?:like |about |around )?"
-    rf"(?P<time>{_TIME.pattern})(?P<onward> or later| or after| onwards?)?(?:'s)?",
+    r"(?:(?<!would )like |(?<!how )(?<!what )about |around )?(?<!other )"
+    rf"(?P<time>{_TIME.pattern})(?P<onward> or later| or after| onwards?)?(?:'s)?"
+    r"(?! (?:hours?|minutes|kids|children|people|jobs|more|of)\b)",
 )
 
 
@@ -55,9 +55,9 @@ def read_clock_expression(match: re.Match[str]) -> TimeFilter:
     if match["range_start"]:
         minutes = range(_read_minute(match["range_start"]), _read_minute(match["range_end"]))
     elif match["after"]:
-        minutes = range(_read_minute(match["time"]) + 1, _MIDNIGHT)
+        minutes = range(_read_minute(match["time"]) + 1, MINUTES_PER_DAY)
     elif match["from"] or match["onward"]:
-        minutes = range(_read_minute(match["time"]), _MIDNIGHT)
+        minutes = range(_read_minute(match["time"]), MINUTES_PER_DAY)
     elif match["before"]:
         minutes = range(_read_minute(match["time"]))
     else:

@@ -1,6 +1,7 @@
 """The caller's response to "Shall I book it?"."""
 
 import re
+from collections.abc import Sequence
 from datetime import date, datetime
 
 from sunporch.calls.understanding.corrections import split_corrections
@@ -9,10 +10,15 @@ from sunporch.calls.understanding.mentions import (
     find_mentions,
     normalize_time_utterance,
 )
-from sunporch.calls.understanding.slot_choice import SlotRequest, parse_slot_choice
+from sunporch.calls.understanding.slot_choice import (
+    SlotRequest,
+    find_relative_request,
+    parse_slot_choice,
+)
 from sunporch.calls.understanding.stance import AVAILABILITY_IDIOM
 from sunporch.calls.understanding.text import (
     DEFERRAL,
+    OPENING_FILLER,
     compile_phrases,
     normalize_utterance,
 )
@@ -53,6 +59,9 @@ _QUESTION = compile_phrases(
 _NEGATED_TEXT = re.compile(r"\b(?:not|never)\b[^,]*$")
 _EXPLICIT_CONSENT = compile_phrases(r"yes|yeah|yep|book it|go ahead")
 _FINAL_CONSENT = compile_phrases(r"(?<!not )(?:yes|go ahead)(?:,? (?:and )?book it| please)?$")
+_UNCONTRASTED_YES = re.compile(
+    r"(?:yes|yep|yup)\b(?!.*\b(?:but|no|not|wait|actually|except|oh|sorry)\b)"
+)
 _REFUSAL = compile_phrases(r"no(?! need)|nope|nah|not (?:yet|(?:right )?now)")
 
 
@@ -69,21 +78,35 @@ def parse_confirmation(utterance: str, slot: datetime, today: date) -> bool | Sl
     if any(mention.time_filter == NONEXISTENT_POSITION for mention in mentions):
         return False if is_corrected or _REFUSAL.search(text) else None
     answer = _read_named_time(utterance, slot, today) if mentions else _read_answer(text)
-    if answer is False and _FINAL_CONSENT.search(text):
-        return None
+    if answer is False:
+        return None if _FINAL_CONSENT.search(text) else find_relative_request(text, [slot]) or False
     # What follows "wait" or "no, actually" must be more than "okay" or "please".
     is_weak_correction = is_corrected and not _EXPLICIT_CONSENT.search(text)
     return None if answer is True and (is_weak_correction or _has_reservation(text)) else answer
 
 
+def find_changed_choice(
+    utterance: str, slot: datetime, previous_offer: Sequence[datetime], today: date
+) -> datetime | None:
+    """Return the slot of `previous_offer` that the caller now chooses in place of `slot`."""
+    mentions = find_mentions(normalize_time_utterance(utterance), previous_offer, today)
+    # A time of day alone ("make it two") refers to the day of `slot`.
+    if not any(item.time_filter.has_days or item.time_filter.starts for item in mentions):
+        return None
+    choice = parse_slot_choice(utterance, previous_offer, today)
+    return choice if isinstance(choice, datetime) and choice != slot else None
+
+
 def _read_named_time(utterance: str, slot: datetime, today: date) -> bool | SlotRequest | None:
     choice = parse_slot_choice(utterance, [slot], today)
+    text = OPENING_FILLER.sub("", normalize_utterance(utterance))
     if isinstance(choice, SlotRequest):
         # "It's next week that I'm away" neither rejects `slot` nor proposes another time.
-        return None if choice.rejected and choice.matches_slot(slot) else choice
+        is_unrelated = choice.matches_slot(slot) or _UNCONTRASTED_YES.match(text)
+        return None if choice.rejected and is_unrelated else choice
     if choice is None:
         return None
-    return None if _REFUSAL.search(_remove_idioms(normalize_utterance(utterance))) else True
+    return None if _REFUSAL.search(_remove_idioms(text)) else True
 
 
 def _read_answer(text: str) -> bool | None:

@@ -2,7 +2,7 @@
 
 import re
 
-from sunporch.calls.understanding.text import compile_phrases
+from sunporch.calls.understanding.text import compile_phrases, normalize_utterance
 
 # The markers correct nothing in "let's wait" and "I won't be able to make it".
 _NOT_AFTER_VERB = "".join(
@@ -26,6 +26,10 @@ VALUE_CORRECTION = compile_phrases(
     r"no(?! more| less| higher| lower)|nope|actually|(?:hang|hold) on|never ?mind",
     r"(?<!would )rather|(?<!as )well",
 )
+
+
+def has_correction(utterance: str) -> bool:
+    return bool(CORRECTION.search(normalize_utterance(utterance)))
 
 
 def split_corrections(text: str, marker: re.Pattern[str] = CORRECTION) -> list[str]:

@@ -33,7 +33,7 @@ _WEEKDAY_GROUPS = {
 _WEEK_OFFSETS = {
     r"week after next|in (?:2|a couple(?: of)?) weeks|2 weeks from now": 2,
     r"(?:next|following) week(?:'s)?|week after": 1,
-    r"this week(?:'s)?": 0,
+    r"this week(?:'s)?|all week|(?:the |this )whole week|rest of the week": 0,
 }
 
 # Without a month or a weekday, "the 1st" to "the 3rd" are positions in the offer.
@@ -41,6 +41,7 @@ DAY_EXPRESSION = compile_phrases(
     rf"(?P<month>{MONTH}) (?:the )?(?P<day_after_month>\d\d?){_ORDINAL_SUFFIX}?",
     rf"(?P<day_before_month>\d\d?){_ORDINAL_SUFFIX} of (?P<trailing_month>{MONTH})",
     r"(?P<month_number>\d\d?)/(?P<day_after_slash>\d\d?)",
+    rf"(?P<first_weekday>{WEEKDAY}) (?:through|thru) (?P<last_weekday>{WEEKDAY})",
     rf"(?:(?P<next>next|following|a week from) )?(?P<weekday>{WEEKDAY})"
     rf"(?: the (?P<day_after_weekday>\d\d?){_ORDINAL_SUFFIX}(?! one| option| of))?",
     rf"(?P<day>[4-9]|[123]\d){_ORDINAL_SUFFIX}(?! one| option)",
@@ -53,6 +54,12 @@ _DAY_GROUP_NAMES = [name for name in DAY_EXPRESSION.groupindex if name.startswit
 
 def read_day_expression(match: re.Match[str], today: date) -> TimeFilter:
     """Convert a match of DAY_EXPRESSION."""
+    if match["first_weekday"]:
+        first, last = (
+            _WEEKDAYS.index(match[name][:3]) for name in ("first_weekday", "last_weekday")
+        )
+        offsets = range((last - first) % 7 + 1)
+        return TimeFilter(weekdays=frozenset((first + offset) % 7 for offset in offsets))
     day_of_month = next((int(match[name]) for name in _DAY_GROUP_NAMES if match[name]), None)
     if match["weekday"] or day_of_month is not None:
         weekdays = [_WEEKDAYS.index(match["weekday"][:3])] if match["weekday"] else []

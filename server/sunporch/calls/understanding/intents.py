@@ -15,7 +15,8 @@ _PERSON_REQUEST = compile_phrases(
     r"(?=$|,| please| now| instead| for me| not)",
     rf"put (?:\w+ ){{0,5}}{_PERSON}|{_PERSON} on the (?:phone|line)",
     rf"(?:real|live|actual|living) (?:{_PERSON}|people)|humans?|operator|someone real",
-    r"customer (?:service|support)|(?:transfer|connect) (?:me|my call)|(?:put|patch) me through",
+    r"customer (?:service|support)",
+    r"(?:transfer|connect) (?:me|(?:my|this|the) call)|(?:put|patch) me through",
     r"(?:be|get) (?:transferred|connected)|leave (?:a |my )?(?:message|voice ?mail)|^voice ?mail",
     rf"{_PERSON} (?:to |just |please )?(?:(?:call|phone|ring) me|give me a call)|call me back",
     rf"(?:prefer|like|want|get|request) a call ?back|is there an? {_EMPLOYEE}",
@@ -23,7 +24,35 @@ _PERSON_REQUEST = compile_phrases(
     r"(?:not|no|hate|tired of) (?:\w+ ){0,6}(?:robots?|machines?|computers?|bots?|recording)",
     rf"^(?:(?:an? |just |the )?{_EMPLOYEE},? ?)+(?:please|now)?$",
 )
+_NEGATED_REQUEST = compile_phrases(
+    rf"(?:not (?:need|want)|no need (?:for|to)) (?:(?:to|talk|speak|with|an?|real|live) )*"
+    rf"(?:{_PERSON}|human)",
+    r"not mind (?:\w+ ){0,3}(?:robot|machine|computer|bot)s?",
+)
+_IDENTITY_QUESTION = compile_phrases(
+    r"(?:are you|is this|am i \w+ing (?:to|with)) (?:an? )?(?:real |live |actual )?"
+    r"(?:person|human|robot|machine|computer|bot|recording|ai)",
+    r"who (?:is this|are you|am i \w+ing (?:to|with))",
+)
+_REFUSAL = compile_phrases(
+    r"wrong number(?:, (?:sorry|bye))*$",
+    r"(?<!was )(?<!were )(?:not|no longer) interested(?! in (?!solar|a visit)|.* but )",
+    r"stop calling",
+    r"(?:take|remove) me (?:off|from)|not (?:want|need) (?:an?|the) (?:visit|appointment)(?=,|$)",
+)
+_PREFERENCE_QUESTION = compile_phrases(r"interest(?:ed)?|want|like|consider\w*|thought|thinking")
+_FAREWELL = compile_phrases(
+    r"(?:good ?)?bye$|(?:will|let me) (?:just |have to )?call (?:you )?back"
+)
+_HOLD_REQUEST = compile_phrases(
+    r"(?:hold|hang) on|(?:one|a) (?:sec|second|moment|minute)|let me (?:\w+ )?(?:check|look|think)"
+)
+_SALES_QUESTION = compile_phrases(
+    r"how (?:long|much)",
+    r"(?:is|does|will) (?:it|this|that|there)(?: \w+){0,3} (?:free|cost|charge|fee)",
+)
 _REPEAT_REQUEST = compile_phrases(
+    r"^(?:hello|are you there|what do you mean)$",
     r"repeat|(?:say|read|go over|run through|tell me|give me|hear) (?:\w+ ){0,3}again|come again",
     r"one more time|what (?:was|were) (?:that|the|those|they|my)|what did you (?:just )?say",
     r"not (?:quite )?(?:hear|catch)|pardon|^(?:i am )?(?:sorry,? ?)?(?:what|huh|sorry|excuse me)$",
@@ -32,7 +61,34 @@ _REPEAT_REQUEST = compile_phrases(
 
 def is_person_request(utterance: str) -> bool:
     """Return whether the caller asks for a person or to leave a message."""
-    return bool(_PERSON_REQUEST.search(normalize_utterance(utterance)))
+    text = _IDENTITY_QUESTION.sub("", _NEGATED_REQUEST.sub("", normalize_utterance(utterance)))
+    return bool(_PERSON_REQUEST.search(text))
+
+
+def is_identity_question(utterance: str) -> bool:
+    """Return whether the caller asks who or what the agent is."""
+    return bool(_IDENTITY_QUESTION.search(normalize_utterance(utterance)))
+
+
+def is_sales_question(utterance: str) -> bool:
+    """Return whether the caller asks about price or duration, which only a rep can answer."""
+    return bool(_SALES_QUESTION.search(normalize_utterance(utterance)))
+
+
+def is_refusal(utterance: str, prompt: str) -> bool:
+    """Return whether the caller declines any visit, and does not just answer `prompt` with no."""
+    is_answer = _PREFERENCE_QUESTION.search(prompt.lower())
+    return not is_answer and bool(_REFUSAL.search(normalize_utterance(utterance)))
+
+
+def is_farewell(utterance: str) -> bool:
+    """Return whether the caller is about to hang up."""
+    return bool(_FAREWELL.search(normalize_utterance(utterance)))
+
+
+def is_hold_request(utterance: str) -> bool:
+    """Return whether the caller asks for time to answer."""
+    return bool(_HOLD_REQUEST.search(normalize_utterance(utterance)))
 
 
 def is_repeat_request(utterance: str) -> bool:

@@ -43,7 +43,12 @@ _REWRITE_RULES = compile_rules(
         r"\b(?:not (?:\w+ ){1,2}any\w*(?: \w+)?|nothing(?: \w+)?) (?:but|except|other than)\b",
         "only",
     ),
+    (r"\bnot (?:have to )?(?:work|start|leave|go in)(?: work)? (?:until|till?)\b", "only before"),
     (r"\b(?:not(?: \w+){0,3}|nothing) (?:before|until|till?) (?=\d)", "only from "),
+    (
+        r"\b(?:i|we|s?he) (?:gets?|am|are|is) (?:off|home|done)(?: work)? (?:at|by|around) (?=\d)",
+        "only from ",
+    ),
     (r"\bnot (?:free|available|home) (?:until|till?)\b", "only"),
     (r"\bno (?=\w+days|mornings|afternoons|evenings|weekends)", "not "),
     (
@@ -67,7 +72,8 @@ _POSITION_EXPRESSION = compile_phrases(
     r"|former|as soon as (?:possible|you can)|asap)",
     r"(?P<pair>1st|last) 2",
     r"(?P<middle>middle(?! of))",
-    r"(?P<last>(?<!to )last(?! week)|latest|latter|final|(?:the|that) later?(?! morning| after))",
+    r"(?P<last>(?<!to )last(?! week| year| guy| company| name)"
+    r"|latest|latter|final|(?:the|that) later?(?! morning| after))",
 )
 
 

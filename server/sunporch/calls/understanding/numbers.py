@@ -57,8 +57,7 @@ def replace_ordinal_words(text: str) -> str:
 def replace_number_words(text: str) -> str:
     """Replace each number in normalized text with digits.
 
-    "two fifty" becomes "2 50", because only the caller knows whether that is an amount, a time
-    or a house number.
+    "two fifty" becomes "2 50", because it may be an amount, a time or a house number.
     """
     text = _CARDINAL.sub(lambda match: str(_sum_words(match[0])), replace_ordinal_words(text))
     text = _SPOKEN_ZEROS.sub(lambda match: " 0" * len(match[0].split()), text)

@@ -14,22 +14,31 @@ from sunporch.calls.understanding.mentions import (
     find_mentions,
     normalize_time_utterance,
 )
-from sunporch.calls.understanding.stance import find_stances
+from sunporch.calls.understanding.stance import Stance, find_stances
 from sunporch.calls.understanding.text import (
     DEFERRAL,
     OPENING_FILLER,
     UNCERTAINTY,
     compile_phrases,
 )
-from sunporch.calls.understanding.time_filter import Mention, TimeFilter
+from sunporch.calls.understanding.time_filter import (
+    MINUTES_PER_DAY,
+    Mention,
+    TimeFilter,
+    get_minute_of_day,
+)
 
 
 @dataclass(frozen=True)
 class SlotRequest:
-    """A request for a new offer. `preferred.starts` is set if several offered slots fit."""
+    """A request for a new offer. `preferred.starts` narrows the previous offer."""
 
     preferred: TimeFilter = field(default_factory=TimeFilter)
     rejected: tuple[TimeFilter, ...] = ()
+
+    @property
+    def has_preference(self) -> bool:
+        return self.preferred != TimeFilter()
 
     def matches_slot(self, start: datetime) -> bool:
         return self.preferred.matches_slot(start) and not self.rejects_slot(start)
@@ -45,7 +54,7 @@ class SlotRequest:
 
 _KEYPAD_DIGIT = re.compile(r"\s*([0-9])#?\s*")
 _BARE_NUMBER = re.compile(r"(?<!at )(?<!the )[1-3]")
-_PROPOSAL = compile_phrases(r"instead|(?:how|what) about|(?:can|could) you|come|around")
+_PROPOSAL = compile_phrases(r"instead|(?:how|what) about|(?:can|could) you|come|around|only")
 _CLARIFYING_QUESTION = compile_phrases(
     r"what (?:time|day|date) (?:was|is|on|did)|did you say|was (?:that|it)|is that (?:this|next)",
     r"(?:what|when|which) (?:was|is) the|how (?:long|much)|again|^is \w+ the \d+\w\w|am or pm",
@@ -58,16 +67,23 @@ _OTHER_TIMES_REQUEST = compile_phrases(
     r"besides|later|earlier|sooner|further out|busy",
     r"booked|out of town|away|all (?:bad|too)|working",
     r"(?:at|during|i|we) work|vacation|traveling|gone|unavailable|tied up",
-    rf"next month|{MONTH}(?! i)|is that all|alternatives?",
+    rf"next month|{MONTH}(?! i)|is that all|alternatives?|full|after (?!all)\w+",
 )
 _ALTERNATIVE_REQUEST = compile_phrases(
     r"else|another|different|(?:any|some) other|(?:none|neither) of th(?:ose|em)$",
     r"(?<!the )(?<!that )(?<!or )(?:later|earlier)(?! in| than| one| is)",
 )
-_REASON = re.compile(r"^.+ so\b(?! that| much|,? ?$)|\b(?:because|since|cause) [^,]*")
+_REASON = re.compile(r"^.+ so\b(?! that| much|,? ?$)|\b(?:because|since|cause|as long as) [^,]*")
+_REMAINING_SLOT = compile_phrases(
+    r"the (?:other|remaining) (?:one|day) (?:is (?:fine|good|okay)|works)"
+)
 _INDIFFERENCE = compile_phrases(
     r"whichever|whatever|whenever|not (?:really )?(?:matter|care|mind|picky)|no preference",
     r"you (?:pick|choose|decide)|up to you",
+    r"^(?:any|either|all|they (?:are )?all)(?: \w+){0,3} (?:works?|fine|good|okay)$",
+)
+_RELATIVE_TIME = compile_phrases(
+    r"(?<!not )(?:(?P<later>later)|earlier)(?=$|,| please| than| that day)"
 )
 
 
@@ -88,32 +104,77 @@ def parse_slot_choice(
         text = corrected_text
     mentions = find_mentions(text, offered_slots, today)
     if not mentions:
-        is_request = _OTHER_TIMES_REQUEST.search(text) and not _INDIFFERENCE.search(text)
-        return SlotRequest() if is_request else None
+        return _resolve_general_request(text, offered_slots)
+    return _resolve_mentions(text, mentions, offered_slots)
 
-    accepted, rejected, unknown = _group_by_stance(text, mentions)
-    if unknown or NONEXISTENT_POSITION in accepted:
+
+def find_relative_request(text: str, offered_slots: Sequence[datetime]) -> SlotRequest | None:
+    """Read "later" or "earlier" in normalized `text` as a time of day, if one day was offered."""
+    match = _RELATIVE_TIME.search(text)
+    if match is None or offered_slots[0].date() != offered_slots[-1].date():
         return None
+    if match["later"]:
+        minutes = range(get_minute_of_day(offered_slots[-1]) + 1, MINUTES_PER_DAY)
+    else:
+        minutes = range(get_minute_of_day(offered_slots[0]))
+    return SlotRequest(TimeFilter(clock_ranges=frozenset({minutes})))
+
+
+def _resolve_general_request(text: str, offered_slots: Sequence[datetime]) -> SlotRequest | None:
+    """Read a reply that names no time. A caller with no preference is offered the first slot."""
+    if _INDIFFERENCE.search(text):
+        return SlotRequest(TimeFilter(starts=frozenset(offered_slots[:1])))
+    if _OTHER_TIMES_REQUEST.search(text):
+        return find_relative_request(text, offered_slots) or SlotRequest()
+    return None
+
+
+def _resolve_mentions(
+    text: str, mentions: list[Mention], offered_slots: Sequence[datetime]
+) -> datetime | SlotRequest | None:
+    groups = _group_by_stance(text, mentions)
+    accepted = groups[Stance.ACCEPTED] + groups[Stance.NAMED]
+    rejected, unknown = groups[Stance.REJECTED], groups[Stance.UNKNOWN]
+    if NONEXISTENT_POSITION in accepted:
+        return None
+    if unknown and not groups[Stance.ACCEPTED]:
+        return _resolve_unknown_days(text, accepted + unknown, offered_slots)
     number_match = _BARE_NUMBER.fullmatch(text, mentions[0].start, mentions[-1].end)
     if number_match and accepted and len(offered_slots) > 1 and not _PROPOSAL.search(text):
         return _resolve_bare_number(int(number_match[0]), accepted[0], offered_slots)
     if _ALTERNATIVE_REQUEST.search(text):
         rejected.append(TimeFilter(starts=frozenset(offered_slots)))
-    return _resolve_filters(accepted, rejected, offered_slots)
+    elif _REMAINING_SLOT.search(text):
+        accepted.append(TimeFilter(starts=frozenset(offered_slots)))
+    choice = _resolve_filters(accepted, rejected, offered_slots)
+    # A clause of unknown stance ("I'm teaching Thursday") matters only if it covers the choice.
+    if isinstance(choice, datetime) and any(item.matches_slot(choice) for item in unknown):
+        return None
+    return choice
 
 
-def _group_by_stance(text: str, mentions: list[Mention]) -> list[list[TimeFilter]]:
-    """Return the accepted, the rejected and the unknown filters.
+def _resolve_unknown_days(
+    text: str, time_filters: list[TimeFilter], offered_slots: Sequence[datetime]
+) -> SlotRequest | None:
+    """Days that cover the whole offer are a conflict. Days outside it may be a proposal."""
+    if not all(time_filter.has_days for time_filter in time_filters):
+        return None
+    conflict = SlotRequest(rejected=tuple(time_filters))
+    covered_slots = list(filter(conflict.rejects_slot, offered_slots))
+    if not covered_slots and _PROPOSAL.search(text):
+        return SlotRequest(reduce(or_, time_filters))
+    return conflict if len(covered_slots) == len(offered_slots) > 1 else None
 
-    A reason ("I get off at five, so Friday") can reject a time but does not choose one.
-    """
+
+def _group_by_stance(text: str, mentions: list[Mention]) -> dict[Stance, list[TimeFilter]]:
+    """A reason ("I get off at five, so Friday") can reject a time but does not choose one."""
     reason_spans = [range(*match.span()) for match in _REASON.finditer(text)]
     reasons = [item for item in mentions if any(item.start in span for span in reason_spans)]
-    groups: dict[bool | None, list[TimeFilter]] = {True: [], False: [], None: []}
+    groups: dict[Stance, list[TimeFilter]] = {stance: [] for stance in Stance}
     for mention, stance in zip(mentions, find_stances(text, mentions), strict=True):
-        if stance is False or mention not in reasons or reasons == mentions:
+        if stance is Stance.REJECTED or mention not in reasons or reasons == mentions:
             groups[stance].append(mention.time_filter)
-    return list(groups.values())
+    return groups
 
 
 def _resolve_bare_number(

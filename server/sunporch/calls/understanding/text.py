@@ -26,6 +26,9 @@ def apply_rules(rules: RewriteRules, text: str) -> str:
 # Speech recognizers omit apostrophes and punctuation unpredictably.
 _REWRITE_RULES = compile_rules(
     (r"[‘’`]", "'"),
+    # A keypad entry may end with the pound key.
+    (r"(?<=\d)#\s*$", ""),
+    (r"\b(and|the|a|i|to|is)(?:,? \1\b)+(?!')", r"\1"),
     (r"\b(?:uh[- ]?huh|m+[- ]?hm+)\b", "yes"),
     (r"\b(?:n?uh-uh|nuh uh|mm-mm)\b|^uh uh\W*$", "no"),
     (r"\b(?:u+h+|u+h?m+|erm?|a+h+|h+m+|m{2,}|eh|o{2,}h|oof|ugh|y'know)\b", ""),
@@ -35,7 +38,7 @@ _REWRITE_RULES = compile_rules(
     (r"\b(do|does|did|is|are|was|were|has|have|had|would|could|should)n'?t\b", r"\1 not"),
     (r"\blet'?s\b", "let us"),
     (r"\b(it|that|there|what|who|he|she|how)'?s\b", r"\1 is"),
-    (r"\b(one|whichever|nothing|sun|roof|name)'s\b", r"\1 is"),
+    (r"\b(one|whichever|whatever|nothing|sun|roof|name)'s\b", r"\1 is"),
     (r"'s(?= the\b)", " is"),
     (r"\bi'?m\b", "i am"),
     (r"\b(?:alrighty|m?kay|okey doke\w*|okie dokie)\b|^k$", "okay"),
@@ -46,6 +49,9 @@ _REWRITE_RULES = compile_rules(
     (r"'ll\b", " will"),
     (r"'d\b", " would"),
     (r"\b(?:dunno|idk)\b", "do not know"),
+    # These farewells would otherwise be read as times.
+    (r"\bhave a (?:good|great|nice|blessed|lovely) (?:day|night|evening|afternoon|weekend)", "bye"),
+    (r"\b(?:see|talk to) you later|\bgood ?night\b", "bye"),
     (r"\b100 ?%", "100 percent"),
     (r"\bgonna\b", "going to"),
     (r"\bgotta\b", "have to"),
@@ -70,7 +76,7 @@ OPENING_FILLER = re.compile(
 )
 UNCERTAINTY = compile_phrases(
     r"not (?:\w+ ){0,3}(?:sure|certain|positive)|unsure|(?:no|any) (?:idea|clue)|beats me",
-    r"not (?:really |even |actually |honestly )?(?:know|remember|recall|tell)",
+    r"not (?:really |even |actually |honestly )?(?:know|remember|recall|tell|decide)",
     r"can not say(?! (?:i|we|it|that) )",
     r"(?:hard|tough|difficult) to (?:say|tell)|could not say|who knows|good question|i forget",
 )

@@ -1,8 +1,14 @@
-"""What a caller said about when, in a form that can be tested against a slot."""
+"""A parsed time expression, as a predicate on slots."""
 
 from dataclasses import dataclass, fields
 from datetime import date, datetime
 from typing import Self
+
+MINUTES_PER_DAY = 24 * 60
+
+
+def get_minute_of_day(start: datetime) -> int:
+    return start.hour * 60 + start.minute
 
 
 @dataclass(frozen=True)
@@ -19,9 +25,13 @@ class TimeFilter:
     day_parts: frozenset[range] = frozenset()
     clock_ranges: frozenset[range] = frozenset()
 
+    @property
+    def has_days(self) -> bool:
+        return bool(self.dates or self.weekdays)
+
     def matches_slot(self, start: datetime) -> bool:
         """Test a slot's start, given in the team's time zone."""
-        minute = start.hour * 60 + start.minute
+        minute = get_minute_of_day(start)
         return (
             (not self.starts or start in self.starts)
             and (not self.dates or start.date() in self.dates)

@@ -85,12 +85,12 @@ OWNERSHIP = Topic(
     ),
     ignored=compile_phrases(
         r"[^,]*(?:rent|lease|renting|leasing) to own",
-        r"used to (?:own|rent)|(?<=the bank )(?:owns|does)",
+        r"used to(?: own| rent|(?= sold))|(?<=the bank )(?:owns|does)",
         r"(?<=wish )(?:i|we|it) (?:did|could|owned)[^,]*|rent (?:\w+ ){0,4}(?:out|to)",
         r"have renters|(?:and|have) an?(?:other)? rental|was my \w+'s",
         r"(?:will|would|going to) own",
         r"^no(?=,? (?:i|we) (?:do not rent|own it))",
-        r"^yeah(?=,? (?:so )?(?:i|we) (?:am |are )?(?:just |actually )?rent(?:ing)?$)",
+        r"^yeah(?=,? (?:so,? )?(?:i|we) (?:am |are )?(?:just |actually )?rent(?:ing)?$)",
     ),
 )
 
@@ -144,7 +144,12 @@ SHADE = SUN.invert_polarity()
 RENTING = OWNERSHIP.invert_polarity()
 
 _TOPICS_BY_QUESTION_PATTERN = [
-    (compile_phrases(rf"own (?:\w+ ){{0,3}}{_DWELLING}|own or rent|(?:home ?)?owner"), OWNERSHIP),
+    (
+        compile_phrases(
+            rf"own (?:\w+ ){{0,3}}{_DWELLING}|own or rent|rent or own|(?:home ?)?owner"
+        ),
+        OWNERSHIP,
+    ),
     (compile_phrases(r"rent(?:ing|er)?(?! or)"), RENTING),
     (compile_phrases(r"sun|sunny|sunlight|sunshine|(?:free|clear) (?:of|from) shade"), SUN),
     (compile_phrases(r"shade|shaded|shady"), SHADE),

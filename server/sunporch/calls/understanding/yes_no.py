@@ -24,6 +24,10 @@ KEYPAD_ANSWERS = {"1": True, "one": True, "2": False, "two": False}
 _MIXED_OPENER = re.compile(
     r"^yeah,? (?:no|nah)(?=,|$| (?:we|i|it|not|that|there|my|sorry|thanks|for sure|\w+ly)\b)"
 )
+# The "yes" with which a caller opens a call answers nothing.
+_GREETING = re.compile(
+    r"^(?:(?:hi|hello),? )?(?:yes|yeah),? (?=hi\b|hello\b|i (?:am|was) (?:just )?calling)"
+)
 _CLAUSE_BOUNDARY = compile_phrases(
     r"(?<!thing )but|although|though|except|other than|apart from|unless|because",
     r"good (?:morning|afternoon|evening|grief|lord)(?! sun)|you know|no offense",
@@ -49,7 +53,8 @@ _AFFIRMING_IDIOM = compile_phrases(
     r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?|conflicts?)",
     r"no (?:shortage|lack|reason not to|sweat)|you could say (?:that|so)|without a doubt",
     r"(?:do not see )?why not|can not (?:wait|complain)|not (?:too |half )?bad|do not mind",
-    r"no,? (?:yeah|yes)|last (?:time )?i checked|guilty|not a problem|could not be better",
+    r"(?:no|nah),? (?:yeah|yes)|last (?:time )?i checked",
+    r"guilty|not a problem|could not be better",
 )
 _DENYING_IDIOM = compile_phrases(
     r"^yeah,? (?:i|we|it|that|let us)(?: do| does| is| can| will)? not"
@@ -79,7 +84,7 @@ _NEGATED_NOUN = (
 )
 _NO_WORD = compile_phrases(
     rf"(?<!am )(?<!have )(?<!not say )no+(?!{_NEGATED_NOUN}| longer| one)",
-    r"nope|nah|naw|negative|negatory|wrong|incorrect",
+    r"nope|nah|naw|negative|negatory|wrong(?! number)|incorrect",
 )
 _WORD_AFTER_NO = r"\w+ly|do|will|way|lots|trees|renting|leasing"
 # Before an unfamiliar word, "no" may be a determiner and not the answer: "no sweat".
@@ -110,7 +115,9 @@ _SHORT_AGREEMENT = re.compile(
     rf"|(?<=\w ){_AUXILIARY}(?=,|$| (?:\w+ly|now|since|for)\b))\b"
 )
 _SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
-_FINAL_DENIAL = re.compile(rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$|\bnot really$")
+_FINAL_DENIAL = re.compile(
+    rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$|\bnot (?:really|here)$"
+)
 _FINAL_AGREEMENT = re.compile(
     r"(?:^|,)(?![^,]*\b(?:not|doubt)\b)[^,]*\b(?:(?:i|we) do|it does|gets (?:plenty|lots|tons))$"
 )
@@ -126,10 +133,10 @@ _DENIAL_WORDS = compile_phrases(
 
 def parse_yes_no(utterance: str, question: str = "") -> bool | None:
     """Return the answer to a yes-or-no question."""
-    text = normalize_utterance(utterance)
+    text = normalize_utterance(_remove_repeated_question(utterance, question))
     if text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[text]
-    text = OPENING_FILLER.sub("", text)
+    text = _GREETING.sub("", OPENING_FILLER.sub("", text))
     corrected_text = _MIXED_OPENER.sub("", split_corrections(text)[-1]).strip(" ,")
     has_ambiguous_no = _AMBIGUOUS_NO.match(corrected_text) and not _AFFIRMING_IDIOM.search(text)
     if has_ambiguous_no or _NON_ANSWER.search(text):
@@ -138,6 +145,17 @@ def parse_yes_no(utterance: str, question: str = "") -> bool | None:
         _MIXED_OPENER.sub("no", text), question
     )
     return polarities.pop() if len(polarities) == 1 else None
+
+
+def _remove_repeated_question(utterance: str, question: str) -> str:
+    """In "Good sun? Hardly." the first sentence only repeats words of `question`."""
+    opening_text, _, reply = utterance.partition("?")
+    is_repetition = reply.strip() and _split_words(opening_text) <= _split_words(question)
+    return reply if is_repetition else utterance
+
+
+def _split_words(text: str) -> set[str]:
+    return set(re.findall(r"\w+", text.lower()))
 
 
 def _find_polarities(text: str, question: str) -> set[bool]:
@@ -183,8 +201,7 @@ def _read_reply(text: str, question: str) -> set[bool]:
 
 def _has_short_denial(text: str, question: str) -> bool:
     """A negation with words that are not in the question ("I'm not an expert") denies nothing."""
-    question_words = set(re.findall(r"\w+", question.lower()))
     return any(
-        set(re.findall(r"\w+", _DENIAL_WORDS.sub("", clause))) <= question_words
+        _split_words(_DENIAL_WORDS.sub("", clause)) <= _split_words(question)
         for clause in _SHORT_DENIAL.findall(text)
     )

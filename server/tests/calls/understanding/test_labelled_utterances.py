@@ -1,16 +1,12 @@
-from pathlib import Path
-
 import pytest
 
-from benchmarks import understanding
-from benchmarks.understanding import Utterance, Verdict, load_utterances, score_utterance
-
-PATHS = sorted((Path(understanding.__file__).parent / "utterances").glob("*.jsonl"))
+from benchmarks.understanding import Utterance, Verdict, score_utterance
+from tests.calls.understanding.utterances import UTTERANCES
 
 
-@pytest.fixture(scope="module", params=PATHS, ids=lambda path: path.stem)
-def verdicts(request):
-    return {utterance: score_utterance(utterance) for utterance in load_utterances(request.param)}
+@pytest.fixture(scope="module")
+def verdicts():
+    return {utterance: score_utterance(utterance) for utterance in UTTERANCES}
 
 
 def test_at_least_95_percent_are_understood(verdicts):

@@ -24,6 +24,7 @@ def build_slot(day, hour, minute=0):
         ("Is your roof shaded?", "Lots of trees", True),
         ("Do you rent your home?", "We own it", False),
         ("Do you rent your home?", "Yes, we rent", True),
+        ("Do you rent or own?", "We own", True),
         ("Do you have a pool?", "We don't have a pool", False),
         ("Do you have a pool?", "We rent", None),
         ("Do you own an electric car?", "We own the house", None),
@@ -40,6 +41,10 @@ def test_yes_no_depends_on_the_question(question, utterance, expected):
         (AMOUNT_QUESTION, "over 200", Amount(200, Bound.ABOVE)),
         (AMOUNT_QUESTION, "never under 100", Amount(100)),
         ("How old is your roof?", "about eight years", Amount(8)),
+        ("How old is your roof?", "eighteen months", Amount(1.5)),
+        ("How old is your roof?", "It was redone in 2019", None),
+        ("How old is your roof?", "twenty nineteen", None),
+        ("What is your average electric bill?", "2400 a year", Amount(200)),
         ("What do you spend on power in a year?", "2400 a year", Amount(2400)),
     ],
 )

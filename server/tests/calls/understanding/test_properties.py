@@ -1,13 +1,11 @@
 import re
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
 
 import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from benchmarks import understanding
 from benchmarks.understanding import (
     AMOUNT_QUESTION,
     CONFIRMATION_QUESTION,
@@ -15,7 +13,6 @@ from benchmarks.understanding import (
     TODAY,
     Utterance,
     Verdict,
-    load_utterances,
     parse_utterance,
     score_utterance,
 )
@@ -24,10 +21,10 @@ from sunporch.calls.dialogue.phrases import format_slot
 from sunporch.calls.understanding.amounts import Amount, parse_amount
 from sunporch.calls.understanding.confirmation import parse_confirmation
 from sunporch.calls.understanding.slot_choice import parse_slot_choice
+from tests.calls.understanding.utterances import UTTERANCES
 
 SEED = 5
-PROBES = load_utterances(Path(understanding.__file__).parent / "utterances" / "probes.jsonl")
-WORDS = sorted({word for utterance in PROBES for word in utterance.text.split()})
+WORDS = sorted({word for utterance in UTTERANCES for word in utterance.text.split()})
 
 texts = st.lists(
     st.sampled_from(WORDS) | st.integers().map(str) | st.text(max_size=6), max_size=10
@@ -92,7 +89,7 @@ def test_yes_with_another_time_does_not_confirm(other_slot):
 def test_dropping_punctuation_never_reverses_an_answer(template):
     variants = [
         replace(utterance, text=template.format(re.sub(r"[.,?!]", "", utterance.text)))
-        for utterance in PROBES
+        for utterance in UTTERANCES
         if utterance.type in ("yes_no", "slot") and not utterance.text.isdecimal()
     ]
 
