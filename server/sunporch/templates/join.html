@@ -11,7 +11,7 @@
     </p>
     <a class="button" href="sunporch://join/{{ invite_token }}">Open Sunporch</a>
     <p class="secondary">
-      Nothing happened? Install Sunporch on your phone, or sign out if you already use it. Then tap
+      Nothing happened? Install Sunporch on your phone. Then tap
       <b>Start or join a team</b>, choose <b>I have an invite</b> and paste this link:
     </p>
     <code>{{ join_url }}</code>
