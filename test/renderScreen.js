@@ -2,6 +2,7 @@ import { NavigationContainer, createNavigationContainerRef } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync, userEvent } from '@testing-library/react-native';
 import { AppProviders } from '../src/components/AppProviders';
+import { ModalProvider } from '../src/components/ui/ModalProvider';
 import { createFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 import { registerStoreCleanup } from './storeCleanup';
@@ -33,13 +34,15 @@ export async function renderScreen(Component, options = {}) {
         initialState={{ routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
         onUnhandledAction={(action) => (unregisteredRoute = action.payload)}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(components).map(([name, ScreenComponent]) => (
-            <Stack.Screen key={name} name={name}>
-              {(screenProps) => <ScreenComponent {...screenProps} />}
-            </Stack.Screen>
-          ))}
-        </Stack.Navigator>
+        <ModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(components).map(([name, ScreenComponent]) => (
+              <Stack.Screen key={name} name={name}>
+                {(screenProps) => <ScreenComponent {...screenProps} />}
+              </Stack.Screen>
+            ))}
+          </Stack.Navigator>
+        </ModalProvider>
       </NavigationContainer>
     </AppProviders>,
   );

@@ -1,14 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ServicesContext } from '../hooks/useServices';
 import { ThemeProvider } from './ThemeProvider';
-import { ConfirmProvider } from './ui/ConfirmProvider';
 import { ToastProvider } from './ui/ToastProvider';
 
-/** The nesting sets the stacking order: toasts above dialogs, dialogs above sheets. */
 export function AppProviders({ services, store, children }) {
   return (
     <GestureHandlerRootView>
@@ -17,11 +14,7 @@ export function AppProviders({ services, store, children }) {
           <ServicesContext value={services}>
             <StoreProvider store={store}>
               <ThemeProvider>
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                  </ConfirmProvider>
-                </ToastProvider>
+                <ToastProvider>{children}</ToastProvider>
               </ThemeProvider>
             </StoreProvider>
           </ServicesContext>

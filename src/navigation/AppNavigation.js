@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { NotificationBanner } from '../components/NotificationBanner';
+import { ModalProvider } from '../components/ui/ModalProvider';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { selectSessionStatus } from '../redux/sessionSlice';
@@ -35,8 +36,11 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={handleReady}>
-      <RootNavigator isSignedIn={isSignedIn} />
-      {isSignedIn && isReady && <NotificationBanner />}
+      {/* The key unmounts a session's sheets and dialogs in the same render as its screens. */}
+      <ModalProvider key={sessionStatus}>
+        <RootNavigator isSignedIn={isSignedIn} />
+        {isSignedIn && isReady && <NotificationBanner />}
+      </ModalProvider>
     </NavigationContainer>
   );
 }

@@ -1,21 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { useSelector } from 'react-redux';
 import { buildLead, buildSession, buildSyncPage } from '../../test/factories';
 import { NETWORK_FAILURE } from '../../test/fakeApi';
 import { createFakeNotifications } from '../../test/fakes/notifications';
 import { renderApp } from '../../test/renderApp';
 import { getQueuedRequests } from '../../test/testStore';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { Sheet } from '../components/ui/Sheet';
 import { DARK_THEME } from '../constants/theme';
+import { DISCARD_CONFIRMATION, useConfirm } from '../hooks/useConfirm';
 import { appearanceChanged } from '../redux/preferencesSlice';
+import { selectMember } from '../redux/sessionSlice';
 import { endSession } from '../redux/sessionThunks';
 import { createKnock } from '../redux/writes';
 import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 
-jest.mock('../screens/More/MoreScreen', () => ({
-  MoreScreen() {
-    throw new Error('Injected render error');
-  },
-}));
+const mockRenderMoreTab = jest.fn();
+jest.mock('../screens/More/MoreScreen', () => ({ MoreScreen: () => mockRenderMoreTab() }));
 
 const INVITE_URL = 'sunporch://join/invite-token';
 const lead = buildLead();
@@ -26,6 +29,27 @@ function launchFromPush(launchData) {
     routes: { 'GET /sync': buildSyncPage({ leads: [lead] }) },
     services: { notifications: createFakeNotifications({ launchData }) },
   });
+}
+
+/** Signs in and opens a tab that renders `element`. */
+async function renderInTab(element) {
+  mockRenderMoreTab.mockReturnValue(element);
+  const app = await renderApp({ session: buildSession() });
+  await app.user.press(screen.getByRole('tab', { name: 'More' }));
+  return app;
+}
+
+function ThrowingComponent() {
+  throw new Error('Injected render error');
+}
+
+function MemberName() {
+  return <AppText>{useSelector(selectMember).displayName}</AppText>;
+}
+
+function ConfirmButton() {
+  const confirm = useConfirm();
+  return <Button label="Confirm" onPress={() => confirm(DISCARD_CONFIRMATION)} />;
 }
 
 it('opens the five tabs from a stored session while offline', async () => {
@@ -67,6 +91,28 @@ it('returns to Sign-in from a pushed screen when the session expires', async () 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+it('unmounts a sheet that reads the member when the session expires', async () => {
+  const { store } = await renderInTab(
+    <Sheet visible title="Profile">
+      <MemberName />
+    </Sheet>,
+  );
+  expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+
+  await act(() => store.dispatch(endSession({ isExpired: true })));
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('closes a dialog when the session expires', async () => {
+  const { store, user } = await renderInTab(<ConfirmButton />);
+  await user.press(screen.getByRole('button', { name: 'Confirm' }));
+
+  await act(() => store.dispatch(endSession({ isExpired: true })));
+
+  expect(screen.queryByText(DISCARD_CONFIRMATION.title)).not.toBeOnTheScreen();
+});
+
 it('applies the appearance preference without a restart', async () => {
   const { store } = await renderApp({ session: buildSession() });
 
@@ -75,18 +121,35 @@ it('applies the appearance preference without a restart', async () => {
   expect(screen.getByText('Dashboard')).toHaveStyle({ color: DARK_THEME.colors.textSecondary });
 });
 
-it('recovers from a render error with the outbox intact', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const { store, user } = await renderApp({
-    session: buildSession(),
-    routes: { 'POST /knocks': NETWORK_FAILURE },
+describe('after a render error', () => {
+  let consoleError;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation();
   });
-  await act(() => store.dispatch(createKnock({ address: '12 Oak St', interest: 'not_home' })));
 
-  await user.press(screen.getByRole('tab', { name: 'More' }));
-  await user.press(screen.getByRole('button', { name: 'Reopen Sunporch' }));
+  afterEach(() => consoleError.mockRestore());
 
-  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
-  expect(getQueuedRequests(store)).toMatchObject([{ url: '/knocks' }]);
-  consoleError.mockRestore();
+  it.each([
+    ['screen', <ThrowingComponent key="screen" />],
+    [
+      'sheet',
+      <Sheet key="sheet" visible title="Profile">
+        <ThrowingComponent />
+      </Sheet>,
+    ],
+  ])('in a %s, reopens with the outbox intact', async (_containerName, element) => {
+    mockRenderMoreTab.mockReturnValue(element);
+    const { store, user } = await renderApp({
+      session: buildSession(),
+      routes: { 'POST /knocks': NETWORK_FAILURE },
+    });
+    await act(() => store.dispatch(createKnock({ address: '12 Oak St', interest: 'not_home' })));
+
+    await user.press(screen.getByRole('tab', { name: 'More' }));
+    await user.press(screen.getByRole('button', { name: 'Reopen Sunporch' }));
+
+    expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(getQueuedRequests(store)).toMatchObject([{ url: '/knocks' }]);
+  });
 });

@@ -1,10 +1,47 @@
-const { useImperativeHandle, useState } = require('react');
+const {
+  Fragment,
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useState,
+} = require('react');
 
-/** The library's mock always renders its children; this one waits for present(). */
-function BottomSheetModal({ ref, children }) {
-  const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
-  return isPresented ? children : null;
+const PortalContext = createContext(null);
+const dismissModal = jest.fn();
+
+function BottomSheetModalProvider({ children }) {
+  const [contentsById, setContentsById] = useState({});
+  return (
+    <PortalContext value={setContentsById}>
+      {children}
+      {Object.entries(contentsById).map(([id, content]) => (
+        <Fragment key={id}>{content}</Fragment>
+      ))}
+    </PortalContext>
+  );
 }
 
-module.exports = { ...require('@gorhom/bottom-sheet/mock'), BottomSheetModal };
+/** Unlike the library's mock, this waits for present() and renders in a portal, as the modal does. */
+function BottomSheetModal({ ref, children }) {
+  const id = useId();
+  const setContentsById = useContext(PortalContext);
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: dismissModal }));
+
+  useEffect(() => {
+    const setContent = (content) => setContentsById((contents) => ({ ...contents, [id]: content }));
+    setContent(isPresented && children);
+    return () => setContent(null);
+  }, [children, id, isPresented, setContentsById]);
+
+  return null;
+}
+
+module.exports = {
+  ...require('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal,
+  BottomSheetModalProvider,
+  dismissModal,
+};

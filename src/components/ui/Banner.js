@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { commonStyles } from '../../styles/common';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function Banner({
 }) {
   const { tones } = useTheme();
   const Content = onPress ? Touchable : View;
+  useAnnouncement(contentProps.role === 'alert' && [title, message].filter(Boolean).join(' '));
 
   return (
     <View style={[commonStyles.row, styles.banner, { backgroundColor: tones[tone].fill }, style]}>

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useToastDismissal } from '../../hooks/useToast';
 import { commonStyles } from '../../styles/common';
@@ -21,6 +22,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   useBackButton(onCancel);
   useToastDismissal();
+  useAnnouncement(title);
 
   return (
     <Animated.View
@@ -28,10 +30,12 @@ export function ConfirmDialog({
       style={[StyleSheet.absoluteFill, commonStyles.center, styles.scrim]}
     >
       <Card role="alertdialog" onAccessibilityEscape={onCancel} style={styles.dialog}>
-        <AppText role="heading" variant="heading" numberOfLines={4}>
-          {title}
-        </AppText>
-        {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <AppText role="heading" variant="heading" numberOfLines={4}>
+            {title}
+          </AppText>
+          {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+        </ScrollView>
         <View style={[commonStyles.wrap, styles.buttons]}>
           <Button variant="outline" label={cancelLabel} onPress={onCancel} style={styles.button} />
           <Button
@@ -52,10 +56,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: SPACING.sm,
     width: '100%',
     maxWidth: 380,
+    maxHeight: '90%',
     padding: SPACING.xl,
     borderRadius: RADIUS.sheet,
     boxShadow: shadows.raised,
   },
+  text: { gap: SPACING.sm },
   buttons: { marginTop: SPACING.md },
   button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 }));

@@ -9,7 +9,6 @@ export function FormError({ form, style }) {
   return (
     <Banner
       role="alert"
-      aria-live="polite"
       tone="danger"
       icon="alert-circle-outline"
       message={errors.root.message}

@@ -1,24 +1,30 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { DISCARD_CONFIRMATION, useConfirm } from '../../hooks/useConfirm';
 import { useToastDismissal } from '../../hooks/useToast';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
+import { useSheetRegistration } from './ModalProvider';
+import { SheetBackdrop } from './SheetBackdrop';
 import { SheetHeader } from './SheetHeader';
+
+const CLOSING_ANIMATION = { duration: 200 };
 
 export const InsideSheetContext = createContext(false);
 
 /**
  * A bottom sheet that fits its content. Each opening mounts a new modal, so its children start
- * with fresh state; the library animates the modal out when it unmounts.
+ * with fresh state. It is hidden while another screen covers its own, as after a tap on a push.
  */
 export function Sheet({ visible, ...sheetProps }) {
-  return visible ? <PresentedSheet {...sheetProps} /> : null;
+  const isFocused = useIsFocused();
+  return visible && isFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, ...headerProps }) {
@@ -56,25 +62,31 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
 
   useBackButton(requestClose);
   useToastDismissal();
+  useSheetRegistration();
+  useAnnouncement(headerProps.title);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
-    return () => Keyboard.dismiss();
+    modal.present();
+    // Without dismiss(), a keyboard event cancels the closing animation and the modal stays mounted.
+    return () => modal.dismiss(CLOSING_ANIMATION);
   }, []);
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
+      accessible={null}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={!hasUnsavedChanges}
       keyboardBlurBehavior="restore"
       containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -107,39 +119,31 @@ function ModalContainer({ children }) {
   );
 }
 
-function SheetBackdrop({ onPress, style, ...backdropProps }) {
+// Screen readers announce the library's own background and handle as adjustable controls.
+function SheetBackground({ style }) {
   const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
 
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessible={false}
-      accessibilityRole="none"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      pressBehavior="none"
-      style={[style, styles.backdrop]}
-    >
-      <Pressable
-        role="button"
-        accessibilityLabel="Dismiss sheet"
-        onPress={onPress}
-        style={commonStyles.fill}
-      />
-    </BottomSheetBackdrop>
-  );
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   container: { pointerEvents: 'box-none' },
-  backdrop: { backgroundColor: colors.scrim },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 44, height: 5, backgroundColor: tones.neutral.border },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    margin: 10,
+    borderRadius: RADIUS.pill,
+    backgroundColor: tones.neutral.border,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 }));

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+import { dismissModal } from '../../../test/mocks/bottomSheet';
 import { renderScreen } from '../../../test/renderScreen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useToast } from '../../hooks/useToast';
@@ -46,6 +47,32 @@ it.each([
   await user.press(screen.getByRole('button', { name: buttonName }));
 
   expect(screen.queryAllByRole('heading', { name: 'Add note' })).toHaveLength(expectedCount);
+});
+
+it('dismisses the modal when it closes', async () => {
+  const { pressBackButton } = await openSheetOnAndroid();
+
+  await pressBackButton();
+
+  expect(dismissModal).toHaveBeenCalledTimes(1);
+});
+
+it('hides the screen from screen readers', async () => {
+  await openSheetOnAndroid();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).not.toBeOnTheScreen();
+});
+
+it('is hidden only while another screen covers its own', async () => {
+  const { user } = await renderScreen(SheetHost, { screens: { Next: () => null } });
+  const { navigation } = screen.UNSAFE_getByType(SheetHost).props;
+  await user.press(screen.getByRole('button', { name: 'Open' }));
+
+  await act(async () => navigation.navigate('Next'));
+  expect(screen.queryByRole('heading', { name: 'Add note' })).not.toBeOnTheScreen();
+
+  await act(async () => navigation.popTo('Subject'));
+  expect(screen.getByRole('heading', { name: 'Add note' })).toBeOnTheScreen();
 });
 
 it('hides a toast that would cover its controls', async () => {
