@@ -7,16 +7,13 @@ from sunporch.calls.assignment import DatabaseDirectory
 from sunporch.calls.dialogue.phrases import format_time
 from sunporch.calls.dialogue.state import DialogueState, EndReason
 from sunporch.calls.models import Call
-from sunporch.clock import get_current_time
-from sunporch.database import db
 from sunporch.leads.contact import record_contact
 from sunporch.leads.drafts import LeadDraft
 from sunporch.leads.intake import create_or_merge_lead
 from sunporch.leads.models import Lead, LeadSource
 from sunporch.notifications.models import NotificationKind
 from sunporch.notifications.service import create_notifications
-from sunporch.tasks.models import Task
-from sunporch.tasks.service import create_lead_task
+from sunporch.tasks.service import create_automatic_task, create_lead_task
 from sunporch.timeline.models import TimelineEntryType
 from sunporch.timeline.service import add_timeline_entry
 
@@ -49,20 +46,12 @@ def record_outcome(call: Call, state: DialogueState, directory: DatabaseDirector
         _notify_owner(lead, _summarize_call(state), is_new_lead=existing_lead is None)
 
 
-def create_voicemail_task(call: Call) -> None:
+def create_voicemail_task(call: Call, transcript: str) -> None:
     """Create a task for the voicemail of `call`, unless `record_outcome` created one."""
     if call.lead is None:
         # The caller withheld the number, so any way to reach them is in the message.
         assignee, _ = DatabaseDirectory(call.team).choose_assignee()
-        db.session.add(
-            Task(
-                team_id=call.team_id,
-                assignee_id=assignee.id,
-                title="Voicemail from a private number",
-                note=call.voicemail_transcript,
-                due_at=get_current_time(),
-            )
-        )
+        create_automatic_task(assignee, "Voicemail from a private number", transcript)
     elif call.dialogue["end_reason"] not in CALLBACK_REASONS:
         _create_callback_task(call.lead, _SUMMARIES[EndReason.VOICEMAIL])
 

@@ -61,7 +61,7 @@ def end_call(call: Call, duration_sec: int | None, voicemail_transcript: str | N
         call.duration_sec = duration_sec
     if voicemail_transcript and not call.voicemail_transcript:
         call.voicemail_transcript = voicemail_transcript
-        create_voicemail_task(call)
+        create_voicemail_task(call, voicemail_transcript)
     update_timeline_payload(call.id, build_timeline_payload(call))
 
 
