@@ -12,6 +12,8 @@ from sunporch.calls.understanding.text import (
 from sunporch.calls.understanding.vocabulary import COMMON_WORDS
 
 _MAX_WORD_COUNT = 5
+# Members of COMMON_WORDS that are accepted as the last word of a name.
+_COMMON_WORD_SURNAMES = {"house", "good", "fine", "roof", "her"}
 
 _NAME_WORD = re.compile(r"[^\W\d_]{1,30}(?:['_][^\W\d_]{2,30}){0,2}")
 # A word spelled letter by letter, or a pause inside the name.
@@ -80,6 +82,8 @@ def _read_name_after(label: re.Pattern[str], text: str) -> list[str]:
 def _read_name(text: str) -> list[str]:
     clause_words = _LEADING_FILLER.sub("", text).split(",")[0].split()
     words = list(takewhile(_is_name_word, clause_words))
+    if words and " ".join(clause_words[len(words) :]) in _COMMON_WORD_SURNAMES:
+        words = clause_words
     # "I am driving" and "Will you repeat it" hold one word that could otherwise be a name.
     if len(words) == 1 and (
         _PARTICIPLE.fullmatch(words[0]) or {"you", "me"} & {*clause_words[1:2]}

@@ -66,7 +66,7 @@ _OTHER_TIMES_REQUEST = compile_phrases(
     r"none|neither|no|nope|nah|not|nothing|else|others?|another|different|more (?:options|times)",
     r"besides|later|earlier|sooner|further out|busy",
     r"booked|out of town|away|all (?:bad|too)|working",
-    r"(?:at|during|i|we) work|vacation|traveling|gone|unavailable|tied up",
+    r"(?:at|i|we) work|during \w+|shifts?|vacation|traveling|gone|unavailable|tied up",
     rf"next month|{MONTH}(?! i)|is that all|alternatives?|full|after (?!all)\w+",
 )
 _ALTERNATIVE_REQUEST = compile_phrases(

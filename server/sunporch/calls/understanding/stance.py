@@ -18,7 +18,7 @@ class Stance(Enum):
 _GOOD = (
     r"(?:good|great|fine|perfect(?:ly)?|ok|okay|alright|all right|best|better|ideal|easier|easiest"
     r"|doable|open|awesome|wonderful|lovely|fantastic|excellent|nice|convenient|free|cool|possible"
-    r"|clear$|easy|winner)"
+    r"|clear$|easy|winner|preferable|acceptable|suitable|workable)"
 )
 # "*" stands for the mention. Acceptance must be adjacent to it.
 _ACCEPTANCE = re.compile(
@@ -56,12 +56,13 @@ AVAILABILITY_IDIOM = compile_phrases(
     r"why do not (?:we|you)|no (?:problem|worries)|not (?:a problem|bad|mind)|can not wait",
     r"if (?:\w+ ){1,2}not too much trouble|works out|do not see why not",
     r"(?:(?:have|got) )+nothing(?: else)?(?: going on| planned| on)|work(?:ing)? from home",
-    r"not have (?:anything|plans)(?: else)?(?: going on)?",
+    r"not have (?:anything|a thing|plans)(?: else)?(?: going on| planned| to do)?",
+    r"not (?:\w+ ){1,3}anywhere|least bad",
 )
 _CONCLUSION = re.compile(r", ?that (?:one|works)$")
 _BARE_NO = compile_phrases(r"no|nope|nah")
 # A later clause about the other slots, or a condition, does not reject the mention.
-_UNRELATED_CLAUSE = compile_phrases(r"(?<=the )(?:others?|rest)|assuming|provided")
+_UNRELATED_CLAUSE = compile_phrases(r"(?<=the )(?:others?|rest)|otherwise|assuming|provided")
 _CLAUSE_BOUNDARY = re.compile(
     r",|(?<!thing)(?<!day)(?<!time)(?<!any) but\b"
     r"|\b(?:so|because|since|cause|though|as long as|that way|(?<!is )when)\b"
@@ -95,7 +96,7 @@ _CHOICE_WORDS = compile_phrases(
     r"take|book|pick|choose|rather|like|love|want|need|schedule|put|pencil|give|sign|set|down",
     r"make|come|try|swing|manage|work|works|stick|shoot|lock|grab|available|chance|way|off",
     r"else|another|other|different|believe|looks|seems|both|here|home|out(?=$)|after all",
-    r"(?:wife|husband) (?:says|said|likes|prefers)",
+    r"(?:wife|husband) (?:says|said|likes|prefers)|anyways?|soon",
     rf"any|anything|anytime|something|sometime|early|late|later|earlier|sooner|whatever|{_GOOD}",
 )
 
@@ -140,9 +141,8 @@ def _read_stance(leading_text: str, trailing_text: str) -> Stance:
     if _REJECTION.search(clause) or _COMPARISON.search(leading_text):
         return Stance.REJECTED
     is_accepted = _ACCEPTANCE.search(clause) or _PROPOSAL.search(clause)
-    if _REJECTION.search(later_text) or _BARE_NO.search(
-        f"{clause},{later_text}", clause.index("*")
-    ):
+    has_trailing_no = _BARE_NO.search(f"{clause},{later_text}", clause.index("*"))
+    if has_trailing_no or _REJECTION.search(later_text):
         return Stance.UNKNOWN if is_accepted else Stance.REJECTED
     if is_accepted or _CONCLUSION.search(f",{later_text}"):
         return Stance.ACCEPTED
