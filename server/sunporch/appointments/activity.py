@@ -24,7 +24,7 @@ class AppointmentAction(StrEnum):
     NO_SHOW = "no_show"
 
 
-# Only the actions that change where the rep has to be.
+# Only the actions that change the rep's schedule.
 ALERT_VERBS = {
     AppointmentAction.BOOKED: "booked",
     AppointmentAction.RESCHEDULED: "moved",
@@ -57,7 +57,7 @@ def record_action(
 
 
 def notify_rep(appointment: Appointment, action: AppointmentAction, actor: Member) -> None:
-    """Tell the rep that another member changed their calendar."""
+    """Notify the rep that another member changed their calendar."""
     if actor.id == appointment.rep_id or action not in ALERT_VERBS:
         return
     start = appointment.start.astimezone(actor.team.zone_info)

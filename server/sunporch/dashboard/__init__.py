@@ -1,1 +1,1 @@
-"""Activity, conversion and commission figures."""
+"""Activity, conversion and commission metrics."""

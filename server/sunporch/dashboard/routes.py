@@ -13,7 +13,7 @@ blueprint = ApiBlueprint("dashboard", __name__)
 
 @blueprint.operation("GET", "/dashboard", Access.MEMBER)
 def get_dashboard(member: Member, query: DashboardQuery) -> DashboardResponse:
-    """Return the figures of a period, in total, over time and per member."""
+    """Return the metrics of a period, in total, over time and per member."""
     return service.get_dashboard(member, query)
 
 

@@ -55,7 +55,7 @@ class DashboardResponse(Metrics):
     time_series: list[TimeSeriesPoint]
     """One point per hour for `today`, otherwise one per day. Oldest first."""
     rep_metrics: list[RepMetrics]
-    """The members in scope. A removed member is listed if they have figures in the period."""
+    """The members in scope. A removed member is listed if they have metrics in the period."""
 
 
 class CommissionLine(ResponseSchema):

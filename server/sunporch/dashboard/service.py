@@ -24,7 +24,7 @@ from sunporch.teams.models import Member
 
 
 class GroupKey(NamedTuple):
-    """Identifies one member's figures, one point of the time series, or, if empty, the totals."""
+    """Identifies one member's metrics, one point of the time series, or, if empty, the totals."""
 
     member_id: UUID | None = None
     bucket_number: int | None = None
@@ -52,7 +52,7 @@ def get_dashboard(member: Member, query: DashboardQuery) -> DashboardResponse:
 
 
 def aggregate_metrics(report_filter: ReportFilter) -> MetricsByGroup:
-    """Query each source once, so that its totals, time series and per-member figures agree."""
+    """Query each source once, so that its totals, time series and per-member metrics agree."""
     period_range = report_filter.period_range
     parameters = {
         "team_id": report_filter.team_id,

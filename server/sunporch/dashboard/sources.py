@@ -1,4 +1,4 @@
-"""Which rows each figure counts, for whom, and at what time."""
+"""The table, member column and time column of each metric."""
 
 from dataclasses import dataclass
 from datetime import datetime

@@ -1,4 +1,4 @@
-"""What the team already knows about a door."""
+"""The last knock, lead and do-not-knock status of an address."""
 
 from sunporch.addresses.index import find_records_at_address
 from sunporch.do_not_knock.models import DoNotKnockAddress

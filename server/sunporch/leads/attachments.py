@@ -23,7 +23,7 @@ def require_attachment_access(member: Member, owner_id: UUID, *, label: str) -> 
     if not member.is_manager and owner_id != member.id:
         raise ForbiddenError(
             f"That {label} belongs to a teammate.",
-            detail=f"The {label} is not assigned to member {member.id}",
+            detail=f"The {label} is assigned to member {owner_id}, not to member {member.id}",
         )
 
 

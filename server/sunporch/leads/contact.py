@@ -1,4 +1,4 @@
-"""When the team last reached a homeowner, and whether it may text them."""
+"""Updates to `Lead.last_contact_at`, and timeline entries for `Lead.sms_consent`."""
 
 from datetime import datetime
 from uuid import UUID

@@ -15,9 +15,11 @@ from sunporch.tasks.models import Task
 from sunporch.teams.models import Member
 
 
-def delete_lead(member: Member, lead_id: UUID) -> None:
+def delete_lead(member: Member, lead_id: UUID, *, follow_alias: bool) -> None:
     """Foreign keys delete its appointments, tasks, enrollments, messages, alerts and timeline."""
     lead = get_lead(member, lead_id)
+    if lead.id != lead_id and not follow_alias:
+        return
     for record_type, member_column, lead_column in (
         (RecordType.LEAD, Lead.owner_id, Lead.id),
         (RecordType.APPOINTMENT, Appointment.rep_id, Appointment.lead_id),

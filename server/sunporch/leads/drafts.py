@@ -9,7 +9,7 @@ from sunporch.leads.models import LeadSource, Stage
 
 @dataclass(frozen=True, kw_only=True)
 class LeadDraft:
-    """What a knock, form, call or import row says about a household, before duplicate detection."""
+    """The lead fields from a knock, form, call or import row, before duplicate detection."""
 
     owner_id: UUID
     source: LeadSource

@@ -14,7 +14,7 @@ from sunporch.timeline.service import add_timeline_entry
 
 
 def edit_lead(lead: Lead, values: dict[str, Any], actor_id: UUID, at: datetime) -> None:
-    """Apply each of `values` that has no newer write. The others go only on the timeline."""
+    """Apply each of `values` that has no newer write. Record the others as superseded."""
     result = lead.apply_write(values, at)
     changes = result.applied_changes
     if changes.keys() & {"phone", "email"}:

@@ -124,7 +124,7 @@ class LeadAlias(SynchronizedRecord):
     lead_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("leads.id", ondelete="SET NULL"), index=True
     )
-    # The member whose phone generated the id, and may have queued writes that use it.
+    # The member whose device generated the id, and may have queued writes that use it.
     member_id: Mapped[UUID | None]
 
     lead: Mapped[Lead | None] = relationship()

@@ -6,6 +6,7 @@ from sunporch.leads import access, deletion, queries, reassignment, service
 from sunporch.leads.schemas import (
     LeadCreate,
     LeadCreateResponse,
+    LeadDeleteQuery,
     LeadQuery,
     LeadResponse,
     LeadUpdate,
@@ -57,14 +58,14 @@ def update_lead_stage(member: Member, lead_id: UUID, body: StageUpdate) -> LeadR
 
 
 @blueprint.operation("DELETE", "/leads/<uuid:lead_id>", Access.MEMBER)
-def delete_lead(member: Member, lead_id: UUID) -> None:
+def delete_lead(member: Member, lead_id: UUID, query: LeadDeleteQuery) -> None:
     """Delete a lead with its appointments, tasks and messages. Its knocks and calls stay."""
-    deletion.delete_lead(member, lead_id)
+    deletion.delete_lead(member, lead_id, follow_alias=query.follow_alias)
 
 
 @blueprint.operation("POST", "/leads/<uuid:lead_id>/reassign", Access.MANAGER)
 def reassign_lead(member: Member, lead_id: UUID, body: ReassignmentRequest) -> LeadResponse:
-    """Give a lead, with its appointments and tasks, to another member."""
+    """Reassign a lead, with its appointments and tasks, to another member."""
     lead = reassignment.reassign_lead(member, lead_id, body.to_member_id)
     return LeadResponse.model_validate(lead)
 
@@ -73,6 +74,6 @@ def reassign_lead(member: Member, lead_id: UUID, body: ReassignmentRequest) -> L
 def reassign_member_leads(
     member: Member, member_id: UUID, body: ReassignmentRequest
 ) -> ReassignmentResponse:
-    """Give all of a member's leads, with their appointments and tasks, to another member."""
+    """Reassign all of a member's leads, with their appointments and tasks, to another member."""
     lead_count = reassignment.reassign_member_leads(member, member_id, body.to_member_id)
     return ReassignmentResponse(lead_count=lead_count)

@@ -91,6 +91,11 @@ class StageUpdate(StageFields):
     updated_at: ClientTimestamp = Field(default_factory=get_current_time)
 
 
+class LeadDeleteQuery(RequestSchema):
+    follow_alias: bool = True
+    """If false and the id has merged into another lead, that lead is not deleted."""
+
+
 class ReassignmentRequest(RequestSchema):
     to_member_id: UUID
 

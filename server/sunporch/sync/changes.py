@@ -1,4 +1,4 @@
-"""The rows that one member's phone caches, as one sequence ordered by version and id."""
+"""The rows that one member's device caches, as one sequence ordered by version and id."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -29,7 +29,7 @@ from sunporch.sync.versioning import SynchronizedRecord
 from sunporch.tasks.models import Task
 from sunporch.teams.models import Member
 
-KNOCK_WINDOW = timedelta(days=30)
+HISTORY_WINDOW = timedelta(days=30)
 
 TEAM_ID = bindparam("team_id", type_=Uuid)
 MEMBER_ID = bindparam("member_id", type_=Uuid)
@@ -61,7 +61,8 @@ class ChangeSource:
         return select(self.model).where(self.condition, key > START_KEY, key <= END_KEY)
 
 
-IS_RECENT_KNOCK = Knock.created_at >= bindparam("knock_cutoff")
+IS_RECENT_KNOCK = Knock.created_at >= bindparam("history_start")
+IS_RECENT_NOTIFICATION = Notification.created_at >= bindparam("history_start")
 IS_TEAM_TOMBSTONE = Tombstone.team_id == TEAM_ID
 IS_TEAM_ALIAS = (LeadAlias.team_id == TEAM_ID) & LeadAlias.lead_id.is_not(None)
 
@@ -76,7 +77,7 @@ SOURCES = (
     ChangeSource(
         "notifications",
         Notification,
-        Notification.recipient_id == MEMBER_ID,
+        (Notification.recipient_id == MEMBER_ID) & IS_RECENT_NOTIFICATION,
         RecordType.NOTIFICATION,
     ),
     ChangeSource(
@@ -91,7 +92,7 @@ SOURCES = (
     ChangeSource("tombstones", Tombstone, IS_TEAM_TOMBSTONE & Tombstone.member_id.is_(None)),
 )
 
-# Built once, because every write in a team makes each of its phones execute them.
+# Built once, because every write in a team makes each of its devices execute them.
 RECORD_STATEMENTS = [source.select_records() for source in SOURCES]
 KEYS_STATEMENT = (
     union_all(*(source.select_keys(index) for index, source in enumerate(SOURCES)))
@@ -113,7 +114,7 @@ def fetch_changes(member: Member, cursor: SyncCursor, page_size: int) -> ChangeP
     parameters = {
         "team_id": member.team_id,
         "member_id": member.id,
-        "knock_cutoff": get_current_time() - KNOCK_WINDOW,
+        "history_start": get_current_time() - HISTORY_WINDOW,
         "start_version": cursor.version,
         "start_id": cursor.id,
         "page_size": page_size,

@@ -28,7 +28,7 @@ class FieldTimestampsMixin:
         return timestamp is not None and datetime.fromisoformat(timestamp) > written_at
 
     def claim_field(self, field_name: str, written_at: datetime) -> bool:
-        """Record a write to `field_name`, or return False if it loses to a newer one."""
+        """Record a write to `field_name`, or return False if a newer one supersedes it."""
         if self.has_newer_write(field_name, written_at):
             return False
         self.field_timestamps = self.field_timestamps | {field_name: written_at.isoformat()}

@@ -17,7 +17,7 @@ class RecordType(StrEnum):
 
 
 class Tombstone(SynchronizedRecord):
-    """Tells phones to drop a record that was deleted or reassigned."""
+    """Removes a deleted or reassigned record from the cache of a device."""
 
     __tablename__ = "tombstones"
     __table_args__ = (Index(None, "team_id", "member_id", "sync_version", "id"),)

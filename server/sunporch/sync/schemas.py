@@ -35,7 +35,7 @@ class TombstoneResponse(ResponseSchema):
 
 class LeadAliasResponse(ResponseSchema):
     id: UUID
-    """The id that the phone generated."""
+    """The id that the device generated."""
     lead_id: UUID
 
 

@@ -23,7 +23,7 @@ def pull_changes(session_id: UUID, member: Member, query: SyncQuery) -> SyncResp
     update_last_synced_at(member)
     if cursor == SyncCursor(version=member.team.sync_version):
         return SyncResponse(cursor=encode_cursor(cursor), capabilities=get_capabilities())
-    # After a database restore, the error makes the phone drop its cache and pull everything.
+    # After a database restore, the error makes the device drop its cache and pull everything.
     if cursor.version > member.team.sync_version:
         raise InvalidFieldError(
             "cursor",
@@ -54,7 +54,7 @@ def read_snapshot_page(session_id: UUID, cursor: SyncCursor, page_size: int) -> 
 def update_last_synced_at(member: Member) -> None:
     now = get_current_time()
     if member.last_synced_at is None or now - member.last_synced_at > LAST_SYNCED_RESOLUTION:
-        # An ORM change would increment the team's version, and so make every phone pull again.
+        # An ORM change would increment the team's version, and so make every device pull again.
         db.session.execute(update(Member).filter_by(id=member.id).values(last_synced_at=now))
 
 

@@ -11,7 +11,7 @@ from sunporch.sync.versioning import SynchronizedRecord, lock_team
 def add_tombstone(
     record_type: RecordType, record: SynchronizedRecord, member_id: UUID | None
 ) -> None:
-    """Remove `record` from the phones of `member_id`, or of every member if it is None."""
+    """Remove `record` from the devices of `member_id`, or of every member if it is None."""
     db.session.add(
         Tombstone(
             team_id=record.team_id,
@@ -28,7 +28,7 @@ def add_tombstones_where(
     member_column: InstrumentedAttribute[UUID],
     condition: ColumnElement[bool],
 ) -> None:
-    """Remove each row that matches `condition` from the phones of its `member_column`."""
+    """Remove each row that matches `condition` from the devices of its `member_column`."""
     rows = select(
         func.gen_random_uuid(),
         literal(team_id),

@@ -1,4 +1,4 @@
-"""The team lock, and the version that it stamps on rows that phones cache."""
+"""The team lock, and the version that it stamps on rows that devices cache."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

@@ -151,6 +151,12 @@ def test_deal_lost_after_signing_counts_and_is_reported(rep, rep_client):
     assert (dashboard["commission"], dashboard["lostCommission"]) == (5000, 2000)
 
 
+def test_deleted_deal_earns_no_commission(rep, rep_client):
+    rep_client.delete(f"/leads/{create_signed_deal(rep).id}")
+
+    assert get_dashboard(rep_client)["commission"] == 0
+
+
 def test_commission_is_rounded_per_deal(rep, rep_client):
     for _ in range(3):
         create_signed_deal(rep, deal_value=Decimal("100.05"))

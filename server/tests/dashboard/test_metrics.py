@@ -26,7 +26,7 @@ def test_dashboard_of_new_team_has_zeros(manager_client):
     assert [dashboard[field_name] for field_name in ADDITIVE_FIELDS] == [0, 0, 0, 0, 0]
 
 
-def test_knock_counts_narrow_by_interest(rep, rep_client):
+def test_knock_counts_are_filtered_by_interest(rep, rep_client):
     for interest in Interest:
         create_knock(rep, interest=interest)
 
@@ -91,7 +91,7 @@ def test_unknown_period_returns_422(rep_client):
     assert rep_client.get("/dashboard?period=90d").status_code == 422
 
 
-def test_rep_metrics_list_removed_member_only_with_figures(team, manager_client):
+def test_rep_metrics_list_removed_member_only_with_activity(team, manager_client):
     create_knock(create_member(team, display_name="Removed With Knock", active=False))
     create_member(team, display_name="Removed Without Knock", active=False)
 

@@ -48,7 +48,7 @@ def test_pasted_list_query_count_does_not_grow_with_its_length(manager_client):
     assert count_paste_queries(50) == count_paste_queries(2)
 
 
-def test_removed_address_leaves_every_phone(manager, rep_client, manager_client):
+def test_deleted_address_has_a_tombstone_for_every_member(manager, rep_client, manager_client):
     address_id = str(create_do_not_knock_address(manager).id)
 
     manager_client.delete(f"/do-not-knock/{address_id}")

@@ -22,7 +22,7 @@ def lead(colleague):
 
 @pytest.fixture
 def alias_id(lead, rep_client):
-    """The id that the rep's phone generated for a lead that merged into the colleague's."""
+    """The id that the rep's device generated for a lead that merged into the colleague's."""
     body = build_knock_body(address=lead.address, leadId=uuid4())
     rep_client.post("/knocks", json=body)
     return body["leadId"]

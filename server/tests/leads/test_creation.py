@@ -47,10 +47,15 @@ def test_id_of_teammate_lead_does_not_reveal_it(manager, rep_client):
     assert response.json["lead"] is None
 
 
-def test_manager_creates_lead_for_rep_who_is_notified(rep, manager_client):
+def test_manager_creates_lead_for_rep(rep, manager_client):
     response = manager_client.post("/leads", json=build_lead_body(ownerId=rep.id))
 
     assert response.json["lead"]["ownerId"] == str(rep.id)
+
+
+def test_lead_created_for_rep_notifies_them(rep, manager_client):
+    manager_client.post("/leads", json=build_lead_body(ownerId=rep.id))
+
     assert count_records(Notification, recipient_id=rep.id, kind="new_lead") == 1
 
 

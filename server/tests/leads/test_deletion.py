@@ -8,6 +8,7 @@ from sunporch.leads.models import Lead
 from sunporch.notifications.models import Notification
 from sunporch.tasks.models import Task
 from tests.factories.appointments import create_appointment
+from tests.factories.lead_aliases import create_lead_alias
 from tests.factories.leads import build_knock_body, build_lead_body, create_knock, create_lead
 from tests.factories.notifications import create_notification
 from tests.factories.tasks import create_task
@@ -37,7 +38,7 @@ def test_delete_lead_deletes_its_dependent_records(lead, rep_client):
     assert [count_records(model) for model in (Lead, Appointment, Task, Notification)] == [0] * 4
 
 
-def test_delete_lead_removes_its_records_from_the_owner_phone(lead, rep_client, manager_client):
+def test_delete_lead_adds_tombstones_for_its_owner(lead, rep_client, manager_client):
     manager_client.delete(f"/leads/{lead.id}")
 
     record_types = {tombstone["type"] for tombstone in rep_client.get("/sync").json["tombstones"]}
@@ -52,6 +53,15 @@ def test_delete_lead_synchronizes_its_knocks_as_unlinked(lead, rep, rep_client):
 
     knocks = rep_client.get(f"/sync?cursor={cursor}").json["knocks"]
     assert [knock["leadId"] for knock in knocks] == [None]
+
+
+@pytest.mark.parametrize(("query", "expected_count"), [("", 0), ("?followAlias=false", 1)])
+def test_delete_by_merged_id_follows_the_alias_unless_disabled(
+    lead, rep, rep_client, query, expected_count
+):
+    response = rep_client.delete(f"/leads/{create_lead_alias(lead, rep).id}{query}")
+
+    assert (response.status_code, count_records(Lead)) == (204, expected_count)
 
 
 def test_queued_create_does_not_restore_deleted_lead(deleted_lead_id, rep_client):

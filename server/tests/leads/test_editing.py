@@ -112,9 +112,16 @@ def test_edited_address_is_used_for_duplicate_detection(lead, rep_client):
     assert history["lead"]["id"] == str(lead.id)
 
 
-def test_edit_to_an_opted_out_phone_sets_the_flag_and_cannot_clear_it(lead, rep_client):
+def test_edit_to_an_opted_out_phone_sets_the_flag(lead, rep_client):
     store_opt_outs(lead.team_id, Channel.SMS, [PHONE])
 
-    response = rep_client.patch(f"/leads/{lead.id}", json={"phone": PHONE, "optedOutSms": False})
+    assert rep_client.patch(f"/leads/{lead.id}", json={"phone": PHONE}).json["optedOutSms"] is True
+
+
+def test_edit_cannot_clear_an_opt_out(rep, rep_client):
+    lead = create_lead(rep, phone=PHONE)
+    store_opt_outs(lead.team_id, Channel.SMS, [PHONE])
+
+    response = rep_client.patch(f"/leads/{lead.id}", json={"optedOutSms": False})
 
     assert response.json["optedOutSms"] is True

@@ -55,7 +55,7 @@ def test_address_match_wins_and_phone_of_other_lead_is_not_copied(rep, rep_clien
     assert (response.json["lead"]["id"], lead.phone) == (str(lead.id), None)
 
 
-def test_phone_decides_between_two_address_matches(rep, rep_client, clock):
+def test_phone_breaks_tie_between_two_address_matches(rep, rep_client, clock):
     create_lead(rep, address="12 Oak St, Mesa")
     clock.shift(60)
     lead = create_lead(rep, address="12 Oak St, Gilbert", phone=PHONE)

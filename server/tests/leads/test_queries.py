@@ -5,7 +5,7 @@ from tests.factories.leads import create_lead
 from tests.factories.teams import create_manager, create_team
 from tests.helpers import count_queries
 
-list_paths = pytest.mark.parametrize("path", ["/leads", "/pipeline"])
+parametrize_list_paths = pytest.mark.parametrize("path", ["/leads", "/pipeline"])
 
 
 def list_names(client, path, **query):
@@ -21,26 +21,29 @@ def team_leads(rep, manager, clock):
     create_lead(create_manager(create_team()), name="Other team lead")
 
 
-@list_paths
+@parametrize_list_paths
 @pytest.mark.usefixtures("team_leads")
-def test_default_scope_is_own_leads(rep_client, manager_client, path):
-    assert list_names(rep_client, path) == ["Rep lead"]
-    assert list_names(manager_client, path) == ["Manager lead"]
+@pytest.mark.parametrize(
+    ("client_name", "expected_name"),
+    [("rep_client", "Rep lead"), ("manager_client", "Manager lead")],
+)
+def test_default_scope_is_own_leads(request, path, client_name, expected_name):
+    assert list_names(request.getfixturevalue(client_name), path) == [expected_name]
 
 
-@list_paths
+@parametrize_list_paths
 @pytest.mark.usefixtures("team_leads")
 def test_team_scope_lists_most_recently_moved_first(manager_client, path):
     assert list_names(manager_client, path, scope="team") == ["Manager lead", "Rep lead"]
 
 
-@list_paths
+@parametrize_list_paths
 @pytest.mark.usefixtures("team_leads")
 def test_manager_filters_by_member(rep, manager_client, path):
     assert list_names(manager_client, path, scope="team", memberId=rep.id) == ["Rep lead"]
 
 
-@list_paths
+@parametrize_list_paths
 def test_team_scope_returns_403_for_rep(rep_client, path):
     assert rep_client.get(f"{path}?scope=team").status_code == 403
 
@@ -87,22 +90,27 @@ def test_pipeline_totals_cover_only_search_results(rep, rep_client):
     assert (column["leadCount"], column["totalDealValue"], len(column["items"])) == (1, 200, 1)
 
 
-def test_pipeline_column_totals_all_leads_and_continues_in_the_list(rep, rep_client):
-    lead_ids = [str(create_lead(rep, deal_value=1000.25).id) for _ in range(22)]
+def test_pipeline_totals_include_leads_beyond_the_first_page(rep, rep_client):
+    for _ in range(22):
+        create_lead(rep, deal_value=1000.25)
+
+    column = rep_client.get("/pipeline").json["stages"][0]
+
+    assert len(column["items"]) == 20
+    assert (column["leadCount"], column["totalDealValue"]) == (22, 22005.5)
+
+
+def test_pipeline_cursor_continues_in_the_lead_list(rep, rep_client):
+    lead_ids = [str(create_lead(rep).id) for _ in range(22)]
     create_lead(rep, stage=Stage.SIGNED)
 
     column = rep_client.get("/pipeline").json["stages"][0]
     next_page = rep_client.get(f"/leads?stage=knocked&cursor={column['nextCursor']}").json
 
-    assert (column["leadCount"], column["totalDealValue"], len(column["items"])) == (
-        22,
-        22005.5,
-        20,
-    )
     assert [item["id"] for item in column["items"] + next_page["items"]] == sorted(lead_ids)[::-1]
 
 
-@list_paths
+@parametrize_list_paths
 def test_query_count_does_not_grow_with_lead_count(rep, manager_client, path):
     create_lead(rep)
     initial_count = count_queries(lambda: manager_client.get(f"{path}?scope=team"))

@@ -34,9 +34,7 @@ def reassign_all_leads(client, from_member, to_member):
     return client.post(f"/members/{from_member.id}/reassign", json={"toMemberId": to_member.id})
 
 
-def test_records_leave_the_previous_owner_phone(
-    reassignment_path, new_owner, rep_client, manager_client
-):
+def test_previous_owner_pulls_tombstones(reassignment_path, new_owner, rep_client, manager_client):
     cursor = rep_client.get("/sync").json["cursor"]
 
     manager_client.post(reassignment_path, json={"toMemberId": new_owner.id})
@@ -45,7 +43,9 @@ def test_records_leave_the_previous_owner_phone(
     assert {tombstone["type"] for tombstone in tombstones} == {"lead", "appointment", "task"}
 
 
-def test_records_reach_the_new_owner_phone(reassignment_path, new_owner, manager_client):
+def test_new_owner_pulls_lead_with_appointments_and_tasks(
+    reassignment_path, new_owner, manager_client
+):
     client = create_client(new_owner)
     cursor = client.get("/sync").json["cursor"]
 
@@ -75,14 +75,29 @@ def test_reassigning_one_lead_leaves_the_others(rep, new_owner, manager_client):
     assert (response.json["ownerId"], other_lead.owner_id) == (str(new_owner.id), rep.id)
 
 
+def test_reassigning_one_lead_alerts_new_owner_and_manager(rep, new_owner, manager, manager_client):
+    lead = create_lead(rep)
+
+    manager_client.post(f"/leads/{lead.id}/reassign", json={"toMemberId": new_owner.id})
+
+    notifications = list_records(Notification, lead_id=lead.id)
+    assert {record.recipient_id for record in notifications} == {new_owner.id, manager.id}
+
+
+def test_bulk_reassignment_returns_the_lead_count(rep, new_owner, manager_client):
+    for _ in range(3):
+        create_lead(rep)
+
+    assert reassign_all_leads(manager_client, rep, new_owner).json == {"leadCount": 3}
+
+
 def test_bulk_reassignment_sends_one_alert_per_recipient(rep, new_owner, manager, manager_client):
     for _ in range(3):
         create_lead(rep)
 
-    response = reassign_all_leads(manager_client, rep, new_owner)
+    reassign_all_leads(manager_client, rep, new_owner)
 
     alerts = [(record.recipient_id, record.title) for record in list_records(Notification)]
-    assert response.json == {"leadCount": 3}
     assert sorted(alerts) == sorted(
         (member.id, "3 leads reassigned") for member in (new_owner, manager)
     )

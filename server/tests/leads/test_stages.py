@@ -58,14 +58,21 @@ def test_move_out_of_lost_clears_the_reason(lead, rep_client):
     assert move_lead(rep_client, lead, "interested").json["lostReason"] is None
 
 
-def test_stale_move_loses_and_stays_on_the_timeline(lead, rep_client, manager_client):
+@pytest.fixture
+def stale_move_response(lead, rep_client, manager_client):
     stale_time = get_current_time() - timedelta(minutes=5)
     move_lead(manager_client, lead, "proposal_sent")
+    return move_lead(rep_client, lead, "signed", updatedAt=stale_time.isoformat())
 
-    response = move_lead(rep_client, lead, "signed", updatedAt=stale_time.isoformat())
 
+def test_stale_move_is_not_applied(stale_move_response):
+    assert stale_move_response.json["stage"] == "proposal_sent"
+
+
+@pytest.mark.usefixtures("stale_move_response")
+def test_stale_move_stays_on_the_timeline(lead):
     payloads = list_timeline_payloads(lead, "stage_change")
-    assert response.json["stage"] == "proposal_sent"
+
     assert [(payload["to"], payload["superseded"]) for payload in payloads] == [
         ("signed", True),
         ("proposal_sent", False),

@@ -69,10 +69,14 @@ def test_full_pull_returns_shared_records_of_own_team(rep, manager, rep_client):
     assert list_ids("doNotKnockAddresses", page) == [str(address.id)]
 
 
-def test_pull_omits_knocks_older_than_30_days(rep, rep_client):
-    create_knock(rep, created_at=get_current_time() - timedelta(days=31))
+@pytest.mark.parametrize(
+    ("collection_name", "create_record"),
+    [("knocks", create_knock), ("notifications", create_notification)],
+)
+def test_pull_omits_history_older_than_30_days(rep, rep_client, collection_name, create_record):
+    create_record(rep, created_at=get_current_time() - timedelta(days=31))
 
-    assert pull_page(rep_client)["knocks"] == []
+    assert pull_page(rep_client)[collection_name] == []
 
 
 def test_pull_returns_only_changes_after_the_cursor(rep, rep_client):
