@@ -98,10 +98,16 @@ def _find_header_number(rows_by_number: dict[int, list[str]]) -> int:
         return best_number
 
     typical_width = median_high(map(len, sample.values()))
-    if typical_width < 2 or len(sample) < 2:
+    if typical_width < 2 or len(sample) < 2 or _is_prose(list(sample.values())):
         raise NotATableError("file has neither a recognized header nor delimited columns")
     first_number = next(number for number, row in sample.items() if len(row) >= typical_width)
     return first_number if scores[first_number] == 0 else 0
+
+
+def _is_prose(rows: list[list[str]]) -> bool:
+    """Commas split sentences into rows of unequal length, with no address, phone or email."""
+    has_data_value = any(_DATA_VALUE.search(cell) for row in rows for cell in row)
+    return not has_data_value and len(set(map(len, rows))) > 1
 
 
 def _score_header(row: list[str]) -> int:

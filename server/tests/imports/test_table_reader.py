@@ -93,6 +93,7 @@ def test_read_table_accepts_maximum_row_count():
         pytest.param(b"<html>\n<p>a, b</p>\n<p>c, d</p>\n", "isn’t a table", id="html"),
         pytest.param(b'[\n{"name": "Ana", "age": 3}\n]', "isn’t a table", id="json"),
         pytest.param(b"Dear team,\nGreat week.\nDana\n", "isn’t a table", id="prose"),
+        pytest.param(b"Hi, all\nThanks, team, bye.\nDana\n", "isn’t a table", id="prose_commas"),
         pytest.param(build_zip("word/document.xml", "<a/>"), "isn’t a table", id="docx"),
         pytest.param(build_xlsx(TABLE)[:-200], "isn’t a table", id="truncated_xlsx"),
         pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "old or password-protected", id="xls"),
