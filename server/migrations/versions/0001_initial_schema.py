@@ -900,6 +900,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"],
@@ -919,9 +920,9 @@ def upgrade() -> None:
         op.f("ix_timeline_entries_actor_id"), "timeline_entries", ["actor_id"], unique=False
     )
     op.create_index(
-        op.f("ix_timeline_entries_lead_id_at_id"),
+        op.f("ix_timeline_entries_lead_id_at_sequence_number"),
         "timeline_entries",
-        ["lead_id", "at", "id"],
+        ["lead_id", "at", "sequence_number"],
         unique=False,
     )
     op.create_index(

@@ -73,9 +73,9 @@ def add_appointment(appointment: Appointment, lead: Lead, actor_id: UUID | None)
     appointment.lead = lead
     db.session.add(appointment)
     db.session.flush()
-    record_action(appointment, AppointmentAction.BOOKED, actor_id, at=appointment.created_at)
     if lead.stage in STAGES_ADVANCED_BY_BOOKING[appointment.booked_by]:
         change_stage(lead, Stage.APPOINTMENT_SET, actor_id=actor_id, at=appointment.created_at)
+    record_action(appointment, AppointmentAction.BOOKED, actor_id, at=appointment.created_at)
 
 
 def update_appointment(

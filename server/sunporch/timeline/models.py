@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunporch.database import TeamRecord
@@ -30,7 +30,7 @@ class TimelineEntryType(StrEnum):
 
 class TimelineEntry(TeamRecord):
     __tablename__ = "timeline_entries"
-    __table_args__ = (Index(None, "team_id"), Index(None, "lead_id", "at", "id"))
+    __table_args__ = (Index(None, "team_id"), Index(None, "lead_id", "at", "sequence_number"))
 
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id", ondelete="CASCADE"))
     actor_id: Mapped[UUID | None] = mapped_column(
@@ -38,6 +38,8 @@ class TimelineEntry(TeamRecord):
     )
     type: Mapped[TimelineEntryType]
     at: Mapped[datetime]
+    # Orders entries with equal `at`, such as a knock and its merge, by insertion.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     # The fields that depend on `type`, with the camelCase names that the response uses.
     payload: Mapped[dict[str, Any]]
 

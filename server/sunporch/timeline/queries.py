@@ -1,21 +1,31 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, tuple_
 
-from sunporch.api.pagination import PageQuery, RecordPage, fetch_page
+from sunporch.api.pagination import PageQuery, RecordPage, decode_cursor, encode_cursor
 from sunporch.database import db
 from sunporch.leads.access import get_lead
 from sunporch.teams.models import Member
 from sunporch.timeline.models import TimelineEntry, TimelineEntryType
-from sunporch.timeline.schemas import TimelineEntryResponse
+from sunporch.timeline.schemas import TimelineCursor, TimelineEntryResponse
+
+KEY_COLUMNS = (TimelineEntry.at, TimelineEntry.sequence_number)
 
 
 def list_timeline_entries(
     member: Member, lead_id: UUID, query: PageQuery
 ) -> RecordPage[TimelineEntry]:
     statement = select(TimelineEntry).filter_by(lead_id=get_lead(member, lead_id).id)
-    return fetch_page(statement, TimelineEntry.at, query)
+    if query.cursor:
+        cursor = decode_cursor(TimelineCursor, query.cursor)
+        statement = statement.where(tuple_(*KEY_COLUMNS) < (cursor.at, cursor.sequence_number))
+    statement = statement.order_by(*(column.desc() for column in KEY_COLUMNS))
+    entries = db.session.scalars(statement.limit(query.limit + 1)).all()
+    if len(entries) <= query.limit:
+        return RecordPage(entries, next_cursor=None)
+    next_cursor = TimelineCursor.model_validate(entries[query.limit - 1], from_attributes=True)
+    return RecordPage(entries[: query.limit], encode_cursor(next_cursor))
 
 
 def build_entry_responses(

@@ -2,12 +2,19 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field
 
-from sunporch.api.fields import ClientTimestamp, LongText
+from sunporch.api.fields import ClientTimestamp, LongText, Timestamp
 from sunporch.api.schemas import RequestSchema, ResponseSchema
 from sunporch.clock import get_current_time
 from sunporch.timeline.models import TimelineEntryType
+
+
+class TimelineCursor(BaseModel):
+    """The sort key of the last entry of a page."""
+
+    at: Timestamp
+    sequence_number: int = Field(ge=0, lt=2**63)
 
 
 class NoteCreate(RequestSchema):

@@ -7,7 +7,7 @@ from sunporch.leads.models import Stage
 from sunporch.leads.stages import change_stage
 from sunporch.timeline.models import TimelineEntryType
 from sunporch.timeline.service import add_timeline_entry, update_timeline_payload
-from tests.factories.leads import create_lead, list_timeline_payloads
+from tests.factories.leads import build_knock_body, create_lead, list_timeline_payloads
 from tests.factories.teams import create_member
 from tests.helpers import count_queries
 
@@ -61,16 +61,26 @@ def test_reassignment_entry_shows_current_member_names(lead, rep, manager, manag
     assert (entry["fromName"], entry["toName"]) == ("Former teammate", manager.display_name)
 
 
-def test_timeline_is_paged_newest_first(lead, rep_client, clock):
+@pytest.mark.parametrize("interval_seconds", [0, 1])
+def test_timeline_is_paged_newest_first(lead, rep_client, clock, interval_seconds):
     for body in ("First", "Second", "Third"):
         post_note(rep_client, lead, body=body)
-        clock.shift(1)
+        clock.shift(interval_seconds)
 
     first_page = get_timeline(rep_client, lead, limit=2)
     second_page = get_timeline(rep_client, lead, cursor=first_page["nextCursor"])
 
     bodies = [entry["body"] for entry in first_page["items"] + second_page["items"]]
     assert bodies == ["Third", "Second", "First"]
+
+
+def test_entries_of_one_write_have_a_fixed_order(rep, rep_client):
+    lead = create_lead(rep, stage=Stage.LOST)
+    rep_client.post("/knocks", json=build_knock_body(address=lead.address, phone="+14805550142"))
+
+    entries = get_timeline(rep_client, lead)["items"]
+
+    assert [entry["type"] for entry in entries] == ["stage_change", "knock", "merge", "consent"]
 
 
 def test_query_count_does_not_grow_with_actor_count(lead, team, rep_client):
