@@ -1,14 +1,23 @@
 import * as Location from 'expo-location';
 import { formatAddress } from '../lib/address';
 
+// With only approximate location allowed, a position is kilometres away, at a stranger's address.
+const MAX_ACCURACY_METERS = 100;
+
+let hasPrompted = false;
+
 /** Foreground location. A position request may never resolve, so callers apply a timeout. */
 export const location = {
-  /** Resolves to whether location is allowed. The system prompt appears only the first time. */
+  /**
+   * Resolves to whether location is allowed. The system prompt appears at most once per launch:
+   * Android reports an expired "Only this time" grant as a denial that may be asked again.
+   */
   async requestPermission() {
     const permission = await Location.getForegroundPermissionsAsync();
-    if (permission.status !== Location.PermissionStatus.UNDETERMINED) {
+    if (permission.granted || !permission.canAskAgain || hasPrompted) {
       return permission.granted;
     }
+    hasPrompted = true;
     return (await Location.requestForegroundPermissionsAsync()).granted;
   },
 
@@ -19,6 +28,9 @@ export const location = {
       // Android would otherwise show its location settings dialog at every door.
       mayShowUserSettingsDialog: false,
     });
+    if (coords.accuracy > MAX_ACCURACY_METERS) {
+      throw new Error(`accuracy must be at most ${MAX_ACCURACY_METERS} m, got ${coords.accuracy}`);
+    }
     return { lat: coords.latitude, lng: coords.longitude };
   },
 

@@ -1,4 +1,5 @@
 import { addNetworkStateListener } from 'expo-network';
+import { shallowEqual } from 'react-redux';
 
 export const network = {
   httpAdapter: 'xhr',
@@ -7,7 +8,13 @@ export const network = {
 
   /** Calls `listener(isConnected)` on each change, and returns the unsubscribe function. */
   subscribeToConnectivity(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected));
+    let previousState = null;
+    const subscription = addNetworkStateListener((networkState) => {
+      // Android repeats the state whenever the signal strength or the bandwidth estimate changes.
+      if (shallowEqual(networkState, previousState)) return;
+      previousState = networkState;
+      listener(networkState.isConnected);
+    });
     return () => subscription.remove();
   },
 };
