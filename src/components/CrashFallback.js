@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useServices';
 import { EmptyState } from './ui/EmptyState';
-import { Screen } from './ui/Screen';
+import { ScrollScreen } from './ui/ScrollScreen';
 
 /** Replaces the navigator after a render error. */
 export function CrashFallback({ resetErrorBoundary }) {
@@ -13,13 +13,13 @@ export function CrashFallback({ resetErrorBoundary }) {
   }, [systemUi]);
 
   return (
-    <Screen>
+    <ScrollScreen>
       <EmptyState
         title="Something went wrong"
         message="Everything you saved is still on this phone and will sync."
         actionLabel="Reopen Sunporch"
         onAction={() => resetErrorBoundary()}
       />
-    </Screen>
+    </ScrollScreen>
   );
 }

@@ -8,6 +8,7 @@ export const TAB_BAR_HEIGHT = 58;
 export const FLOATING_BUTTON_HEIGHT = 56;
 export const FLOATING_BUTTON_INSET = FLOATING_BUTTON_HEIGHT + SPACING.lg;
 export const MAX_FONT_SCALE = 1.5;
+export const BACKDROP_GLOW_OPACITY = 0.2;
 
 const TABULAR_NUMERALS = { fontVariant: ['tabular-nums'] };
 
@@ -68,11 +69,15 @@ const SHARED_COLORS = {
   switchTrackOn: '#17713F',
 };
 
-function createTones(toneColors, fillOpacity) {
+function createTones(toneColors, fillOpacity, opaqueFills = {}) {
   return Object.fromEntries(
     Object.entries(toneColors).map(([name, color]) => [
       name,
-      { color, fill: applyOpacity(color, fillOpacity), border: applyOpacity(color, 0.4) },
+      {
+        color,
+        fill: opaqueFills[name] ?? applyOpacity(color, fillOpacity),
+        border: applyOpacity(color, 0.4),
+      },
     ]),
   );
 }
@@ -90,6 +95,19 @@ const LIGHT_TONE_COLORS = {
   lime: '#4A6B0C',
 };
 
+// Translucent fills of these tones have a contrast below 4.5:1 over the glow and the muted surface.
+const LIGHT_TONE_FILLS = {
+  neutral: '#EAEDF2',
+  success: '#E2F0E8',
+  warning: '#FFF0D4',
+  danger: '#F8E8E9',
+  amber: '#F3ECE3',
+  blue: '#DFEAF8',
+  purple: '#EFEAF7',
+  teal: '#E0EFF1',
+  lime: '#EBEFE4',
+};
+
 const DARK_TONE_COLORS = {
   primary: '#FF9A66',
   neutral: '#AEB8C6',
@@ -102,8 +120,6 @@ const DARK_TONE_COLORS = {
   teal: '#6AD6E3',
   lime: '#BCDD6E',
 };
-
-const LIGHT_TONES = createTones(LIGHT_TONE_COLORS, 0.11);
 
 export const LIGHT_THEME = {
   isDark: false,
@@ -119,8 +135,7 @@ export const LIGHT_THEME = {
     textSecondary: '#52627A',
     scrim: applyOpacity('#0D1B30', 0.45),
   },
-  // A tint of the dark warning colour is beige, so its fill comes from the accent's hue.
-  tones: { ...LIGHT_TONES, warning: { ...LIGHT_TONES.warning, fill: '#FFF0D4' } },
+  tones: createTones(LIGHT_TONE_COLORS, 0.11, LIGHT_TONE_FILLS),
   gradients: { summary: ['#0E2C55', '#1F5CA3'], accent: ACCENT_GRADIENT },
   shadows: {
     card: `0 4px 14px ${applyOpacity(LIGHT_TONE_COLORS.primary, 0.08)}`,

@@ -1,47 +1,80 @@
-import { DARK_THEME, LIGHT_THEME } from './theme';
+import { applyOpacity } from '../lib/color';
+import { BACKDROP_GLOW_OPACITY, DARK_THEME, LIGHT_THEME } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
+// The glow has faded by at least a tenth at a header, which is below the status bar.
+const HEADER_GLOW_OPACITY = 0.9 * BACKDROP_GLOW_OPACITY;
 
 function parseChannels(hexColor) {
   return hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16) / 255);
 }
 
-/** WCAG's relative luminance of `color` drawn over the opaque `baseColor`. */
-function calculateLuminance(color, baseColor) {
-  const channels = parseChannels(color);
+function blendChannels(baseChannels, channels) {
   const alpha = channels[3] ?? 1;
-  return parseChannels(baseColor)
-    .map((baseChannel, index) => channels[index] * alpha + baseChannel * (1 - alpha))
+  return baseChannels.map(
+    (baseChannel, index) => channels[index] * alpha + baseChannel * (1 - alpha),
+  );
+}
+
+/** WCAG's relative luminance of `layers`, which are colours in drawing order. */
+function calculateLuminance(layers) {
+  return layers
+    .map(parseChannels)
+    .reduce(blendChannels)
     .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4))
     .reduce((total, channel, index) => total + channel * LUMINANCE_WEIGHTS[index], 0);
 }
 
-function calculateContrast(textColor, fillColor, baseColor) {
-  const luminances = [textColor, fillColor].map((color) => calculateLuminance(color, baseColor));
+function calculateContrast(textColor, layers) {
+  const luminances = [layers, [...layers, textColor]].map(calculateLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
 describe.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
-])('the %s theme', (_themeName, { colors, tones }) => {
-  it.each(['background', 'surface'])('has no low-contrast tone over %s', (baseName) => {
-    const lowContrastTones = Object.keys(tones).filter(
-      (name) =>
-        calculateContrast(tones[name].color, tones[name].fill, colors[baseName]) <
-        MIN_TEXT_CONTRAST,
-    );
+])('the %s theme', (_themeName, { colors, tones, gradients }) => {
+  const hasLowContrast = (colorName, layers) =>
+    calculateContrast(colors[colorName], layers) < MIN_TEXT_CONTRAST;
 
-    expect(lowContrastTones).toEqual([]);
+  describe.each([
+    ['background', [colors.background]],
+    ['surface', [colors.surface]],
+    ['surfaceMuted', [colors.surfaceMuted]],
+    ['backdropGlow', [colors.background, applyOpacity(colors.backdropGlow, HEADER_GLOW_OPACITY)]],
+  ])('over %s', (_baseName, layers) => {
+    it('has no low-contrast text colour', () => {
+      const colorNames = ['text', 'textSecondary', 'primary'];
+
+      expect(colorNames.filter((name) => hasLowContrast(name, layers))).toEqual([]);
+    });
+
+    it('has no low-contrast tone on its fill', () => {
+      const lowContrastTones = Object.keys(tones).filter((name) =>
+        hasLowContrast(name, [...layers, tones[name].fill]),
+      );
+
+      expect(lowContrastTones).toEqual([]);
+    });
   });
 
   it.each(['background', 'surface', 'surfaceMuted'])(
-    'has readable secondary text on %s',
+    'has no low-contrast tone on %s',
     (baseName) => {
-      const contrast = calculateContrast(colors.textSecondary, colors[baseName], colors[baseName]);
-
-      expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+      expect(Object.keys(tones).filter((name) => hasLowContrast(name, [colors[baseName]]))).toEqual(
+        [],
+      );
     },
   );
+
+  it.each([
+    ['onSummary', 'summary'],
+    ['onSummarySecondary', 'summary'],
+    ['onAccent', 'accent'],
+  ])('has readable %s text at both ends of the %s gradient', (colorName, gradientName) => {
+    expect(gradients[gradientName].filter((color) => hasLowContrast(colorName, [color]))).toEqual(
+      [],
+    );
+  });
 });

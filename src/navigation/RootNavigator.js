@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { selectIsManager } from '../redux/sessionSlice';
 import { TabNavigator } from './TabNavigator';
@@ -16,6 +17,7 @@ const MODAL_OPTIONS = {
 
 export function RootNavigator({ isSignedIn }) {
   const isManager = useSelector(selectIsManager);
+  const modalOptions = useReducedMotion() ? { ...MODAL_OPTIONS, animation: 'fade' } : MODAL_OPTIONS;
   const routes = isSignedIn
     ? [TABS_ROUTE, ...STACK_ROUTES.filter((route) => isManager || !route.isManagerOnly)]
     : SIGNED_OUT_ROUTES;
@@ -27,7 +29,7 @@ export function RootNavigator({ isSignedIn }) {
           key={name}
           name={name}
           component={component}
-          options={isModal ? MODAL_OPTIONS : undefined}
+          options={isModal ? modalOptions : undefined}
         />
       ))}
     </Stack.Navigator>

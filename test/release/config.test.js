@@ -34,6 +34,14 @@ describe('native configuration', () => {
     assert.equal(property.value, '100');
   });
 
+  it('keeps the layout left-to-right, as the board geometry requires', () => {
+    const setting = android.strings.resources.string.find(
+      ({ $: attributes }) => attributes.name === 'ExpoLocalization_supportsRTL',
+    );
+
+    assert.equal(setting._, 'false');
+  });
+
   it('rejects a release build without an API URL', () => {
     assert.throws(() => runExpo(['export'], { apiUrl: '' }), /EXPO_PUBLIC_API_URL must be/);
   });

@@ -12,10 +12,19 @@ export function AppText({ variant = 'body', color, align, style, ...textProps })
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[colorName], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        { color: colors[colorName], textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create(TYPOGRAPHY);
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  // iOS shrinks the font to 4 points when rounding makes the frame shorter than a fixed line height.
+  fitted: { lineHeight: undefined },
+});

@@ -1,6 +1,7 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { BACKDROP_GLOW_OPACITY } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
 /** The static glow at the top of every screen. */
@@ -13,7 +14,7 @@ export const Backdrop = memo(function Backdrop() {
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={gradientId} cx={62} cy={0} r={100} gradientUnits="userSpaceOnUse">
-            <Stop offset={0} stopColor={colors.backdropGlow} stopOpacity={0.2} />
+            <Stop offset={0} stopColor={colors.backdropGlow} stopOpacity={BACKDROP_GLOW_OPACITY} />
             <Stop offset={1} stopColor={colors.backdropGlow} stopOpacity={0} />
           </RadialGradient>
         </Defs>

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme';
 import { commonStyles } from '../../styles/common';
 import { Chip } from './Chip';
@@ -9,13 +10,15 @@ const SELECTED_CHIP_INSET = 120;
 
 /** A single choice. With `isScrollable` it is one row that extends into the screen's gutter. */
 export function ChipGroup({ options, value, onChange, isScrollable = false, style }) {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [chipOffsets, setChipOffsets] = useState({});
   const selectedOffset = chipOffsets[value] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-  }, [selectedOffset]);
+    const x = Math.max(0, selectedOffset - SELECTED_CHIP_INSET);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedOffset]);
 
   function recordChipOffset(option, { x }) {
     if (isScrollable) setChipOffsets((offsets) => ({ ...offsets, [option.value]: x }));

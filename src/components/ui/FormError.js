@@ -1,18 +1,10 @@
 import { useFormState } from 'react-hook-form';
-import { Banner } from './Banner';
+import { ErrorBanner } from './ErrorBanner';
 
 /** Shows the error that useFormSubmit could not attach to a field. */
-export function FormError({ form, style }) {
+export function FormError({ form }) {
   const { errors } = useFormState({ control: form.control });
   if (!errors.root) return null;
 
-  return (
-    <Banner
-      role="alert"
-      tone="danger"
-      icon="alert-circle-outline"
-      message={errors.root.message}
-      style={style}
-    />
-  );
+  return <ErrorBanner message={errors.root.message} />;
 }

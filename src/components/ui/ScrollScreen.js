@@ -2,19 +2,20 @@ import { ScrollView } from 'react-native';
 import { FLOATING_BUTTON_INSET, SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { commonStyles } from '../../styles/common';
-import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
-/** A scrolling screen. `refresh` is the result of useRefresh and enables pull to refresh. */
-export function ScrollScreen({ refresh, children, ...screenProps }) {
+/** A scrolling screen without text inputs. `refresh`, from useRefresh, enables pull to refresh. */
+export function ScrollScreen({ refresh, footer, children, ...frameProps }) {
   const bottomInset = useBottomInset();
   const paddingBottom =
     SPACING.lg +
-    (screenProps.footer ? 0 : bottomInset) +
-    (screenProps.floatingAction ? FLOATING_BUTTON_INSET : 0);
+    (footer ? 0 : bottomInset) +
+    (frameProps.floatingAction ? FLOATING_BUTTON_INSET : 0);
 
   return (
-    <Screen {...screenProps}>
+    <ScreenFrame {...frameProps}>
       <ScrollView
         contentContainerStyle={[commonStyles.screenContent, { paddingBottom }]}
         keyboardShouldPersistTaps="handled"
@@ -22,6 +23,7 @@ export function ScrollScreen({ refresh, children, ...screenProps }) {
       >
         {children}
       </ScrollView>
-    </Screen>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </ScreenFrame>
   );
 }
