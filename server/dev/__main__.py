@@ -37,11 +37,13 @@ def load_app(options: DevOptions) -> WSGIApplication:
         from dev.startup import start_app  # noqa: PLC0415
 
         return start_app(options)
-    except Exception:
-        if not is_running_from_reloader():
-            raise
-        traceback.print_exc()
-        return ServiceUnavailable("The server failed to reload. Its terminal has the traceback.")
+    except Exception as error:
+        if is_running_from_reloader():
+            traceback.print_exc()
+            return ServiceUnavailable("The reload failed. The server's terminal has the traceback.")
+        if isinstance(error, ModuleNotFoundError) and "." not in str(error.name):
+            raise SystemExit(f'{error}: run "npm run install:server".') from error
+        raise
 
 
 if __name__ == "__main__":

@@ -1,5 +1,6 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine
+from sqlalchemy.exc import OperationalError
 
 import sunporch.app  # noqa: F401  (registers every model on Base.metadata)
 from sunporch.database import Base
@@ -10,7 +11,12 @@ database_url = (
 )
 engine = create_engine(build_engine_url(database_url), poolclass=NullPool)
 
-with engine.connect() as connection:
+try:
+    connection = engine.connect()
+except OperationalError as error:
+    raise SystemExit(f"Cannot connect to DATABASE_URL: {str(error.orig).splitlines()[0]}") from None
+
+with connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
         context.run_migrations()

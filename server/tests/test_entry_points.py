@@ -127,3 +127,11 @@ def test_missing_setting_ends_process_with_one_line(start_process, arguments):
     result = wait_for_exit(start_process(arguments, DATABASE_URL=""))
 
     assert result == (1, "Invalid environment variable DATABASE_URL: not set\n")
+
+
+def test_migration_reports_unreachable_database_in_one_line(start_process, tmp_path):
+    process = start_process(MIGRATION_ARGUMENTS, DATABASE_URL=f"postgresql:///a?host={tmp_path}")
+
+    _, log = wait_for_exit(process)
+
+    assert re.fullmatch(r"Cannot connect to DATABASE_URL: .+\n", log)

@@ -48,6 +48,14 @@ def test_port_in_use_exits_with_port_number():
             check_ports_free(build_options(port))
 
 
+def test_missing_package_exits_with_instruction(monkeypatch):
+    error = ModuleNotFoundError(name="flask_cors")
+    monkeypatch.setattr("dev.startup.start_app", Mock(side_effect=error))
+
+    with pytest.raises(SystemExit, match="npm run install:server"):
+        load_app(build_options())
+
+
 @pytest.mark.usefixtures("failing_start")
 def test_failed_first_start_raises():
     with pytest.raises(SyntaxError):
