@@ -58,7 +58,6 @@ const BLACK = '#000000';
 const ACCENT_GRADIENT = ['#FFC53D', '#FFAA1F'];
 
 const SHARED_COLORS = {
-  transparent: 'transparent',
   accent: ACCENT_GRADIENT[0],
   onAccent: '#2A1A00',
   onSummary: WHITE,

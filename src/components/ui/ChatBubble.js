@@ -3,18 +3,11 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from './AppText';
 
-export function ChatBubble({
-  text,
-  isOutgoing = false,
-  caption,
-  captionColor,
-  style,
-  ...viewProps
-}) {
+export function ChatBubble({ text, isOutgoing = false, caption, captionColor, ...viewProps }) {
   const styles = useStyles();
 
   return (
-    <View style={[styles.message, isOutgoing && styles.outgoingMessage, style]} {...viewProps}>
+    <View style={[styles.message, isOutgoing && styles.outgoingMessage]} {...viewProps}>
       <View style={[styles.bubble, isOutgoing ? styles.outgoingBubble : styles.incomingBubble]}>
         <AppText selectable>{text}</AppText>
       </View>

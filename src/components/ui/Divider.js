@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-export function Divider({ style }) {
+export function Divider() {
   const styles = useStyles();
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

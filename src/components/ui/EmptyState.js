@@ -19,13 +19,12 @@ export function EmptyState({
   onAction,
   actionVariant = 'accent',
   isCompact = false,
-  style,
 }) {
   const { height } = useWindowDimensions();
   const isIllustrationSmall = isCompact || height < MIN_TALL_SCREEN_HEIGHT;
 
   return (
-    <View style={[commonStyles.center, styles.container, !isCompact && styles.expanded, style]}>
+    <View style={[commonStyles.center, styles.container, !isCompact && styles.expanded]}>
       {icon ? (
         <IconCircle icon={icon} tone={tone} size={isIllustrationSmall ? 56 : 88} />
       ) : (

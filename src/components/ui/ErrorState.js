@@ -10,15 +10,17 @@ function describeError(error) {
     };
   }
   const { status, message } = error;
-  if (status === 403)
+  if (status === 403) {
     return {
       icon: 'lock-closed-outline',
       tone: 'neutral',
       title: 'You don’t have access',
       message,
     };
-  if (status === 404)
+  }
+  if (status === 404) {
     return { icon: 'search-outline', tone: 'neutral', title: 'No longer here', message };
+  }
   return { icon: 'alert-circle-outline', tone: 'danger', title: 'Couldn’t load this', message };
 }
 

@@ -3,12 +3,12 @@ import { FLOATING_BUTTON_HEIGHT, SPACING } from '../../constants/theme';
 import { Button } from './Button';
 
 /** The pill that a screen's `floatingAction` prop positions. */
-export function FloatingButton({ style, ...buttonProps }) {
+export function FloatingButton(buttonProps) {
   return (
     <Button
       variant="accent"
       borderRadius={FLOATING_BUTTON_HEIGHT / 2}
-      style={[styles.button, style]}
+      style={styles.button}
       {...buttonProps}
     />
   );

@@ -2,18 +2,13 @@ import { useController } from 'react-hook-form';
 import { TextField } from './TextField';
 
 /** A TextField bound to the react-hook-form field `name`. */
-export function FormTextField({ control, name, onChangeText, onBlur, ...textFieldProps }) {
+export function FormTextField({ control, name, onChangeText, ...textFieldProps }) {
   const { field, fieldState } = useController({ control, name });
-  const { ref: registerInput, value } = field;
+  const { ref: registerInput, value, onBlur } = field;
 
   function handleChangeText(text) {
     field.onChange(text);
     onChangeText?.(text);
-  }
-
-  function handleBlur(event) {
-    field.onBlur();
-    onBlur?.(event);
   }
 
   return (
@@ -22,7 +17,7 @@ export function FormTextField({ control, name, onChangeText, onBlur, ...textFiel
       value={value}
       error={fieldState.error?.message}
       onChangeText={handleChangeText}
-      onBlur={handleBlur}
+      onBlur={onBlur}
       {...textFieldProps}
     />
   );

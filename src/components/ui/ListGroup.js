@@ -4,9 +4,9 @@ import { Card } from './Card';
 import { Divider } from './Divider';
 
 /** A card with a divider between its children. */
-export function ListGroup({ style, children }) {
+export function ListGroup({ children }) {
   return (
-    <Card style={[styles.group, style]}>
+    <Card style={styles.group}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 && <Divider />}

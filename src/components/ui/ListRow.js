@@ -25,7 +25,6 @@ export function ListRow({
   isDestructive = false,
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !action && isSelected === undefined,
-  style,
   contentStyle,
   ...contentProps
 }) {
@@ -33,7 +32,7 @@ export function ListRow({
   const radioProps = isSelected !== undefined && { role: 'radio', 'aria-checked': isSelected };
 
   return (
-    <View style={[commonStyles.row, styles.row, style]}>
+    <View style={[commonStyles.row, styles.row]}>
       {leadingAction}
       <Content
         onPress={onPress}

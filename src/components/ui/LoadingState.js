@@ -10,7 +10,7 @@ import { SkeletonList } from './SkeletonList';
 const SLOW_THRESHOLD_MS = 2000;
 
 /** Shows a skeleton (`children`, or a list), and a spinner over it when loading is slow. */
-export function LoadingState({ style, children }) {
+export function LoadingState({ children }) {
   const { colors } = useTheme();
   const [isSlow, setIsSlow] = useState(false);
 
@@ -20,7 +20,7 @@ export function LoadingState({ style, children }) {
   }, []);
 
   return (
-    <View accessible aria-busy accessibilityLabel="Loading" style={[commonStyles.stack, style]}>
+    <View accessible aria-busy accessibilityLabel="Loading" style={commonStyles.stack}>
       {children ?? <SkeletonList />}
       {isSlow && (
         <Card isCompact style={[commonStyles.row, styles.spinner]}>

@@ -6,11 +6,11 @@ const SUN_PATH = 'M25.3 47 50 29.5 74.7 47A25 25 0 1 0 25.3 47Z';
 const HOUSE_PATH = 'M50 38 88 65H78V92H60V77a10 10 0 0 0-20 0V92H22V65H12Z';
 
 /** The Sunporch mark: a white house under the sun, for use on the summary gradient. */
-export function Logo({ size = 88, style }) {
+export function Logo({ size }) {
   const { colors } = useTheme();
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" style={style}>
+    <Svg width={size} height={size} viewBox="0 0 100 100">
       {RAY_ANGLES.map((angle) => (
         <Line
           key={angle}

@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { IconCircle } from './IconCircle';
 
 /** One figure with its icon. Tiles share the width of their row equally. */
-export function MetricTile({ icon, tone, value, label, onPress, style }) {
+export function MetricTile({ icon, tone, value, label, onPress }) {
   const isNarrowScreen = useIsNarrowScreen();
 
   return (
@@ -15,7 +15,7 @@ export function MetricTile({ icon, tone, value, label, onPress, style }) {
       accessible
       accessibilityLabel={`${label}: ${value}`}
       onPress={onPress}
-      style={[!isNarrowScreen && commonStyles.row, styles.tile, style]}
+      style={[!isNarrowScreen && commonStyles.row, styles.tile]}
     >
       <IconCircle icon={icon} tone={tone} />
       <View style={commonStyles.shrink}>

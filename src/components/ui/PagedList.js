@@ -26,7 +26,6 @@ export function PagedList({
   emptyState,
   isLoading = false,
   hasFloatingAction = false,
-  hasGap = true,
   contentContainerStyle,
   ...listProps
 }) {
@@ -67,7 +66,7 @@ export function PagedList({
         ...contentContainerStyle,
       }}
       refreshControl={<ThemedRefreshControl {...refresh} />}
-      ItemSeparatorComponent={hasGap ? ItemGap : undefined}
+      ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={header || isStale ? renderHeader() : undefined}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={query && <NextPageFooter {...query} />}

@@ -6,13 +6,13 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { Backdrop } from './Backdrop';
 
 /** The backdrop, top safe area, header and floating action shared by every screen layout. */
-export function ScreenFrame({ header, floatingAction, style, children }) {
+export function ScreenFrame({ header, floatingAction, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       <Backdrop />
       <View style={{ paddingTop: insets.top }}>{header}</View>
       {children}

@@ -4,9 +4,9 @@ import { commonStyles } from '../../styles/common';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
-export function SectionHeader({ title, actionLabel, onAction, style }) {
+export function SectionHeader({ title, actionLabel, onAction }) {
   return (
-    <View style={[commonStyles.rowBetween, styles.header, style]}>
+    <View style={[commonStyles.rowBetween, styles.header]}>
       <AppText role="heading" variant="label" style={commonStyles.shrink}>
         {title}
       </AppText>

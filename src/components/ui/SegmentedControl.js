@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function SegmentedControl({ options, value, onChange, style }) {
+export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   const haptics = useHaptics();
 
@@ -16,7 +16,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
   }
 
   return (
-    <View role="tablist" style={[styles.control, style]}>
+    <View role="tablist" style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

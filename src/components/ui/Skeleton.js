@@ -10,7 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
 
 const INFINITE_REPETITIONS = -1;
 
-export function Skeleton({ height, width, radius = RADIUS.listCard, style }) {
+export function Skeleton({ height, radius = RADIUS.listCard, style }) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -21,11 +21,7 @@ export function Skeleton({ height, width, radius = RADIUS.listCard, style }) {
 
   return (
     <Animated.View
-      style={[
-        { height, width, borderRadius: radius, backgroundColor: colors.border },
-        pulseStyle,
-        style,
-      ]}
+      style={[{ height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle, style]}
     />
   );
 }

@@ -7,13 +7,13 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The header of a pushed screen. `children` are its actions. */
-export function StackHeader({ title, subtitle, isModal = false, style, children }) {
+export function StackHeader({ title, subtitle, isModal = false, children }) {
   const navigation = useNavigation();
   // The back button's slot is as wide as the actions, which centres the title on the screen.
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
 
   return (
-    <View style={[commonStyles.row, commonStyles.screenHeader, style]}>
+    <View style={[commonStyles.row, commonStyles.screenHeader]}>
       <View style={[styles.backSlot, { flexBasis: actionsWidth }]}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}

@@ -1,7 +1,7 @@
 import { Banner } from './Banner';
 
 /** Shown above cached data when refreshing it failed with `error`. */
-export function StaleDataBanner({ error, onRetry, style }) {
+export function StaleDataBanner({ error, onRetry }) {
   const isOffline = error.kind === 'network';
 
   return (
@@ -11,7 +11,6 @@ export function StaleDataBanner({ error, onRetry, style }) {
       message="This may be out of date."
       actionLabel="Retry"
       onAction={() => onRetry()}
-      style={style}
     />
   );
 }

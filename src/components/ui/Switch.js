@@ -14,7 +14,7 @@ const THUMB_SIZE = 24;
 const THUMB_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 /** Unlike the platform's switch, its touch target is 44 points high and includes the label. */
-export function Switch({ label, value, onValueChange, isLabelVisible = false, disabled, style }) {
+export function Switch({ label, value, onValueChange, isLabelVisible = false, disabled }) {
   const styles = useStyles();
   const haptics = useHaptics();
   const isNarrowScreen = useIsNarrowScreen();
@@ -34,7 +34,7 @@ export function Switch({ label, value, onValueChange, isLabelVisible = false, di
       aria-checked={value}
       disabled={disabled}
       onPress={toggleValue}
-      style={[commonStyles.row, styles.control, isNarrowScreen && styles.stackedControl, style]}
+      style={[commonStyles.row, styles.control, isNarrowScreen && styles.stackedControl]}
     >
       {isLabelVisible && (
         <AppText variant={isNarrowScreen ? 'caption' : 'secondary'}>{label}</AppText>

@@ -3,9 +3,9 @@ import { commonStyles } from '../../styles/common';
 import { AppText } from './AppText';
 
 /** The large header of a tab. `children` are its actions. */
-export function TabHeader({ title, subtitle, style, children }) {
+export function TabHeader({ title, subtitle, children }) {
   return (
-    <View style={[commonStyles.row, commonStyles.screenHeader, style]}>
+    <View style={[commonStyles.row, commonStyles.screenHeader]}>
       <View style={commonStyles.fill}>
         <AppText variant="secondary" numberOfLines={1}>
           {subtitle}
