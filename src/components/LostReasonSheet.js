@@ -6,7 +6,7 @@ import { useFormSubmit } from '../hooks/useFormSubmit';
 import { useZodForm } from '../hooks/useZodForm';
 import { joinDetails } from '../lib/formatText';
 import { getLeadTitle } from '../lib/lead';
-import { optionalText } from '../lib/validation';
+import { createTextSchema } from '../lib/validation';
 import { updateLeadStage } from '../redux/writes';
 import { FormSheet } from './FormSheet';
 import { ChipGroup } from './ui/ChipGroup';
@@ -27,7 +27,7 @@ const REASON_OPTIONS = [
 const MAX_DETAIL_LENGTH = 250;
 
 const lostReasonSchema = z
-  .object({ reason: z.string(), detail: optionalText(MAX_DETAIL_LENGTH) })
+  .object({ reason: z.string(), detail: createTextSchema(MAX_DETAIL_LENGTH) })
   .refine(({ reason, detail }) => reason || detail, {
     path: ['reason'],
     message: 'Choose a reason or type your own.',

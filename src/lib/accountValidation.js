@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, requiredText } from './validation';
+import { MAX_NAME_LENGTH, createRequiredTextSchema } from './validation';
 
 export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -13,8 +13,8 @@ export function parseInviteToken(text) {
   return text.trim().match(INVITE_TOKEN_PATTERN)?.[1] ?? null;
 }
 
-export const displayNameSchema = requiredText('Enter your name.', MAX_NAME_LENGTH);
-export const teamNameSchema = requiredText('Enter a team name.', MAX_NAME_LENGTH);
+export const displayNameSchema = createRequiredTextSchema('Enter your name.', MAX_NAME_LENGTH);
+export const teamNameSchema = createRequiredTextSchema('Enter a team name.', MAX_NAME_LENGTH);
 export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
 export const newPasswordSchema = z
   .string()

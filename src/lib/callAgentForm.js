@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseAmount } from './amount';
-import { MAX_SHORT_TEXT_LENGTH, requiredText } from './validation';
+import { MAX_SHORT_TEXT_LENGTH, createRequiredTextSchema } from './validation';
 
 /** @typedef {import('../api/schema').components['schemas']['CallAgentResponse']} CallAgentConfig */
 
@@ -35,7 +35,7 @@ function formatCondition({ requirement, threshold }, index) {
 
 const questionSchema = z
   .object({
-    text: requiredText('Write the question, or remove it.', MAX_SHORT_TEXT_LENGTH),
+    text: createRequiredTextSchema('Write the question, or remove it.', MAX_SHORT_TEXT_LENGTH),
     requirement: z.string(),
     threshold: z.string(),
   })
@@ -46,7 +46,7 @@ export const callAgentSchema = z
   .object({
     enabled: z.boolean(),
     lineNumber: z.string().nullable(),
-    greeting: requiredText('Write a greeting.', MAX_SHORT_TEXT_LENGTH),
+    greeting: createRequiredTextSchema('Write a greeting.', MAX_SHORT_TEXT_LENGTH),
     questions: z.array(questionSchema),
   })
   .transform(({ questions, ...values }) => ({

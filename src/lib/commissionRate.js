@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatPercent } from './formatNumber';
-import { optionalAmount } from './validation';
+import { createAmountSchema } from './validation';
 
 // The precision that the server stores, so that value × rate reproduces a commission.
 const PERCENT_FRACTION_DIGITS = 4;
@@ -10,7 +10,7 @@ const RATE_MESSAGE = 'Enter a percentage from 0 to 100.';
 export const optionalRateSchema = z
   .string()
   .transform((text) => text.trim().replace(/%$/, ''))
-  .pipe(optionalAmount(100, RATE_MESSAGE, PERCENT_FRACTION_DIGITS))
+  .pipe(createAmountSchema(100, RATE_MESSAGE, PERCENT_FRACTION_DIGITS))
   .transform((percentage) =>
     percentage === null ? null : Number((percentage / 100).toFixed(PERCENT_FRACTION_DIGITS + 2)),
   );

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { parseDoor } from './doors';
 import { formatNumber } from './formatNumber';
-import { addressSchema, MAX_SHORT_TEXT_LENGTH, optionalText } from './validation';
+import { addressSchema, MAX_SHORT_TEXT_LENGTH, createTextSchema } from './validation';
 
 const MAX_PASTED_ADDRESS_COUNT = 5000;
 
-const noteSchema = optionalText(MAX_SHORT_TEXT_LENGTH);
+const noteSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
 
 /** Returns one address per line. Tabs separate the cells of a row copied from a spreadsheet. */
 function splitAddressLines(text) {

@@ -9,7 +9,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_SHORT_TEXT_LENGTH,
   optionalPhoneSchema,
-  optionalText,
+  createTextSchema,
   systemKwSchema,
 } from './validation';
 
@@ -23,14 +23,14 @@ const MAX_QUOTED_VALUE_LENGTH = 40;
 const BARE_UNIT_PATTERN = /^(?:[a-z]?-?\d+[a-z]?|[a-z])$/i;
 const MISSING_VALUE_PATTERN = /^(?:-+|#?n\/a)$/i;
 
-const shortTextSchema = optionalText(MAX_SHORT_TEXT_LENGTH);
+const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
 const flagSchema = z.stringbool({
   truthy: ['yes', 'y', 'true', '1', 'x'],
   falsy: ['no', 'n', 'false', '0', ''],
   error: 'Use Yes or No.',
 });
 const rowSchema = z.object({
-  name: optionalText(MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH),
   phone: optionalPhoneSchema,
   email: shortTextSchema,
   address: shortTextSchema,
@@ -38,7 +38,7 @@ const rowSchema = z.object({
   lostReason: shortTextSchema,
   systemKw: systemKwSchema,
   dealValue: dealValueSchema,
-  note: optionalText(MAX_LONG_TEXT_LENGTH),
+  note: createTextSchema(MAX_LONG_TEXT_LENGTH),
   source: z.string(),
   ownerEmail: shortTextSchema,
   smsConsent: flagSchema,

@@ -7,8 +7,8 @@ import {
   MAX_NAME_LENGTH,
   optionalEmailSchema,
   optionalPhoneSchema,
-  optionalText,
-  requiredText,
+  createTextSchema,
+  createRequiredTextSchema,
 } from './validation';
 
 // The two parts together stay within the server's limit for an address.
@@ -18,14 +18,14 @@ const MAX_LOCALITY_LENGTH = 100;
 const MAX_NOTE_LENGTH = MAX_LONG_TEXT_LENGTH - 500;
 
 export const knockFormSchema = z.object({
-  streetLine: requiredText('Enter the address.', MAX_STREET_LINE_LENGTH),
-  locality: optionalText(MAX_LOCALITY_LENGTH),
+  streetLine: createRequiredTextSchema('Enter the address.', MAX_STREET_LINE_LENGTH),
+  locality: createTextSchema(MAX_LOCALITY_LENGTH),
   interest: z.string().min(1, 'Choose what happened at the door.'),
-  name: optionalText(MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH),
   phone: optionalPhoneSchema,
   smsConsent: z.boolean().nullable(),
   email: optionalEmailSchema,
-  note: optionalText(MAX_NOTE_LENGTH),
+  note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
 export function buildKnockFormValues(address = '') {

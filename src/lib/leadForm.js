@@ -7,14 +7,14 @@ import {
   dealValueSchema,
   optionalEmailSchema,
   optionalPhoneSchema,
-  optionalText,
+  createTextSchema,
   systemKwSchema,
 } from './validation';
 
 /** @typedef {import('../api/schema').components['schemas']['LeadResponse']} Lead */
 
 const leadFormSchema = z.object({
-  name: optionalText(MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH),
   address: addressSchema,
   phone: optionalPhoneSchema,
   smsConsent: z.boolean(),
@@ -22,7 +22,9 @@ const leadFormSchema = z.object({
   dealValue: dealValueSchema,
   systemKw: systemKwSchema,
 });
-const callerFormSchema = leadFormSchema.extend({ address: optionalText(MAX_SHORT_TEXT_LENGTH) });
+const callerFormSchema = leadFormSchema.extend({
+  address: createTextSchema(MAX_SHORT_TEXT_LENGTH),
+});
 
 /** @param {Lead} [lead] A caller who gave no address can be edited without one. */
 export function getLeadFormSchema(lead) {

@@ -2,20 +2,23 @@ import { z } from 'zod';
 import { MAX_DELAY_HOURS, MAX_QUIET_DAYS } from '../constants/sequences';
 import { findUnknownPlaceholder, MAX_BODY_LENGTHS, straightenQuotes } from './messageTemplates';
 import {
-  integerInRange,
+  createIntegerSchema,
   MAX_NAME_LENGTH,
   MAX_SHORT_TEXT_LENGTH,
-  optionalText,
-  requiredText,
+  createTextSchema,
+  createRequiredTextSchema,
 } from './validation';
 
 const DEFAULT_QUIET_DAYS = 14;
 
 function buildTemplateSchema(message, maxLength) {
-  return requiredText(message, maxLength).refine((text) => !findUnknownPlaceholder(text), {
-    error: ({ input }) =>
-      `${findUnknownPlaceholder(input)} can’t be filled in. Use {firstName} or {repName}.`,
-  });
+  return createRequiredTextSchema(message, maxLength).refine(
+    (text) => !findUnknownPlaceholder(text),
+    {
+      error: ({ input }) =>
+        `${findUnknownPlaceholder(input)} can’t be filled in. Use {firstName} or {repName}.`,
+    },
+  );
 }
 
 // useFieldArray overwrites `id` with its own key, so the form holds the step's id as `stepId`.
@@ -40,10 +43,10 @@ const stepSchema = z
   .transform(({ stepId, ...step }) => ({ id: stepId, ...step }));
 
 const sequenceFields = {
-  name: requiredText('Name this sequence.', MAX_NAME_LENGTH),
+  name: createRequiredTextSchema('Name this sequence.', MAX_NAME_LENGTH),
   active: z.boolean(),
   steps: z.array(stepSchema),
-  postalAddress: optionalText(MAX_SHORT_TEXT_LENGTH),
+  postalAddress: createTextSchema(MAX_SHORT_TEXT_LENGTH),
 };
 
 export const sequenceFormSchema = z.discriminatedUnion('kind', [
@@ -51,12 +54,16 @@ export const sequenceFormSchema = z.discriminatedUnion('kind', [
   z.object({
     ...sequenceFields,
     kind: z.literal('re_engagement'),
-    quietDays: integerInRange(1, MAX_QUIET_DAYS, `Choose 1 to ${MAX_QUIET_DAYS} days.`),
+    quietDays: createIntegerSchema(1, MAX_QUIET_DAYS, `Choose 1 to ${MAX_QUIET_DAYS} days.`),
   }),
 ]);
 
 export const delayFormSchema = z.object({
-  delayHours: integerInRange(0, MAX_DELAY_HOURS, 'Choose a wait of 30 days (720 hours) or less.'),
+  delayHours: createIntegerSchema(
+    0,
+    MAX_DELAY_HOURS,
+    'Choose a wait of 30 days (720 hours) or less.',
+  ),
 });
 
 export function createStepValues({ id, channel, delayHours, subject, body }) {

@@ -3,8 +3,7 @@ import { parseAmount } from './amount';
 import { formatNumber } from './formatNumber';
 import { parsePhone } from './phone';
 
-// Each schema takes the text of an input and outputs the value that the API expects. Builders are
-// named as nouns, like zod's own.
+// Each schema takes the text of an input and outputs the value that the API expects.
 
 export const MAX_NAME_LENGTH = 120;
 export const MAX_SHORT_TEXT_LENGTH = 300;
@@ -32,25 +31,25 @@ function createParsingSchema(parseText, message, { isOptional = false } = {}) {
     .transform((text) => parseText(text));
 }
 
-export function optionalText(maxLength) {
+export function createTextSchema(maxLength) {
   return z
     .string()
     .trim()
     .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer.`);
 }
 
-export function requiredText(message, maxLength) {
-  return optionalText(maxLength).min(1, message);
+export function createRequiredTextSchema(message, maxLength) {
+  return createTextSchema(maxLength).min(1, message);
 }
 
-export function integerInRange(minimum, maximum, message) {
+export function createIntegerSchema(minimum, maximum, message) {
   return createParsingSchema(parseAmount, message).refine(
     (value) => Number.isInteger(value) && value >= minimum && value <= maximum,
     message,
   );
 }
 
-export function optionalAmount(maximum, message, maxFractionDigits) {
+export function createAmountSchema(maximum, message, maxFractionDigits) {
   const parseText = (text) => parseAmount(text, maxFractionDigits);
   return createParsingSchema(parseText, message, { isOptional: true }).refine(
     (amount) => amount === null || amount <= maximum,
@@ -58,7 +57,7 @@ export function optionalAmount(maximum, message, maxFractionDigits) {
   );
 }
 
-export const addressSchema = requiredText('Enter the address.', MAX_SHORT_TEXT_LENGTH);
+export const addressSchema = createRequiredTextSchema('Enter the address.', MAX_SHORT_TEXT_LENGTH);
 export const emailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE);
 export const optionalEmailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE, {
   isOptional: true,
@@ -66,8 +65,8 @@ export const optionalEmailSchema = createParsingSchema(parseEmail, EMAIL_MESSAGE
 export const optionalPhoneSchema = createParsingSchema(parsePhone, PHONE_MESSAGE, {
   isOptional: true,
 });
-export const dealValueSchema = optionalAmount(MAX_DEAL_VALUE, 'Enter an amount like $30,000.');
-export const systemKwSchema = optionalAmount(
+export const dealValueSchema = createAmountSchema(MAX_DEAL_VALUE, 'Enter an amount like $30,000.');
+export const systemKwSchema = createAmountSchema(
   MAX_SYSTEM_KW,
   'Enter a size like 8.4.',
   SYSTEM_KW_FRACTION_DIGITS,

@@ -2,7 +2,7 @@ import {
   addressSchema,
   dealValueSchema,
   emailSchema,
-  integerInRange,
+  createIntegerSchema,
   optionalEmailSchema,
   optionalPhoneSchema,
   systemKwSchema,
@@ -15,7 +15,7 @@ const SCHEMAS = {
   optionalEmailSchema,
   optionalPhoneSchema,
   systemKwSchema,
-  integerInRange: integerInRange(0, 720, 'Enter 0 to 720.'),
+  createIntegerSchema: createIntegerSchema(0, 720, 'Enter 0 to 720.'),
 };
 
 it.each([
@@ -29,7 +29,7 @@ it.each([
   ['optionalEmailSchema', '', null],
   ['optionalPhoneSchema', '480-555-0142', '+14805550142'],
   ['optionalPhoneSchema', '', null],
-  ['integerInRange', '720', 720],
+  ['createIntegerSchema', '720', 720],
 ])('%s parses %p as %p', (schemaName, text, expected) => {
   expect(SCHEMAS[schemaName].parse(text)).toBe(expected);
 });
@@ -45,9 +45,9 @@ it.each([
   ['emailSchema', ''],
   ['optionalEmailSchema', 'dana@example'],
   ['optionalPhoneSchema', '555'],
-  ['integerInRange', '721'],
-  ['integerInRange', '1.5'],
-  ['integerInRange', ''],
+  ['createIntegerSchema', '721'],
+  ['createIntegerSchema', '1.5'],
+  ['createIntegerSchema', ''],
 ])('%s rejects %p', (schemaName, text) => {
   expect(SCHEMAS[schemaName].safeParse(text).success).toBe(false);
 });

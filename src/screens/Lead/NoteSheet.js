@@ -5,10 +5,12 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useZodForm } from '../../hooks/useZodForm';
 import { getLeadTitle } from '../../lib/lead';
-import { MAX_LONG_TEXT_LENGTH, requiredText } from '../../lib/validation';
+import { MAX_LONG_TEXT_LENGTH, createRequiredTextSchema } from '../../lib/validation';
 import { createLeadNote } from '../../redux/writes';
 
-const noteSchema = z.object({ body: requiredText('Write a note first.', MAX_LONG_TEXT_LENGTH) });
+const noteSchema = z.object({
+  body: createRequiredTextSchema('Write a note first.', MAX_LONG_TEXT_LENGTH),
+});
 
 export function NoteSheet({ lead, onClose }) {
   const dispatch = useDispatch();

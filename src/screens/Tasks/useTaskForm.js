@@ -10,12 +10,12 @@ import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import { formatInlineDayAndTime } from '../../lib/formatDate';
 import { suggestDueTime } from '../../lib/tasks';
-import { MAX_SHORT_TEXT_LENGTH, requiredText } from '../../lib/validation';
+import { MAX_SHORT_TEXT_LENGTH, createRequiredTextSchema } from '../../lib/validation';
 import { selectMember } from '../../redux/sessionSlice';
 import { createTask, deleteTask, updateTask } from '../../redux/writes';
 
 const taskSchema = z.object({
-  title: requiredText('Say what needs doing.', MAX_SHORT_TEXT_LENGTH),
+  title: createRequiredTextSchema('Say what needs doing.', MAX_SHORT_TEXT_LENGTH),
   leadId: z.string().nullable(),
   dueAt: z.date().transform((dueAt) => dueAt.toISOString()),
 });

@@ -8,14 +8,14 @@ import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import { teamNameSchema } from '../../lib/accountValidation';
 import { formatRateInput, rateSchema } from '../../lib/commissionRate';
-import { integerInRange, MAX_SHORT_TEXT_LENGTH, optionalText } from '../../lib/validation';
+import { createIntegerSchema, MAX_SHORT_TEXT_LENGTH, createTextSchema } from '../../lib/validation';
 import { selectTeam, sessionUpdated } from '../../redux/sessionSlice';
 
 const teamSettingsSchema = z.object({
   name: teamNameSchema,
   defaultCommissionRate: rateSchema,
-  dailyKnockGoal: integerInRange(1, 1000, 'Enter a goal from 1 to 1,000.'),
-  postalAddress: optionalText(MAX_SHORT_TEXT_LENGTH),
+  dailyKnockGoal: createIntegerSchema(1, 1000, 'Enter a goal from 1 to 1,000.'),
+  postalAddress: createTextSchema(MAX_SHORT_TEXT_LENGTH),
   timeZone: z.string(),
 });
 
