@@ -24,8 +24,6 @@ export function MemberPickerSheet({
   ...sheetProps
 }) {
   const members = listActiveMembers(useSelector(selectMembers), excludedMemberId);
-  // Selected here because the sheet's content outlives an ended session while it animates out.
-  const ownMemberId = useSelector(selectMember).id;
 
   function handleSelect(member) {
     onClose();
@@ -37,7 +35,6 @@ export function MemberPickerSheet({
       {members.length > 0 ? (
         <MemberOptions
           members={members}
-          ownMemberId={ownMemberId}
           selectedMemberId={selectedMemberId}
           allMembersLabel={allMembersLabel}
           onSelect={handleSelect}
@@ -54,7 +51,8 @@ export function MemberPickerSheet({
   );
 }
 
-function MemberOptions({ members, ownMemberId, selectedMemberId, allMembersLabel, onSelect }) {
+function MemberOptions({ members, selectedMemberId, allMembersLabel, onSelect }) {
+  const ownMemberId = useSelector(selectMember).id;
   const [query, setQuery] = useState('');
   const matchingMembers = members.filter(({ displayName }) =>
     displayName.toLowerCase().includes(query.trim().toLowerCase()),
