@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { NotificationBanner } from '../components/NotificationBanner';
-import { ModalProvider } from '../components/ui/ModalProvider';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { selectSessionStatus } from '../redux/sessionSlice';
@@ -36,11 +35,10 @@ export function AppNavigation() {
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={handleReady}>
-      {/* The key unmounts a session's sheets and dialogs in the same render as its screens. */}
-      <ModalProvider key={sessionStatus}>
-        <RootNavigator isSignedIn={isSignedIn} />
-        {isSignedIn && isReady && <NotificationBanner />}
-      </ModalProvider>
+      <RootNavigator
+        isSignedIn={isSignedIn}
+        overlay={isSignedIn && isReady && <NotificationBanner />}
+      />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { ModalProvider } from '../components/ui/ModalProvider';
 import { selectIsManager } from '../redux/sessionSlice';
 import { TabNavigator } from './TabNavigator';
 import { SIGNED_OUT_ROUTES, STACK_ROUTES } from './routes';
@@ -15,15 +16,24 @@ const MODAL_OPTIONS = {
   gestureEnabled: false,
 };
 
-export function RootNavigator({ isSignedIn }) {
+/** `overlay` renders above the screens, and below their sheets and dialogs. */
+export function RootNavigator({ isSignedIn, overlay }) {
   const isManager = useSelector(selectIsManager);
   const modalOptions = useReducedMotion() ? { ...MODAL_OPTIONS, animation: 'fade' } : MODAL_OPTIONS;
   const routes = isSignedIn
     ? [TABS_ROUTE, ...STACK_ROUTES.filter((route) => isManager || !route.isManagerOnly)]
     : SIGNED_OUT_ROUTES;
 
+  // The key unmounts a session's sheets and dialogs in the same render as its screens.
+  const renderLayout = ({ children }) => (
+    <ModalProvider key={String(isSignedIn)}>
+      {children}
+      {overlay}
+    </ModalProvider>
+  );
+
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
       {routes.map(({ name, component, isModal }) => (
         <Stack.Screen
           key={name}
