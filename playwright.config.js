@@ -22,6 +22,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 600_000 },
   ],
   webServer: [
     {
