@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { FloatingButton } from './ui/FloatingButton';
 
-export function LogKnockButton() {
+export const LogKnockButton = memo(function LogKnockButton() {
   const navigation = useNavigation();
   return (
     <FloatingButton
@@ -10,4 +11,4 @@ export function LogKnockButton() {
       onPress={() => navigation.navigate('KnockCapture')}
     />
   );
-}
+});

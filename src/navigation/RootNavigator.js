@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { ModalProvider } from '../components/ui/ModalProvider';
 import { selectIsManager } from '../redux/sessionSlice';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { TabNavigator } from './TabNavigator';
 import { SIGNED_OUT_ROUTES, STACK_ROUTES } from './routes';
 
@@ -33,7 +34,11 @@ export function RootNavigator({ isSignedIn, overlay }) {
   );
 
   return (
-    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      layout={renderLayout}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       {routes.map(({ name, component, isModal }) => (
         <Stack.Screen
           key={name}

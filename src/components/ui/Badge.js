@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -5,7 +6,7 @@ import { commonStyles } from '../../styles/common';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, style }) {
   const { tones } = useTheme();
 
   return (
@@ -16,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme';
@@ -9,7 +9,13 @@ import { Chip } from './Chip';
 const SELECTED_CHIP_INSET = 120;
 
 /** A single choice. With `isScrollable` it is one row that extends into the screen's gutter. */
-export function ChipGroup({ options, value, onChange, isScrollable = false, style }) {
+export const ChipGroup = memo(function ChipGroup({
+  options,
+  value,
+  onChange,
+  isScrollable = false,
+  style,
+}) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [chipOffsets, setChipOffsets] = useState({});
@@ -49,7 +55,7 @@ export function ChipGroup({ options, value, onChange, isScrollable = false, styl
       {chips}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: {

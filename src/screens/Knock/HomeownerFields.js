@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -6,7 +7,7 @@ import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../co
 import { CONTROL_HEIGHT } from '../../constants/theme';
 import { resolveSmsConsent } from '../../lib/knockForm';
 
-export function HomeownerFields({ form: { control, setFocus } }) {
+export const HomeownerFields = memo(function HomeownerFields({ form: { control, setFocus } }) {
   const fieldProps = { control, isLabelHidden: true };
   return (
     <>
@@ -42,7 +43,7 @@ export function HomeownerFields({ form: { control, setFocus } }) {
       />
     </>
   );
-}
+});
 
 function SmsConsentSwitch({ control }) {
   const interest = useWatch({ control, name: 'interest' });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -10,7 +11,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useTheme } from '../../hooks/useTheme';
 import { commonStyles } from '../../styles/common';
 
-export function InterestPicker({ control, onSelect }) {
+export const InterestPicker = memo(function InterestPicker({ control, onSelect }) {
   const { playSelection } = useHaptics();
   const { field, fieldState } = useController({ control, name: 'interest' });
 
@@ -36,7 +37,7 @@ export function InterestPicker({ control, onSelect }) {
       </View>
     </>
   );
-}
+});
 
 function InterestOption({ interest, isSelected, onPress }) {
   const { color, fill } = useTheme().tones[interest.tone];

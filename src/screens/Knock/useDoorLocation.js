@@ -52,11 +52,11 @@ export function useDoorLocation({ isAddressNeeded, onAddressFound }) {
     };
   }, [status, location, updatePosition, onAddressFound]);
 
-  async function refreshPosition() {
+  const refreshPosition = useCallback(async () => {
     if (await location.requestPermission()) {
       await resolveBeforeTimeout(updatePosition());
     }
-  }
+  }, [location, updatePosition]);
 
   function getRecentPosition() {
     const fix = lastFix.current;
