@@ -57,8 +57,9 @@ export function computeChangedRecords(collection, recordsById, mutations, leadAl
   for (const { effects, status } of mutations) {
     for (const effect of effects) {
       const id = resolveLeadId(leadAliases, effect.id);
-      const isMergedCreate = effect.operation === 'create' && id !== effect.id;
-      if (effect.collection !== collection || isMergedCreate) continue;
+      // Of the writes to a merged lead, only updates apply to the surviving lead.
+      const isSuperseded = id !== effect.id && effect.operation !== 'update';
+      if (effect.collection !== collection || isSuperseded) continue;
 
       const record = getCurrentRecord(recordsById, changedRecords, id);
       changedRecords[id] = applyEffect(record, effect, status === 'pending', leadAliases);

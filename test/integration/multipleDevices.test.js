@@ -99,6 +99,17 @@ it('rejects a queued edit of a lead that was deleted meanwhile', async () => {
   expect(repDevice.select(selectUnsavedMutations)).toMatchObject([{ status: 'rejected' }]);
 });
 
+it('keeps a lead when its duplicate is deleted before they merge', async () => {
+  const { leadId: survivorId } = await sendWrite(repDevice, createKnock(KNOCK));
+  repDevice.network.setConnected(false);
+  const { leadId: duplicateId } = await repDevice.dispatch(createKnock(KNOCK));
+  await repDevice.dispatch(deleteLead(duplicateId));
+
+  await reconnectDevice(repDevice);
+
+  expect(repDevice.select(selectLeads)).toMatchObject([{ id: survivorId }]);
+});
+
 it("gives the owner an appointment queued for a knock that merges into the owner's lead", async () => {
   const { leadId: survivorId } = await sendWrite(managerDevice, createKnock(KNOCK));
   repDevice.network.setConnected(false);

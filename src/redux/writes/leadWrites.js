@@ -67,9 +67,14 @@ export function deleteLead(leadId) {
       enqueueMutation({
         type: 'deleteLead',
         subject: selectLeadSubject(state, leadId),
-        request: { method: 'DELETE', url: `/leads/${leadId}` },
+        // If this lead turns out to be a duplicate, the lead that it merges into must survive.
+        request: {
+          method: 'DELETE',
+          url: `/leads/${resolvedLeadId}`,
+          params: { followAlias: false },
+        },
         effects: [
-          buildDeleteEffect('leads', leadId),
+          buildDeleteEffect('leads', resolvedLeadId),
           ...buildCascadeEffects('appointments', selectAppointments(state)),
           ...buildCascadeEffects('tasks', selectTasks(state)),
         ],
