@@ -13,7 +13,6 @@ const REQUEST_TIMEOUT_MS = 15_000;
  * @property {object | FormData} [body]
  * @property {string} [token] Defaults to the session's.
  * @property {string} [idempotencyKey] Defaults to a new uuid.
- * @property {string} [mediaType] The expected response type, when it is not JSON.
  * @property {string} [expectedField] A field that identifies a success body as the API's.
  * @property {number} [timeout]
  * @property {boolean} [verifiesCredentials] A 401 refers to the body, not to the session.
@@ -76,10 +75,7 @@ function parseResponse(request, response, isWrite) {
   return result ?? { error: buildNetworkFailure(detail, isWrite) };
 }
 
-function parseSuccess({ mediaType, expectedField }, { status, headers, data: text }) {
-  if (mediaType) {
-    return headers['content-type']?.startsWith(mediaType) ? { data: text } : null;
-  }
+function parseSuccess({ expectedField }, { status, data: text }) {
   const body = parseJsonObject(text);
   const isApiBody = expectedField
     ? body !== null && expectedField in body

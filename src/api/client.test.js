@@ -81,13 +81,6 @@ it('says that a write without a response may not have been saved', async () => {
   expect(error.message).toContain('may not have been saved');
 });
 
-it('returns the text of a response with the requested media type', async () => {
-  const headers = { 'content-type': 'text/csv; charset=utf-8' };
-  const { sendRequest } = createClient(buildRawResponse(200, 'Name\r\n', headers));
-
-  expect(await sendRequest({ ...READ, mediaType: 'text/csv' })).toEqual({ data: 'Name\r\n' });
-});
-
 it('ignores a 401 for a token that has since been replaced', async () => {
   const getToken = jest.fn().mockReturnValueOnce('token-1').mockReturnValue('token-2');
   const { sendRequest, onUnauthorized } = createClient(buildErrorResponse(401), getToken);
