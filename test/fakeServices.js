@@ -5,7 +5,6 @@ import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
 import { createFakeLocation } from './fakes/location';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeNotifications } from './fakes/notifications';
-import { createFakeTokenStorage } from './fakes/tokenStorage';
 
 function createRecordingService(methodNames) {
   return Object.fromEntries(methodNames.map((name) => [name, jest.fn().mockResolvedValue()]));
@@ -31,7 +30,7 @@ export function createFakeServices(api, overrides) {
     network: createFakeNetwork(api),
     notifications: createFakeNotifications(),
     systemUi: createRecordingService(['hideSplashScreen', 'applyAppearance']),
-    tokenStorage: createFakeTokenStorage(),
+    tokenStorage: createFakeKeyValueStorage(),
     ...overrides,
   };
 }

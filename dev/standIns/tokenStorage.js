@@ -1,7 +1,1 @@
-const TOKEN_KEY = 'sessionToken';
-
-export const tokenStorage = {
-  getToken: async () => localStorage.getItem(TOKEN_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-};
+export { keyValueStorage as tokenStorage } from '../../src/services/keyValueStorage';

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildLead, buildNotification, buildSyncPage } from '../../test/factories';
+import { buildLead, buildMember, buildNotification, buildSyncPage } from '../../test/factories';
 import { buildErrorResponse } from '../../test/fakeApi';
 import { createFakeNotifications } from '../../test/fakes/notifications';
 import { renderScreen } from '../../test/renderScreen';
 import { failFirstQueuedWrite } from '../../test/testStore';
 import { syncPageReceived } from '../redux/recordsSlice';
+import { sessionUpdated } from '../redux/sessionSlice';
 import { deleteLead } from '../redux/writes';
 import { NotificationBanner } from './NotificationBanner';
 
@@ -88,6 +89,8 @@ describe('a tapped push', () => {
 });
 
 describe('push registration', () => {
+  const registeredAccount = { member: buildMember({ pushToken: 'device-token' }) };
+
   it('does not prompt for the permission at launch', async () => {
     const { services } = await renderBanner({ permission: 'undetermined' });
 
@@ -95,7 +98,7 @@ describe('push registration', () => {
   });
 
   it.each([
-    ['is not repeated after a success', {}, 1],
+    ['is not repeated after a success', registeredAccount, 1],
     ['is repeated after a failure', buildErrorResponse(503), 2],
   ])('%s', async (_name, response, expectedRequestCount) => {
     const { api, services } = await renderBanner({
@@ -106,6 +109,19 @@ describe('push registration', () => {
     await enterForeground(services);
 
     expect(api.getRequests('PATCH /me')).toHaveLength(expectedRequestCount);
+  });
+
+  it('is repeated when the server clears the token', async () => {
+    const { api, store } = await renderBanner({
+      permission: 'granted',
+      routes: { 'PATCH /me': registeredAccount },
+    });
+
+    await act(async () =>
+      store.dispatch(sessionUpdated({ member: buildMember({ pushToken: null }) })),
+    );
+
+    expect(api.getRequests('PATCH /me')).toHaveLength(2);
   });
 
   it('is skipped on a phone that has no push service', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../redux/connectionSlice';
+import { selectRegisteredPushToken } from '../redux/pushSlice';
 import { refreshPushRegistration } from '../redux/pushThunks';
 import { synchronize } from '../redux/sessionThunks';
 import { useOpenNotification } from './useOpenNotification';
@@ -11,6 +12,7 @@ export function usePushNotifications() {
   const dispatch = useDispatch();
   const { appState, notifications } = useServices();
   const isOnline = useSelector(selectIsOnline);
+  const hasRegisteredToken = Boolean(useSelector(selectRegisteredPushToken));
   const openNotification = useOpenNotification();
 
   const handleTap = useEffectEvent(({ notificationId, kind, leadId }) =>
@@ -24,12 +26,13 @@ export function usePushNotifications() {
     [dispatch, notifications],
   );
 
-  // `isOnline` repeats a registration that failed offline.
+  // `isOnline` repeats a registration that failed offline, and `hasRegisteredToken` one that the
+  // server cleared when it revoked another session of the member.
   useEffect(() => {
     dispatch(refreshPushRegistration());
     // The user can change the permission in the system settings while the app is in the background.
     return appState.subscribeToForeground((isForeground) => {
       if (isForeground) dispatch(refreshPushRegistration());
     });
-  }, [appState, dispatch, isOnline]);
+  }, [appState, dispatch, hasRegisteredToken, isOnline]);
 }

@@ -1,4 +1,5 @@
-import { pushPermissionChanged, pushTokenRegistered } from './pushSlice';
+import { pushPermissionChanged, selectRegisteredPushToken } from './pushSlice';
+import { sessionUpdated } from './sessionSlice';
 
 /** Reads the permission without prompting, and registers the device if it is granted. */
 export function refreshPushRegistration() {
@@ -17,15 +18,15 @@ function applyPushPermission(permission) {
     if (permission !== 'granted') return;
 
     const registration = await services.notifications.getPushRegistration().catch(logTokenFailure);
-    if (!registration || registration.pushToken === getState().push.registeredToken) return;
+    if (!registration || registration.pushToken === selectRegisteredPushToken(getState())) return;
 
-    const { error } = await apiClient.sendRequest({
+    const { data: account } = await apiClient.sendRequest({
       method: 'PATCH',
       url: '/me',
       body: registration,
     });
     // After a failure, the next foreground or reconnection registers again.
-    if (!error) dispatch(pushTokenRegistered(registration.pushToken));
+    if (account) dispatch(sessionUpdated(account));
   };
 }
 

@@ -26,6 +26,10 @@ export const sessionSlice = createSlice({
       };
     },
     sessionUpdated(state, { payload }) {
+      // A response can arrive after sign-out, or after another member has signed in.
+      const hasOtherId = (field) => payload[field] && payload[field].id !== state[field]?.id;
+      if (['member', 'team'].some(hasOtherId)) return;
+
       for (const field of ['member', 'team', 'capabilities']) {
         // Sync pages repeat these objects, and a new reference would re-render every screen.
         if (payload[field] && !hasEqualJson(payload[field], state[field])) {

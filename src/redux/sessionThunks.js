@@ -2,12 +2,18 @@ import { baseApi } from '../api/baseApi';
 import { outboxRestored } from './outboxSlice';
 import { preferencesRestored } from './preferencesSlice';
 import { cacheRestored } from './recordsSlice';
-import { selectMember, sessionEnded, sessionStarted, unsentWritesCounted } from './sessionSlice';
+import {
+  selectMember,
+  selectToken,
+  sessionEnded,
+  sessionStarted,
+  unsentWritesCounted,
+} from './sessionSlice';
 import { logStorageFailure, throwStorageError } from './storage/storageErrors';
 
 /** Opens the stored session without the network, or shows Sign-in when there is none. */
 export function restoreSession() {
-  return async (dispatch, _getState, { preferencesStorage }) => {
+  return async (dispatch, _getState, { preferencesStorage, synchronizer }) => {
     const [preferences, stored] = await Promise.all([
       preferencesStorage.loadPreferences().catch(logStorageFailure),
       dispatch(loadStoredSession()).catch(logStorageFailure),
@@ -19,6 +25,7 @@ export function restoreSession() {
       dispatch(openSession(stored.session, stored.mutations));
     } else {
       dispatch(sessionEnded({ isExpired: false }));
+      synchronizer.restart();
       await dispatch(countUnsentWrites()).catch(logStorageFailure);
     }
   };
@@ -41,8 +48,8 @@ export function endSession({ isExpired = false, discardOutbox = false } = {}) {
   return async (dispatch, getState, dependencies) => {
     const { synchronizer, sessionStorage, cacheStorage, outboxStorage } = dependencies;
     const member = selectMember(getState());
-    synchronizer.stop();
     dispatch(sessionEnded({ isExpired }));
+    synchronizer.restart();
     dispatch(baseApi.util.resetApiState());
 
     await Promise.all([
@@ -54,11 +61,11 @@ export function endSession({ isExpired = false, discardOutbox = false } = {}) {
   };
 }
 
-/** Shows Sign-in at once, offline too, while the server is asked to revoke the session. */
+/** Shows Sign-in at once, offline too. The session is revoked as soon as the API is reachable. */
 export function signOut() {
-  return async (dispatch, _getState, { apiClient }) => {
-    const revocation = apiClient.sendRequest({ method: 'POST', url: '/auth/logout' });
-    await Promise.all([revocation, dispatch(endSession())]);
+  return async (dispatch, getState, { sessionStorage }) => {
+    await sessionStorage.addUnrevokedToken(selectToken(getState())).catch(logStorageFailure);
+    await dispatch(endSession());
   };
 }
 
@@ -88,7 +95,7 @@ function openSession(session, mutations) {
   return (dispatch, _getState, { synchronizer }) => {
     dispatch(outboxRestored(mutations));
     dispatch(sessionStarted(session));
-    synchronizer.start();
+    synchronizer.restart();
   };
 }
 

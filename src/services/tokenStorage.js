@@ -1,12 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
 
-const TOKEN_KEY = 'sessionToken';
-
 // Readable when iOS launches the app while the phone is locked, and never restored to another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage = {
-  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
-  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

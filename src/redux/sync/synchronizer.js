@@ -1,8 +1,10 @@
+import { selectMember } from '../sessionSlice';
+import { startSessionRevoker } from './sessionRevoker';
 import { startSyncSession } from './syncSession';
 
 /**
- * Runs at most one sync session. Each has its own abort signal, so a response that arrives after
- * sign-out cannot reach the state of the next member.
+ * Runs the background requests of the current session state. Each run has its own abort signal, so
+ * a response that arrives after sign-out cannot reach the state of the next member.
  */
 export function createSynchronizer(store, dependencies) {
   let abortController = null;
@@ -13,14 +15,16 @@ export function createSynchronizer(store, dependencies) {
     syncSession = null;
   }
 
-  function start() {
+  function restart() {
     stop();
     abortController = new AbortController();
-    syncSession = startSyncSession(store, dependencies, abortController.signal);
+    const { signal } = abortController;
+    startSessionRevoker(dependencies, signal);
+    if (selectMember(store.getState())) syncSession = startSyncSession(store, dependencies, signal);
   }
 
   return {
-    start,
+    restart,
     stop,
     handleNewWrite: () => syncSession?.handleNewWrite(),
     synchronize: async () => syncSession?.synchronize(),
