@@ -1,11 +1,13 @@
 import { TextInput } from 'react-native';
 
 // On a phone, inputs have no focus ring, a multiline input grows with its text, and scroll
-// indicators take no room.
+// indicators take no room. A covered screen also keeps its layout: under `display: none`, FlashList
+// measures its rows as 0 points high and mounts all of them.
 const PHONE_STYLES = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
   * { scrollbar-width: none; }
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 /** Covers the differences between react-native-web and React Native that the app runs into. */
