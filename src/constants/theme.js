@@ -96,7 +96,7 @@ const LIGHT_TONE_COLORS = {
 
 // Translucent fills of these tones have a contrast below 4.5:1 over the glow and the muted surface.
 const LIGHT_TONE_FILLS = {
-  neutral: '#EAEDF2',
+  neutral: '#E2E8F0',
   success: '#E2F0E8',
   warning: '#FFF0D4',
   danger: '#F8E8E9',

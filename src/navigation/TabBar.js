@@ -6,6 +6,9 @@ import { TAB_BAR_HEIGHT } from '../constants/theme';
 import { commonStyles } from '../styles/common';
 import { createThemedStyles } from '../styles/createThemedStyles';
 
+// Five labels share the screen's width, so larger text would run them together.
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
 
@@ -30,7 +33,13 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             style={[commonStyles.center, styles.tab]}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText variant="captionStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="captionStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {route.name}
             </AppText>
           </Touchable>
