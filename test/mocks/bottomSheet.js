@@ -9,7 +9,6 @@ const {
 } = require('react');
 
 const PortalContext = createContext(null);
-const dismissModal = jest.fn();
 
 function BottomSheetModalProvider({ children }) {
   const [contentsById, setContentsById] = useState({});
@@ -28,7 +27,7 @@ function BottomSheetModal({ ref, children }) {
   const id = useId();
   const setContentsById = useContext(PortalContext);
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: dismissModal }));
+  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
 
   useEffect(() => {
     const setContent = (content) => setContentsById((contents) => ({ ...contents, [id]: content }));
@@ -43,5 +42,4 @@ module.exports = {
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal,
   BottomSheetModalProvider,
-  dismissModal,
 };

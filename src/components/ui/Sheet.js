@@ -1,6 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useEffect, useLayoutEffect, useRef } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -13,8 +13,6 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useSheetRegistration } from './ModalProvider';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetHeader } from './SheetHeader';
-
-const CLOSING_ANIMATION = { duration: 200 };
 
 export const InsideSheetContext = createContext(false);
 
@@ -65,12 +63,10 @@ function PresentedSheet({ onClose, hasUnsavedChanges = false, footer, children, 
   useSheetRegistration();
   useAnnouncement(headerProps.title);
 
-  useLayoutEffect(() => {
-    const modal = modalRef.current;
+  useEffect(() => {
     Keyboard.dismiss();
-    modal.present();
-    // Without dismiss(), a keyboard event cancels the closing animation and the modal stays mounted.
-    return () => modal.dismiss(CLOSING_ANIMATION);
+    modalRef.current.present();
+    return () => Keyboard.dismiss();
   }, []);
 
   return (

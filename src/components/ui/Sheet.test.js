@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { dismissModal } from '../../../test/mocks/bottomSheet';
 import { renderScreen } from '../../../test/renderScreen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useToast } from '../../hooks/useToast';
@@ -47,14 +46,6 @@ it.each([
   await user.press(screen.getByRole('button', { name: buttonName }));
 
   expect(screen.queryAllByRole('heading', { name: 'Add note' })).toHaveLength(expectedCount);
-});
-
-it('dismisses the modal when it closes', async () => {
-  const { pressBackButton } = await openSheetOnAndroid();
-
-  await pressBackButton();
-
-  expect(dismissModal).toHaveBeenCalledTimes(1);
 });
 
 it('hides the screen from screen readers', async () => {
