@@ -73,7 +73,7 @@ export function countSkippedSteps(sequence, lead) {
 export function describeAudience({ leadCount, reachableCount }, quietDays) {
   const period = formatCount(quietDays, 'day');
   if (leadCount === 0) {
-    return `No leads have been quiet for ${period} yet. They join on their own once they are.`;
+    return `No leads have been quiet for ${period} yet. They join on their own once they are. Imported leads count only after your first contact.`;
   }
   const unreachableCount = leadCount - reachableCount;
   const skippedNote =

@@ -43,7 +43,8 @@ export function BarChart({ bars, metric, isLastBarCurrent }) {
       onLayout={onLayout}
     >
       <View style={{ minHeight: LABEL_HEIGHT * fontScale + SPACING.xs }}>
-        {!areBarsLabelled && (
+        {!highestBar && <AppText variant="secondary">Nothing in this period yet</AppText>}
+        {highestBar && !areBarsLabelled && (
           <Readout bar={selectedBar} isHighest={selectedBar === highestBar} metric={metric} />
         )}
       </View>
@@ -88,9 +89,6 @@ function findHighestBar(bars) {
 }
 
 function Readout({ bar, isHighest, metric }) {
-  if (!bar) {
-    return <AppText variant="secondary">Nothing in this period yet</AppText>;
-  }
   return (
     <AppText variant="secondary">
       {`${joinDetails([isHighest && 'Best', bar.label])}: `}

@@ -42,6 +42,12 @@ describe('DashboardScreen', () => {
     expect(screen.getByText('—')).toBeOnTheScreen();
   });
 
+  it('labels an empty chart', async () => {
+    await renderDashboard();
+
+    expect(screen.getByText('Nothing in this period yet')).toBeOnTheScreen();
+  });
+
   it('shows both counts beside a conversion rate above 100%', async () => {
     await renderDashboard({ signedCount: 3, leadCount: 2, conversionRate: 1.5 });
 

@@ -52,6 +52,19 @@ it('disables the import until an address or phone column is mapped', async () =>
   expect(await screen.findByRole('button', { name: 'Import 1 row' })).toBeDisabled();
 });
 
+it.each([
+  [{ phone: 1 }, 1],
+  [{ phone: 1, smsConsent: 0 }, 0],
+])(
+  'with the mapping %j shows %i notices about text consent',
+  async (columnMapping, noticeCount) => {
+    await renderAfterChoosingFile(buildPreview(1, { columnMapping }));
+
+    await screen.findByText('Review import');
+    expect(screen.queryAllByText(/starts off/)).toHaveLength(noticeCount);
+  },
+);
+
 it('applies the chosen mapping and owner', async () => {
   const rep = buildMember({ id: 'rep-id', role: 'rep', displayName: 'Luis Ortega' });
   const state = { members: [buildMember(), rep] };

@@ -48,9 +48,7 @@ export function ImportProgressStep({ file, run, isFinished, onResume }) {
 
   return (
     <Screen
-      header={
-        <StackHeader title={isFinished ? 'Import finished' : 'Importing'} subtitle={file.name} />
-      }
+      header={<StackHeader title={formatTitle(run, isFinished)} subtitle={file.name} />}
       footer={<Button {...getButtonProps()} style={commonStyles.fill} />}
     >
       <PagedList
@@ -72,6 +70,11 @@ export function ImportProgressStep({ file, run, isFinished, onResume }) {
       />
     </Screen>
   );
+}
+
+function formatTitle(run, isFinished) {
+  if (run.error) return 'Import paused';
+  return isFinished ? 'Import finished' : 'Importing';
 }
 
 function ImportSummaryCard({ run, rowCount }) {
@@ -103,8 +106,7 @@ function ImportSummaryCard({ run, rowCount }) {
 function ImportStatusBanner({ run, isFinished }) {
   if (run.error) {
     const cause = run.error.status ? run.error.message : 'The connection dropped.';
-    const message = `${cause} The rows so far are saved.`;
-    return <ErrorBanner icon="pause-circle-outline" title="Paused." message={message} />;
+    return <ErrorBanner message={`${cause} The rows so far are saved.`} />;
   }
   if (!isFinished) {
     const message = 'Keep Sunporch open. Your team can keep knocking.';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MemberPickerSheet } from '../../components/MemberPickerSheet';
+import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -64,6 +65,12 @@ export function ImportReviewStep({ file: { name, preview }, onChangeFile, onStar
         <ImportPreviewList preview={preview} columnMapping={columnMapping} />
       ) : (
         <Banner icon="alert-circle-outline" message="Tap the column that holds the address." />
+      )}
+      {'phone' in columnMapping && !('smsConsent' in columnMapping) && (
+        <AppText variant="secondary">
+          “OK to text” starts off for these leads. Turn it on as each one agrees, or choose a column
+          for it below.
+        </AppText>
       )}
       <ColumnMappingList
         preview={preview}

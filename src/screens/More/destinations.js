@@ -20,7 +20,7 @@ const DESTINATIONS = {
   },
   CallLog: { title: 'Call log', subtitle: 'Calls and transcripts', icon: 'call', tone: 'amber' },
   Tasks: { title: 'Tasks', subtitle: 'Nothing to do', icon: 'checkbox', tone: 'teal' },
-  KnockLog: { title: 'Knock log', subtitle: 'Doors to go back to', icon: 'home', tone: 'blue' },
+  KnockLog: { title: 'Knock log', subtitle: 'Doors to revisit', icon: 'home', tone: 'blue' },
   DoNotKnock: {
     title: 'Do not knock',
     subtitle: 'Doors to skip',

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { useGetSequenceQuery } from '../../api/sequencesApi';
+import { useGetSequenceQuery, useListSequencesQuery } from '../../api/sequencesApi';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { QueryView } from '../../components/ui/QueryView';
@@ -16,7 +16,7 @@ import { TemplateText } from './TemplateText';
 
 /** A rep's read-only view of a sequence. */
 export function SequenceDetailScreen({ route }) {
-  const query = useGetSequenceQuery(route.params.sequenceId);
+  const query = useSequenceQuery(route.params.sequenceId);
   const refresh = useRefresh(query.refetch);
 
   return (
@@ -24,6 +24,13 @@ export function SequenceDetailScreen({ route }) {
       <QueryView query={query}>{(sequence) => <SequenceDetails sequence={sequence} />}</QueryView>
     </ScrollScreen>
   );
+}
+
+/** Falls back to the list's copy of the sequence, so that it opens at once and offline. */
+function useSequenceQuery(sequenceId) {
+  const query = useGetSequenceQuery(sequenceId);
+  const listedSequence = useListSequencesQuery().data?.items.find(({ id }) => id === sequenceId);
+  return { ...query, currentData: query.currentData ?? listedSequence };
 }
 
 function SequenceDetails({ sequence }) {

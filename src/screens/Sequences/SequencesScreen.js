@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useListSequencesQuery } from '../../api/sequencesApi';
+import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
@@ -55,6 +56,11 @@ export function SequencesScreen({ navigation }) {
                 onPress={() => openSequence(sequence.id)}
               />
             ))}
+            {items.length > 0 && (
+              <AppText variant="secondary" align="center">
+                Open a lead to start a follow-up. Re-engagement finds quiet leads on its own.
+              </AppText>
+            )}
             {isManager && (
               <StarterSequenceList
                 savedSequences={items}

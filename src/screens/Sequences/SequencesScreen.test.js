@@ -46,6 +46,16 @@ describe('SequencesScreen', () => {
     expect(screen.queryByRole('button', { name: 'Save sequence' })).toBeNull();
   });
 
+  it('opens a listed sequence for a rep while offline', async () => {
+    const { api, user } = await renderSequences([buildSequence()], REP_STATE);
+    api.setRoute('GET /sequences/:id', NETWORK_FAILURE);
+
+    await user.press(await screen.findByRole('button', { name: /^Welcome/ }));
+
+    await screen.findByText('No connection.');
+    expect(screen.getByText('Step 1 · Text')).toBeOnTheScreen();
+  });
+
   it('opens a starter template as an unsaved draft', async () => {
     const { api, user, getCurrentRoute } = await renderSequences([]);
 

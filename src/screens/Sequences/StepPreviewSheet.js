@@ -21,7 +21,7 @@ export function StepPreviewSheet({ visible, onClose, step }) {
       visible={visible}
       onClose={onClose}
       title="Preview"
-      subtitle={`As a lead of yours named ${names.firstName} would get it.`}
+      subtitle={`What a lead named ${names.firstName} would get.`}
     >
       <Preview step={step} names={names} team={team} />
     </Sheet>
@@ -34,6 +34,7 @@ function TextPreview({ step, names, team }) {
   return (
     <>
       <ChatBubble
+        isOutgoing
         text={text}
         caption={`Counts as ${formatCount(countSmsSegments(text), 'text')}`}
       />
