@@ -1,8 +1,6 @@
-import { createUniqueEmail } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { clickButton, fillFields } from '../support/forms';
 import { getColumn } from '../support/pipeline';
-import { openTab } from '../support/session';
+import { openTab, signUp } from '../support/session';
 
 const STAGE_LABELS = [
   'Knocked',
@@ -15,15 +13,7 @@ const STAGE_LABELS = [
 ];
 
 test('a fresh sign-up makes a manager whose board has 7 empty columns', async ({ page }) => {
-  await page.goto('/');
-  await clickButton(page, 'Start or join a team');
-  await fillFields(page, {
-    'Your name': 'Dana Reed',
-    'Team name': 'Desert Sun Solar',
-    Email: createUniqueEmail(),
-    Password: 'test-password',
-  });
-  await clickButton(page, 'Create team');
+  await signUp(page);
 
   await openTab(page, 'More');
   await expect(page.getByText('Desert Sun Solar · Manager')).toBeVisible();

@@ -3,10 +3,12 @@ import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { clickButton, fillFields } from '../support/forms';
 import { captureScreen } from '../support/screenshots';
+import { DEMO_REP, signIn } from '../support/session';
 import { readEmailedCode } from '../support/team';
 
 // Seeded by server/dev/demo/team.py.
 const DEMO_INVITE_PATH = '/join/0123456789abcdef0123456789abcdef';
+const UNKNOWN_INVITE_PATH = `/join/${'0'.repeat(32)}`;
 
 async function requestCode(page, email, buttonName = 'Email me a code instead') {
   await page.goto('/');
@@ -59,7 +61,17 @@ test('invite link', async ({ page }) => {
   await page.goto(DEMO_INVITE_PATH);
   await expect(page.getByText('Join Mesa Solar')).toBeVisible();
   await captureScreen(page, 'sign-up-invite');
-  await page.goto(`/join/${'0'.repeat(32)}`);
+  await page.goto(UNKNOWN_INVITE_PATH);
   await expect(page.getByText('no longer works')).toBeVisible();
   await captureScreen(page, 'sign-up-invite-error');
+});
+
+test('invite link while signed in', async ({ page }) => {
+  await signIn(page, DEMO_REP);
+  await page.goto(DEMO_INVITE_PATH);
+  await expect(page.getByText('Sign out to join')).toBeVisible();
+  await captureScreen(page, 'invite-signed-in');
+  await page.goto(UNKNOWN_INVITE_PATH);
+  await expect(page.getByText('You’re already on Mesa Solar')).toBeVisible();
+  await captureScreen(page, 'invite-used');
 });

@@ -4,12 +4,11 @@ import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
-import { DEMO_MANAGER, openTab, signIn } from '../support/session';
+import { DEMO_MANAGER, openFromMore, signIn } from '../support/session';
 
 async function openScreen(page, title, account = DEMO_MANAGER) {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await clickButton(page, new RegExp(title));
+  await openFromMore(page, title);
 }
 
 async function captureWithText(page, text, name) {
@@ -17,7 +16,7 @@ async function captureWithText(page, text, name) {
   await captureScreen(page, name);
 }
 
-async function sayUtterances(page, utterances) {
+async function sendUtterances(page, utterances) {
   for (const utterance of utterances) {
     await page.getByLabel('Your answer').fill(utterance);
     await clickButton(page, 'Send');
@@ -45,19 +44,22 @@ test('call agent setup without a line', async ({ page }) => {
   );
   await openScreen(page, 'Call agent', await createAccount());
   await captureWithText(page, 'Your team has no number yet.', 'call-agent-no-line');
+  await failRequests(page, '/call-agent');
+  await clickButton(page, 'Save');
+  await captureWithText(page, 'Something went wrong', 'call-agent-save-error');
 });
 
 test('simulation', async ({ page, context }) => {
   await openScreen(page, 'Call agent');
   await clickButton(page, 'Test your agent');
-  await sayUtterances(page, ['Yeah, we do', 'About two fifty', 'All day']);
+  await sendUtterances(page, ['Yeah, we do', 'About two fifty', 'All day']);
   await captureWithText(page, 'your name?', 'call-simulation');
   await context.setOffline(true);
-  await sayUtterances(page, ['It’s Ann Lee']);
+  await sendUtterances(page, ['It’s Ann Lee']);
   await captureWithText(page, 'Retry', 'call-simulation-offline');
   await context.setOffline(false);
   await clickButton(page, 'Retry');
-  await sayUtterances(page, ['12 Elm Street', 'The last one', 'Yes please']);
+  await sendUtterances(page, ['12 Elm Street', 'The last one', 'Yes please']);
   await captureWithText(page, 'A real call would', 'call-simulation-booked');
 });
 
@@ -73,6 +75,16 @@ test('call log and details', async ({ page }) => {
     await captureWithText(page, /^Transcript$/i, name);
     await clickButton(page, 'Back');
   }
+});
+
+test('call detail after an error and while loading', async ({ page }) => {
+  await failRequests(page, '/calls/');
+  await openScreen(page, 'Call log');
+  await clickButton(page, /Grace Lindqvist/);
+  await captureWithText(page, 'Try again', 'call-detail-error');
+  await stallRequests(page, '/calls/');
+  await clickButton(page, 'Try again');
+  await captureScreen(page, 'call-detail-loading');
 });
 
 test('call with custom questions and long text', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { createAccount, createLead } from '../support/api';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
@@ -32,6 +33,16 @@ test('a rep’s dashboard, online and offline', async ({ page, context }) => {
   await captureScreen(page, 'dashboard-today');
   await context.setOffline(true);
   await captureScreen(page, 'dashboard-offline');
+});
+
+test('dashboard after a restart without a connection', async ({ page }) => {
+  await openDashboard(page, DEMO_REP);
+  await expect(page.getByText('Per day')).toBeVisible();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/');
+  await openTab(page, 'Dashboard');
+  await expect(page.getByText('as of today')).toBeVisible();
+  await captureScreen(page, 'dashboard-offline-restart');
 });
 
 test('dashboard and statement of a new team', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { createAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/forms';
+import { logKnock } from '../support/knocks';
 import { captureScreen } from '../support/screenshots';
-import { DEMO_MANAGER, DEMO_REP, openTab, signIn } from '../support/session';
+import { DEMO_MANAGER, DEMO_REP, openFromMore, openTab, signIn } from '../support/session';
 
 test('More for a manager', async ({ context, page }) => {
   await signIn(page, DEMO_MANAGER);
@@ -21,8 +22,7 @@ test('More for a rep', async ({ page }) => {
 
 test('settings', async ({ page }) => {
   await signIn(page, DEMO_MANAGER);
-  await openTab(page, 'More');
-  await clickButton(page, /Settings/);
+  await openFromMore(page, 'Settings');
   await captureScreen(page, 'settings');
   await clickButton(page, /dana@example.com/);
   await captureScreen(page, 'settings-profile-sheet');
@@ -45,4 +45,17 @@ test('prompts of a new manager', async ({ page }) => {
   await clickButton(page, 'Verify');
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureScreen(page, 'verify-email-sheet');
+});
+
+test('sign-out with a queued write', async ({ context, page }) => {
+  await signIn(page, await createAccount());
+  await context.setOffline(true);
+  await logKnock(page, { address: '12 Oak St', result: 'Maybe' });
+  await openFromMore(page, 'Settings');
+  await captureScreen(page, 'settings-offline');
+  await clickButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out-dialog');
+  await clickButton(page, 'Sign out now');
+  await expect(page.getByText('Sign in to the same account')).toBeVisible();
+  await captureScreen(page, 'sign-in-unsent-changes');
 });

@@ -3,19 +3,22 @@ import { expect, test } from '../support/fixtures';
 import { clickButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
-import { DEMO_MANAGER, openTab, signIn } from '../support/session';
+import { DEMO_MANAGER, openFromMore, signIn } from '../support/session';
 import { inviteRep } from '../support/team';
 
 async function openTeam(page, account = DEMO_MANAGER) {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await clickButton(page, /^Team,/);
+  await openFromMore(page, 'Team');
 }
 
-test('team and its invites', async ({ page }) => {
+test('team and its invites', async ({ context, page }) => {
   await openTeam(page);
   await expect(page.getByText('sam@example.com')).toBeVisible();
   await captureScreen(page, 'team');
+  await clickButton(page, 'Back');
+  await context.setOffline(true);
+  await openFromMore(page, 'Team');
+  await captureScreen(page, 'team-offline');
   await clickButton(page, 'Invite a rep');
   await captureScreen(page, 'team-invite-sheet');
   await clickButton(page, 'Cancel');

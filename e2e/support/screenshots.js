@@ -13,8 +13,11 @@ const COLOR_SCHEMES = ['dark', 'light'];
 export async function captureScreen(page, name) {
   const devToolsSession = await page.context().newCDPSession(page);
   for (const { viewport, insets } of DEVICES) {
-    await page.setViewportSize(viewport);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // An open sheet ignores insets that change after the viewport.
+    if ((await page.getByRole('dialog').count()) > 0)
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);

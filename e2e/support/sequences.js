@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { clickButton } from './forms';
-import { openTab } from './session';
+import { openFromMore } from './session';
 
 /** An opt-out on the default line binds every team, so tests must not share a number. */
 export function createUniquePhone() {
@@ -30,9 +30,8 @@ export async function listEnrollments(account, lead) {
   return items;
 }
 
-export async function openSequences(page) {
-  await openTab(page, 'More');
-  await clickButton(page, /Sequences/);
+export function openSequences(page) {
+  return openFromMore(page, 'Sequences');
 }
 
 /** Opens a blank editor and writes a sequence of one text with no delay. */
