@@ -97,12 +97,8 @@ export function parseImportRow(cells, columnMapping) {
   if (!error) {
     return { lead: data };
   }
-  const [
-    {
-      path: [field],
-      message,
-    },
-  ] = error.issues;
+  const { path, message } = error.issues[0];
+  const [field] = path;
   const quotedValue = values[field].slice(0, MAX_QUOTED_VALUE_LENGTH);
   return { reason: `${IMPORT_FIELD_LABELS[field]} “${quotedValue}”: ${message}` };
 }

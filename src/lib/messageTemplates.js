@@ -35,10 +35,10 @@ export function insertPlaceholder(template, placeholder, selection) {
 }
 
 /** iOS types curly quotes, and a single one cuts a text's capacity from 160 characters to 70. */
-export function straightenQuotes(text) {
+export function normalizeQuotes(text) {
   return text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
 
 export function countSmsSegments(text) {
-  return new SegmentedMessage(straightenQuotes(text)).segmentsCount;
+  return new SegmentedMessage(normalizeQuotes(text)).segmentsCount;
 }

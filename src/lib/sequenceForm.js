@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_DELAY_HOURS, MAX_QUIET_DAYS } from '../constants/sequences';
-import { findUnknownPlaceholder, MAX_BODY_LENGTHS, straightenQuotes } from './messageTemplates';
+import { findUnknownPlaceholder, MAX_BODY_LENGTHS, normalizeQuotes } from './messageTemplates';
 import {
   createIntegerSchema,
   MAX_NAME_LENGTH,
@@ -29,9 +29,7 @@ const stepSchema = z
     z.object({
       ...stepFields,
       channel: z.literal('sms'),
-      body: buildTemplateSchema('Write the text.', MAX_BODY_LENGTHS.sms).transform(
-        straightenQuotes,
-      ),
+      body: buildTemplateSchema('Write the text.', MAX_BODY_LENGTHS.sms).transform(normalizeQuotes),
     }),
     z.object({
       ...stepFields,

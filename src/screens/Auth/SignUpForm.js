@@ -11,7 +11,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { AuthFormActions } from './AuthFormActions';
 import { useSignUpForm } from './useSignUpForm';
 
-/** An `invite` supplies the team and the email; `credentials` supply the email and its proof. */
+/** An `invite` supplies the team and email; `credentials`, the email and a password or code. */
 export function SignUpForm({ invite, credentials }) {
   const { form, submitForm, codeRequest } = useSignUpForm({ invite, credentials });
   const isEmailEditable = !invite && !credentials;

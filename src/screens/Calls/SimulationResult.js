@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { CALL_OUTCOMES } from '../../constants/callOutcomes';
 import { AnswerList } from './AnswerList';
 
-const CONSEQUENCES = {
+const OUTCOME_DESCRIPTIONS = {
   qualified_booked: 'A real call would add the lead, book the visit and alert the rep.',
   qualified_no_slot: 'A real call would add the lead and a task to call them back.',
   unqualified: 'A real call would add the lead, with no visit and no texts.',
@@ -19,7 +19,7 @@ export function SimulationResult({ simulation: { outcome, answers } }) {
         icon={icon}
         tone={tone}
         title={label}
-        subtitle={CONSEQUENCES[outcome]}
+        subtitle={OUTCOME_DESCRIPTIONS[outcome]}
         subtitleLineCount={0}
       />
       {answers.length > 0 && <AnswerList answers={answers} />}

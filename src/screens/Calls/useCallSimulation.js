@@ -6,14 +6,14 @@ export function useCallSimulation(script) {
   const [utterances, setUtterances] = useState([]);
   const query = useSimulateCallQuery({ ...script, utterances });
   const isAwaitingReply = query.currentData === undefined;
-  const unansweredTurns = isAwaitingReply
+  const pendingTurns = isAwaitingReply
     ? utterances.slice(-1).map((text) => ({ speaker: 'caller', text }))
     : [];
 
   return {
     query,
     isAwaitingReply,
-    turns: [...(query.data?.turns ?? []), ...unansweredTurns],
+    turns: [...(query.data?.turns ?? []), ...pendingTurns],
     sendUtterance: (text) => setUtterances([...utterances, text]),
     restartCall: () => setUtterances([]),
   };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSendTextMutation } from '../../api/messagesApi';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { straightenQuotes } from '../../lib/messageTemplates';
+import { normalizeQuotes } from '../../lib/messageTemplates';
 
 // An unchanged draft keeps its id, so sending it again after a lost response sends one text.
 function createDraft(text = '') {
@@ -14,7 +14,7 @@ export function useTextDraft(leadId) {
   const runAction = useAction();
   const [requestSend, { isLoading: isSending }] = useSendTextMutation();
   const [{ id, text }, setDraft] = useState(createDraft);
-  const body = straightenQuotes(text.trim());
+  const body = normalizeQuotes(text.trim());
   useDiscardGuard(body !== '');
 
   function changeText(newText) {

@@ -21,7 +21,7 @@ export function NotificationSection() {
   const runAction = useAction();
   const member = useSelector(selectMember);
   const [updateProfile, { isLoading: isSaving, originalArgs }] = useUpdateProfileMutation();
-  // The switch shows the requested value while it is saved, and returns if the request fails.
+  // The switch shows the requested value while it is saved, and reverts if the request fails.
   const mutedKinds = (isSaving ? originalArgs : member).mutedNotificationKinds;
 
   function setKindEnabled(kind, isEnabled) {
