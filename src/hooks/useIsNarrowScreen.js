@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 350;
 
-/** True on a small phone, and on a regular one whose text size leaves as little room. */
-export function useIsNarrowScreen() {
+/** True if the window, divided by the text size factor, is narrower than `minWidth`. */
+export function useIsNarrowScreen(minWidth = MIN_REGULAR_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -1,4 +1,6 @@
 import dayjs from 'dayjs';
+import { INTEREST, isAnswered } from '../constants/interests';
+import { isCancelled } from './appointments';
 
 const NEW_LEAD_NOTIFICATION_KINDS = ['new_lead', 'reassignment'];
 
@@ -18,10 +20,10 @@ export function summarizeDay({ knocks, appointments, now }) {
   const knocksToday = listKnocksOfDay(knocks, now);
   return {
     knockCount: knocksToday.length,
-    answeredCount: knocksToday.filter((knock) => knock.interest !== 'not_home').length,
-    interestedCount: knocksToday.filter((knock) => knock.interest === 'interested').length,
+    answeredCount: knocksToday.filter(isAnswered).length,
+    interestedCount: knocksToday.filter((knock) => knock.interest === INTEREST.INTERESTED).length,
     bookedCount: appointments.filter(
-      ({ createdAt, status }) => status !== 'cancelled' && Date.parse(createdAt) >= startOfDay,
+      (appointment) => !isCancelled(appointment) && Date.parse(appointment.createdAt) >= startOfDay,
     ).length,
   };
 }

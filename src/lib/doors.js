@@ -1,4 +1,4 @@
-import { splitAddress, splitStreetLine } from './address';
+import { getStreetLine, splitAddress, splitStreetLine } from './address';
 import { isDirectional, isStreetSuffix, listSpellings, normalizeText } from './addressWords';
 import { searchLeads } from './leadSearch';
 
@@ -89,4 +89,20 @@ export function findRecordsAtAddress(records, address) {
   // The search narrows thousands of records to the few that are worth parsing.
   const candidates = searchLeads(records, `${parseInt(door.houseNumber, 10)} ${door.streetKey}`);
   return candidates.filter((record) => isSameDoor(door, parseDoor(record.address)));
+}
+
+function normalizeStreetLine(address) {
+  return listStandardWords(getStreetLine(address)).join(' ');
+}
+
+/**
+ * Returns the only one of `leads` at `address` if its whole street line is also equal, in which
+ * case the server matches it too. Any less certain match is left to the server.
+ */
+export function findLeadAtExactAddress(leads, address) {
+  const matches = findRecordsAtAddress(leads, address);
+  const isExact =
+    matches.length === 1 &&
+    normalizeStreetLine(matches[0].address) === normalizeStreetLine(address);
+  return isExact ? matches[0] : undefined;
 }

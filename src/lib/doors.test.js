@@ -1,4 +1,4 @@
-import { findRecordsAtAddress } from './doors';
+import { findLeadAtExactAddress, findRecordsAtAddress } from './doors';
 
 describe('findRecordsAtAddress', () => {
   it.each([
@@ -28,5 +28,25 @@ describe('findRecordsAtAddress', () => {
     ['', ''],
   ])('distinguishes %j from %j', (firstAddress, secondAddress) => {
     expect(findRecordsAtAddress([{ address: secondAddress }], firstAddress)).toEqual([]);
+  });
+});
+
+describe('findLeadAtExactAddress', () => {
+  const lead = { address: '12 W Oak St, Mesa' };
+
+  it.each([
+    ['12 West Oak Street', lead],
+    ['12 W Oak St, Mesa, AZ 85201', lead],
+    ['12 W Oak', undefined],
+    ['12 W Oak St Rear', undefined],
+    ['12 W Oak St, Tempe', undefined],
+  ])('for %j returns %j', (address, expectedLead) => {
+    expect(findLeadAtExactAddress([lead], address)).toBe(expectedLead);
+  });
+
+  it('returns undefined when two leads match', () => {
+    const leads = [lead, { address: '12 W Oak St, Tempe' }];
+
+    expect(findLeadAtExactAddress(leads, '12 W Oak St')).toBeUndefined();
   });
 });

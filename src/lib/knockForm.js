@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { INTEREST } from '../constants/interests';
 import { joinAddress, splitAddress } from './address';
 import { joinDetails } from './formatText';
 import { formatPhone } from './phone';
@@ -35,14 +36,14 @@ export function buildKnockFormValues(address = '') {
 
 /** `smsConsent` is null until the rep sets the switch, and follows `interest` until then. */
 export function resolveSmsConsent({ smsConsent, interest }) {
-  return smsConsent ?? interest !== 'not_interested';
+  return smsConsent ?? interest !== INTEREST.NOT_INTERESTED;
 }
 
 /** Converts validated form values into the fields of `POST /knocks`. */
 export function buildKnockFields(values) {
   const { interest, name, phone, email, note } = values;
   const address = joinAddress(values);
-  if (interest === 'not_home') {
+  if (interest === INTEREST.NOT_HOME) {
     // No lead is created, so details from a neighbour or a mailbox are kept in the note.
     return {
       address,

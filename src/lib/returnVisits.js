@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
+import { INTEREST, isAnswered } from '../constants/interests';
 import { getStreetLine, splitStreetLine } from './address';
 import { isSameDoor, isSameStreet, parseDoor } from './doors';
 
@@ -44,7 +45,7 @@ export function suggestDayPart(attemptTimes) {
 }
 
 function buildReturnVisit(doorKnocks) {
-  const answeredIndex = doorKnocks.findIndex((knock) => knock.interest !== 'not_home');
+  const answeredIndex = doorKnocks.findIndex(isAnswered);
   const attempts = answeredIndex === -1 ? doorKnocks : doorKnocks.slice(0, answeredIndex);
   const [{ id, address, door }] = attempts;
   return { id, address, door, attemptTimes: attempts.map((knock) => knock.createdAt).reverse() };
@@ -79,7 +80,7 @@ export function listReturnStreets(knocks, doNotKnockAddresses) {
   // A do-not-knock record precedes the knocks at its door and has no interest, which excludes it.
   const records = [...doNotKnockAddresses, ...knocks].map(attachDoor);
   const visits = groupByDoor(records, 'key', isSameDoor)
-    .filter(([latestRecord]) => latestRecord.interest === 'not_home')
+    .filter(([latestRecord]) => latestRecord.interest === INTEREST.NOT_HOME)
     .map(buildReturnVisit);
   return groupByDoor(visits, 'streetKey', isSameStreet).map(buildStreet);
 }

@@ -12,7 +12,11 @@ const SOURCE_TITLES = {
   inbound_call: 'Added from a call',
   manual: 'Added by hand',
 };
-const MATCH_LABELS = { address: 'same address', phone: 'same phone' };
+const MERGE_TITLES = {
+  id: 'Details from a return visit',
+  address: 'Duplicate merged · same address',
+  phone: 'Duplicate merged · same phone',
+};
 const MESSAGE_STATUS_LABELS = {
   queued: 'sending',
   sent: 'sent',
@@ -94,7 +98,7 @@ const DESCRIBERS = {
   merge: ({ matchedOn, details }) => ({
     icon: 'git-merge',
     tone: 'purple',
-    title: joinDetails(['Duplicate merged', MATCH_LABELS[matchedOn]]),
+    title: MERGE_TITLES[matchedOn],
     body: formatLeadFields(details),
   }),
   consent: ({ smsConsent, phone }) => ({

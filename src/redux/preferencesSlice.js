@@ -6,7 +6,6 @@ const initialState = {
   // The fields below belong to this member, and reset when another one signs in.
   memberId: null,
   lastVisitAt: null,
-  lastKnockAddress: null,
   lastAnnouncedAt: null,
   dismissedPrompts: {},
 };
@@ -23,9 +22,6 @@ export const preferencesSlice = createSlice({
     },
     visitRecorded(state, { payload: visitedAt }) {
       state.lastVisitAt = visitedAt;
-    },
-    knockAddressRecorded(state, { payload: address }) {
-      state.lastKnockAddress = address;
     },
     notificationsAnnounced(state, { payload: newestCreatedAt }) {
       state.lastAnnouncedAt = newestCreatedAt;
@@ -47,7 +43,6 @@ export const {
   preferencesRestored,
   appearanceChanged,
   visitRecorded,
-  knockAddressRecorded,
   notificationsAnnounced,
   promptDismissed,
 } = preferencesSlice.actions;
@@ -55,7 +50,6 @@ export const {
 /** @returns {'system' | 'light' | 'dark'} */
 export const selectAppearance = (state) => state.preferences.appearance;
 export const selectLastVisitAt = (state) => state.preferences.lastVisitAt;
-export const selectLastKnockAddress = (state) => state.preferences.lastKnockAddress;
 export const selectLastAnnouncedAt = (state) => state.preferences.lastAnnouncedAt;
 export const selectIsPromptDismissed = (state, promptName) =>
   promptName in state.preferences.dismissedPrompts;

@@ -12,7 +12,12 @@ import {
   saveKnock,
   signInDevice,
 } from '../../test/syncHarness';
-import { appearanceChanged, selectAppearance, selectLastKnockAddress } from './preferencesSlice';
+import {
+  appearanceChanged,
+  selectAppearance,
+  selectLastVisitAt,
+  visitRecorded,
+} from './preferencesSlice';
 import { selectKnocks, selectLeads } from './selectors';
 import {
   selectIsSessionExpired,
@@ -141,10 +146,12 @@ it.each([
 });
 
 describe('preferences', () => {
+  const VISITED_AT = '2027-01-08T17:00:00.000Z';
+
   async function signInWithPreferences() {
     const { device } = await signInDevice();
     device.dispatch(appearanceChanged('dark'));
-    await saveKnock(device, { address: '7 Oak St' });
+    device.dispatch(visitRecorded(VISITED_AT));
     return device;
   }
 
@@ -154,7 +161,7 @@ describe('preferences', () => {
     await restartAndSettle(device);
 
     expect(device.select(selectAppearance)).toBe('dark');
-    expect(device.select(selectLastKnockAddress)).toBe('7 Oak St');
+    expect(device.select(selectLastVisitAt)).toBe(VISITED_AT);
   });
 
   it('keep only the appearance for another member', async () => {
@@ -163,6 +170,6 @@ describe('preferences', () => {
     await dispatchAndSettle(device, startOtherMemberSession());
 
     expect(device.select(selectAppearance)).toBe('dark');
-    expect(device.select(selectLastKnockAddress)).toBeNull();
+    expect(device.select(selectLastVisitAt)).toBeNull();
   });
 });

@@ -1,18 +1,20 @@
 import { randomUUID } from 'expo-crypto';
-import { buildCreateEffect, buildDeleteEffect } from '../effects';
+import { INTEREST, isAnswered } from '../../constants/interests';
+import { STAGE } from '../../constants/stages';
+import { resolveSmsConsent } from '../../lib/knockForm';
+import { buildCreateEffect, buildDeleteEffect, buildUpdateEffect } from '../effects';
 import { enqueueMutation } from '../outboxThunks';
-import { knockAddressRecorded } from '../preferencesSlice';
 import { selectKnockById, selectLeadById } from '../selectors';
 import { selectMember } from '../sessionSlice';
 import { buildNewLeadEffect, buildStageEffect } from './leadEffects';
 
-const REOPENING_INTERESTS = ['maybe', 'interested'];
+const REOPENING_INTERESTS = [INTEREST.MAYBE, INTEREST.INTERESTED];
+const CONTACT_FIELD_NAMES = ['name', 'phone', 'email'];
 
 /** @param {Partial<import('../../api/schema').components['schemas']['KnockCreate']>} fields */
 export function createKnock(fields) {
   return async (dispatch, getState) => {
-    const isAnswered = fields.interest !== 'not_home';
-    const leadId = fields.leadId ?? (isAnswered ? randomUUID() : null);
+    const leadId = fields.leadId ?? (isAnswered(fields) ? randomUUID() : null);
     const body = { ...fields, id: randomUUID(), leadId, createdAt: new Date().toISOString() };
 
     await dispatch(
@@ -22,11 +24,10 @@ export function createKnock(fields) {
         request: { method: 'POST', url: '/knocks', body, expectedField: 'knock' },
         effects: [
           buildKnockEffect(getState(), body),
-          ...(isAnswered ? buildLeadEffects(getState(), body) : []),
+          ...(isAnswered(body) ? buildLeadEffects(getState(), body) : []),
         ],
       }),
     );
-    dispatch(knockAddressRecorded(body.address));
     return { knockId: body.id, leadId };
   };
 }
@@ -51,14 +52,24 @@ function buildKnockEffect(state, knock) {
 }
 
 function buildLeadEffects(state, knock) {
-  const { leadId, interest, address, name, phone, email, createdAt } = knock;
+  const { leadId, address, name, phone, email, createdAt } = knock;
   const lead = selectLeadById(state, leadId);
-  if (lead) {
-    const isReopened = lead.stage === 'lost' && REOPENING_INTERESTS.includes(interest);
-    return isReopened ? [buildStageEffect(leadId, { stage: 'knocked' }, createdAt)] : [];
-  }
+  if (lead) return buildReturnVisitEffects(lead, knock);
 
-  const smsConsent = knock.smsConsent ?? interest !== 'not_interested';
+  const smsConsent = resolveSmsConsent(knock);
   const fields = { id: leadId, address, name, phone, email, smsConsent, createdAt };
   return [buildNewLeadEffect(state, { ...fields, source: 'knock' })];
+}
+
+/** As on the server, the knock fills only the empty fields of `lead`. */
+function buildReturnVisitEffects(lead, knock) {
+  const filledNames = CONTACT_FIELD_NAMES.filter((name) => knock[name] && !lead[name]);
+  const changes = Object.fromEntries(filledNames.map((name) => [name, knock[name]]));
+  if (changes.phone) changes.smsConsent = resolveSmsConsent(knock);
+
+  const effects = [buildUpdateEffect('leads', lead.id, changes)];
+  if (lead.stage === STAGE.LOST && REOPENING_INTERESTS.includes(knock.interest)) {
+    effects.push(buildStageEffect(lead.id, { stage: STAGE.KNOCKED }, knock.createdAt));
+  }
+  return effects;
 }

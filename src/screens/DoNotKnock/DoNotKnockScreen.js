@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { DoNotKnockSheet } from '../../components/DoNotKnockSheet';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
@@ -65,7 +65,7 @@ export function DoNotKnockScreen() {
         renderItem={({ item }) => <DoNotKnockRow record={item} />}
         header={
           <>
-            <OfflineBanner />
+            <SyncStatusBanner />
             {hasRecords && (
               <SearchField label="Search addresses" value={query} onChangeText={setQuery} />
             )}

@@ -12,7 +12,7 @@ function renderList(member = buildMember()) {
   return renderScreen(DoNotKnockScreen, { state: { member, doNotKnockAddresses: [record] } });
 }
 
-it('explains an empty list', async () => {
+it('shows the empty state', async () => {
   await renderScreen(DoNotKnockScreen);
 
   expect(screen.getByText('No doors on the list')).toBeOnTheScreen();
@@ -67,12 +67,17 @@ describe('pasting a list', () => {
     return api.getRequests(BULK_ROUTE)[0].body;
   }
 
-  it('sends one address per line and reports the counts', async () => {
-    const response = { addedCount: 1, duplicateCount: 1, rejectedAddresses: [] };
+  const successResponse = { addedCount: 1, duplicateCount: 1, rejectedAddresses: [] };
 
-    const body = await pasteList('12 Oak St\r\n\r\n7\tElm St\tMesa\n', response);
+  it('sends one address per line', async () => {
+    const body = await pasteList('12 Oak St\r\n\r\n7\tElm St\tMesa\n', successResponse);
 
     expect(body.addresses).toEqual(['12 Oak St', '7 Elm St, Mesa']);
+  });
+
+  it('reports the added and duplicate counts', async () => {
+    await pasteList('12 Oak St\n7 Elm St', successResponse);
+
     expect(await screen.findByText('Added 1 address. 1 already listed.')).toBeOnTheScreen();
   });
 

@@ -12,7 +12,7 @@ import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { LocationButton } from './LocationButton';
 
-// A longer street line is set in smaller type, so that its unit stays visible.
+// A longer street line is set in smaller type, so that it wraps onto fewer lines.
 const MAX_LARGE_TEXT_LENGTH = 22;
 
 export function AddressCard({ control, doorLocation, suggestions, onSelectAddress }) {
@@ -31,6 +31,7 @@ export function AddressCard({ control, doorLocation, suggestions, onSelectAddres
       </View>
       <AddressInput
         {...inputProps}
+        multiline
         name="streetLine"
         accessibilityLabel="Address"
         placeholder="Number and street"
@@ -70,6 +71,7 @@ function AddressInput({ control, name, onEdit, ...textInputProps }) {
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
+      submitBehavior="blurAndSubmit"
       cursorColor={colors.primary}
       placeholderTextColor={colors.textSecondary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -108,12 +110,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // Above the locality input, whose touch target overlaps this one.
     zIndex: 1,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
     color: colors.text,
     fontSize: TYPOGRAPHY.metric.fontSize,
     fontWeight: TYPOGRAPHY.metric.fontWeight,
   },
-  longStreetLine: { fontSize: TYPOGRAPHY.body.fontSize },
+  longStreetLine: { fontSize: TYPOGRAPHY.heading.fontSize },
   locality: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.lg,

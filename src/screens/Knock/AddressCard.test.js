@@ -53,7 +53,7 @@ it('saves without waiting for a position', async () => {
   expect(body).not.toHaveProperty('lat');
 });
 
-it('abandons the lookup after 3 seconds', async () => {
+it('times out the lookup after 3 seconds', async () => {
   await renderWithLocation({ getPosition: createPendingPromise });
 
   expect(await screen.findByText('No address found', {}, { timeout: 4000 })).toBeOnTheScreen();
@@ -76,4 +76,13 @@ it('opens the system settings when permission is denied', async () => {
   await user.press(screen.getByRole('button', { name: 'Turn on location' }));
 
   expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
+});
+
+it('does not request a denied permission again when a result is selected', async () => {
+  const requestPermission = jest.fn(async () => false);
+  const view = await renderWithLocation({ requestPermission });
+
+  await view.user.press(screen.getByRole('radio', { name: 'Not home' }));
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Switch } from '../../components/ui/Switch';
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../constants/inputProps';
-import { CONTROL_HEIGHT } from '../../constants/theme';
+import {
+  EMAIL_INPUT_PROPS,
+  NAME_INPUT_PROPS,
+  PHONE_INPUT_PROPS,
+  WRAPPING_INPUT_PROPS,
+} from '../../constants/inputProps';
 import { resolveSmsConsent } from '../../lib/knockForm';
 
 export const HomeownerFields = memo(function HomeownerFields({ form: { control, setFocus } }) {
@@ -35,11 +38,10 @@ export const HomeownerFields = memo(function HomeownerFields({ form: { control, 
       />
       <FormTextField
         {...fieldProps}
-        multiline
+        {...WRAPPING_INPUT_PROPS}
         name="note"
         label="Note"
         icon="create-outline"
-        inputStyle={styles.note}
       />
     </>
   );
@@ -57,7 +59,3 @@ function SmsConsentSwitch({ control }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  note: { minHeight: CONTROL_HEIGHT },
-});

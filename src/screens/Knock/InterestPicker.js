@@ -8,8 +8,12 @@ import { IconCircle } from '../../components/ui/IconCircle';
 import { INTERESTS } from '../../constants/interests';
 import { SPACING } from '../../constants/theme';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { commonStyles } from '../../styles/common';
+
+// Below this width, in points at the default text size, "Interested" does not fit beside its icon.
+const MIN_WIDTH_FOR_ICON = 280;
 
 export const InterestPicker = memo(function InterestPicker({ control, onSelect }) {
   const { playSelection } = useHaptics();
@@ -41,6 +45,7 @@ export const InterestPicker = memo(function InterestPicker({ control, onSelect }
 
 function InterestOption({ interest, isSelected, onPress }) {
   const { color, fill } = useTheme().tones[interest.tone];
+  const isIconShown = !useIsNarrowScreen(MIN_WIDTH_FOR_ICON);
   const selectedStyle = {
     borderColor: color,
     backgroundColor: fill,
@@ -56,7 +61,7 @@ function InterestOption({ interest, isSelected, onPress }) {
       onPress={onPress}
       style={[commonStyles.row, styles.option, isSelected && selectedStyle]}
     >
-      <IconCircle icon={interest.icon} tone={interest.tone} size={36} />
+      {isIconShown && <IconCircle icon={interest.icon} tone={interest.tone} size={36} />}
       <AppText variant="bodyStrong" style={commonStyles.shrink}>
         {interest.label}
       </AppText>

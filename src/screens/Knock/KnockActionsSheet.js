@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ui/ActionSheet';
-import { getInterest } from '../../constants/interests';
+import { getInterest, isAnswered } from '../../constants/interests';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { getStreetLine } from '../../lib/address';
@@ -43,7 +43,7 @@ export function KnockActionsSheet({ knock, onClose }) {
       icon: 'home',
       onPress: () => navigation.navigate('KnockCapture', { address: knock.address }),
     },
-    knock.interest === 'not_home' && {
+    !isAnswered(knock) && {
       label: 'Remove knock',
       icon: 'trash',
       isDestructive: true,

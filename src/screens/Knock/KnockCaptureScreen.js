@@ -6,6 +6,7 @@ import { FormScreen } from '../../components/ui/FormScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { TextButton } from '../../components/ui/TextButton';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { getDoorLabel } from '../../lib/nextDoor';
 import { AddressCard } from './AddressCard';
 import { DoorHistory } from './DoorHistory';
 import { HomeownerFields } from './HomeownerFields';
@@ -31,12 +32,7 @@ export function KnockCaptureScreen({ route }) {
   return (
     <FormScreen
       scrollRef={scrollRef}
-      header={
-        <StackHeader isModal title="Log knock" subtitle={sequence.routePosition}>
-          {actions.canUndo && <TextButton label="Undo" onPress={actions.undoPreviousKnock} />}
-          <Badge tone="primary" label={`#${sequence.knockNumber}`} />
-        </StackHeader>
-      }
+      header={<CaptureHeader sequence={sequence} actions={actions} />}
       footer={
         <SaveButtons
           control={form.control}
@@ -66,5 +62,16 @@ export function KnockCaptureScreen({ route }) {
         <DoNotKnockSheet address={address} onClose={doNotKnockSheet.close} />
       )}
     </FormScreen>
+  );
+}
+
+function CaptureHeader({ sequence, actions: { previousKnock, undoPreviousKnock } }) {
+  const savedLabel = previousKnock && `Saved ${getDoorLabel(previousKnock.address)}`;
+
+  return (
+    <StackHeader isModal title="Log knock" subtitle={sequence.routePosition ?? savedLabel}>
+      {previousKnock?.isUndoable && <TextButton label="Undo" onPress={undoPreviousKnock} />}
+      <Badge tone="primary" label={`#${sequence.knockNumber}`} />
+    </StackHeader>
   );
 }

@@ -1,21 +1,22 @@
 import { screen } from '@testing-library/react-native';
+import { buildLead } from '../../../test/factories';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
-import { selectKnocks } from '../../redux/selectors';
+import { selectKnocks, selectLeads } from '../../redux/selectors';
 import { KnockCaptureScreen } from './KnockCaptureScreen';
 
 const ADDRESS = '1426 Larkspur Dr, Gilbert, AZ 85234';
 
-async function renderCapture(params = { address: ADDRESS }) {
-  const view = await renderScreen(KnockCaptureScreen, { params });
-  const pressButton = (name) => view.user.press(screen.getByRole('button', { name }));
+async function renderCapture(params = { address: ADDRESS }, state) {
+  const view = await renderScreen(KnockCaptureScreen, { params, state });
   const selectInterest = (name) => view.user.press(screen.getByRole('radio', { name }));
   async function saveKnock(interestLabel, buttonLabel = 'Save') {
     await selectInterest(interestLabel);
-    await pressButton(buttonLabel);
+    await pressButtons(view.user, buttonLabel);
   }
   const getQueuedBodies = () => getQueuedRequests(view.store).map((request) => request.body);
-  return { ...view, pressButton, selectInterest, saveKnock, getQueuedBodies };
+  return { ...view, selectInterest, saveKnock, getQueuedBodies };
 }
 
 describe('saving', () => {
@@ -43,9 +44,9 @@ describe('saving', () => {
   });
 
   it('requires an address and a result', async () => {
-    const { pressButton, getQueuedBodies } = await renderCapture({});
+    const { user, getQueuedBodies } = await renderCapture({});
 
-    await pressButton('Save');
+    await pressButtons(user, 'Save');
 
     expect(screen.getByText('Enter the address.')).toBeOnTheScreen();
     expect(screen.getByText('Choose what happened at the door.')).toBeOnTheScreen();
@@ -65,7 +66,7 @@ describe('saving', () => {
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
   });
 
-  it('reports a storage failure and stays at the door', async () => {
+  it('keeps the address and shows the error after a storage failure', async () => {
     const { services, saveKnock } = await renderCapture();
     services.keyValueStorage.failWrites();
 
@@ -82,6 +83,19 @@ describe('saving', () => {
 
     const [{ leadId }] = getQueuedBodies();
     expect(getCurrentRoute()).toMatchObject({ name: 'AppointmentForm', params: { leadId } });
+  });
+
+  it('fills the empty fields of the lead at the address instead of adding a lead', async () => {
+    const lead = buildLead({ address: '1426 Larkspur Drive', phone: null });
+    const { user, store, saveKnock } = await renderCapture({ address: ADDRESS }, { leads: [lead] });
+    await user.paste(screen.getByLabelText('Homeowner’s name'), 'Elena Brooks');
+    await user.paste(screen.getByLabelText('Phone'), '480 555 0117');
+
+    await saveKnock('Maybe');
+
+    expect(selectLeads(store.getState())).toMatchObject([
+      { id: lead.id, name: lead.name, phone: '+14805550117' },
+    ]);
   });
 
   it('turns "OK to text" off for Not interested', async () => {
@@ -104,7 +118,14 @@ describe('moving along a street', () => {
       { address: ADDRESS },
       { address: '1428 Larkspur Dr, Gilbert, AZ 85234' },
     ]);
-    expect(screen.getByText('#3')).toBeOnTheScreen();
+  });
+
+  it.each(['Saved 1426', '#2'])('shows "%s" in the header after a save', async (expectedText) => {
+    const { saveKnock } = await renderCapture();
+
+    await saveKnock('Not home', 'Save & next door');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('clears the details of the previous door', async () => {
@@ -117,30 +138,40 @@ describe('moving along a street', () => {
     expect(screen.getByRole('radio', { name: 'Maybe' })).not.toBeChecked();
   });
 
-  it('switches to a neighbouring door', async () => {
-    const { saveKnock, pressButton } = await renderCapture();
+  it('keeps the next door open under the appointment form', async () => {
+    const { saveKnock, getCurrentRoute } = await renderCapture();
     await saveKnock('Not home', 'Save & next door');
 
-    await pressButton('Use 1430 Larkspur Dr');
+    await saveKnock('Interested', 'Book appointment');
+
+    expect(getCurrentRoute().name).toBe('AppointmentForm');
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('1430 Larkspur Dr');
+  });
+
+  it('switches to a neighbouring door', async () => {
+    const { saveKnock, user } = await renderCapture();
+    await saveKnock('Not home', 'Save & next door');
+
+    await pressButtons(user, 'Use 1430 Larkspur Dr');
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('1430 Larkspur Dr');
   });
 
   it('undoes a Not home knock and returns to its door', async () => {
-    const { store, saveKnock, pressButton } = await renderCapture();
+    const { store, saveKnock, user } = await renderCapture();
     await saveKnock('Not home', 'Save & next door');
 
-    await pressButton('Undo');
+    await pressButtons(user, 'Undo');
 
     expect(selectKnocks(store.getState())).toEqual([]);
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('1426 Larkspur Dr');
   });
 
   it('undoes a Not home knock after the screen closed', async () => {
-    const { store, saveKnock, pressButton } = await renderCapture();
+    const { store, saveKnock, user } = await renderCapture();
     await saveKnock('Not home');
 
-    await pressButton('Undo');
+    await pressButtons(user, 'Undo');
 
     expect(selectKnocks(store.getState())).toEqual([]);
   });
@@ -165,20 +196,20 @@ describe('moving along a street', () => {
 });
 
 describe('closing', () => {
-  it('asks before discarding typed text', async () => {
-    const { user, pressButton } = await renderCapture();
+  it('requests confirmation before discarding typed text', async () => {
+    const { user } = await renderCapture();
     await user.paste(screen.getByLabelText('Note'), 'South roof');
 
-    await pressButton('Close');
+    await pressButtons(user, 'Close');
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
-  it('does not ask when only a suggested address is shown', async () => {
-    const { saveKnock, pressButton, getCurrentRoute } = await renderCapture();
+  it('closes without confirmation when only a suggested address is shown', async () => {
+    const { saveKnock, user, getCurrentRoute } = await renderCapture();
     await saveKnock('Not home', 'Save & next door');
 
-    await pressButton('Close');
+    await pressButtons(user, 'Close');
 
     expect(getCurrentRoute().name).toBe('Previous');
   });

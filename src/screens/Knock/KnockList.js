@@ -4,6 +4,7 @@ import { QueuedBadge } from '../../components/QueuedBadge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { getInterest } from '../../constants/interests';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { getStreetLine } from '../../lib/address';
 import { groupKnocksByDay } from '../../lib/dailyActivity';
@@ -13,9 +14,9 @@ import { joinDetails } from '../../lib/formatText';
 import { GroupedList } from './GroupedList';
 import { KnockActionsSheet } from './KnockActionsSheet';
 
-function buildDayGroup(knocks) {
+function buildDayGroup(knocks, now) {
   return {
-    title: formatDay(knocks[0].createdAt),
+    title: formatDay(knocks[0].createdAt, now),
     summary: formatCount(knocks.length, 'knock'),
     rows: knocks,
   };
@@ -24,13 +25,14 @@ function buildDayGroup(knocks) {
 export function KnockList({ knocks, ...listProps }) {
   const navigation = useNavigation();
   const sheet = useDisclosure();
-  const groups = useMemo(() => groupKnocksByDay(knocks).map(buildDayGroup), [knocks]);
+  const now = useCurrentTime();
+  const days = useMemo(() => groupKnocksByDay(knocks), [knocks]);
 
   return (
     <>
       <GroupedList
         {...listProps}
-        groups={groups}
+        groups={days.map((dayKnocks) => buildDayGroup(dayKnocks, now))}
         renderRow={(knock) => <KnockRow knock={knock} onPress={() => sheet.open(knock)} />}
         emptyState={
           <EmptyState

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StackHeader } from '../../components/ui/StackHeader';
@@ -31,8 +31,8 @@ export function KnockLogScreen() {
   ];
   const header = (
     <>
+      <SyncStatusBanner />
       <SegmentedControl options={tabs} value={tab} onChange={setTab} />
-      <OfflineBanner />
     </>
   );
 

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { freezeDate } from '../../../test/clock';
 import { buildKnock, buildLead } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
@@ -55,6 +57,21 @@ it('expands an earlier day on request', async () => {
   await user.press(screen.getByRole('button', { name: 'Jan 5, 2020, 1 knock', expanded: false }));
 
   expect(screen.getByText(ADDRESS)).toBeOnTheScreen();
+});
+
+describe('after midnight', () => {
+  freezeDate('2027-01-08T20:00');
+
+  it('renames the day on return to the foreground', async () => {
+    await renderLog({ knocks: [buildKnock()] });
+    jest.setSystemTime(new Date('2027-01-09T08:00'));
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+    );
+
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
 });
 
 describe('Go back', () => {

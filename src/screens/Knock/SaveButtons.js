@@ -1,9 +1,10 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../components/ui/Button';
+import { INTEREST } from '../../constants/interests';
 import { commonStyles } from '../../styles/common';
 
 export function SaveButtons({ control, actions, hasNextDoor }) {
-  const isInterested = useWatch({ control, name: 'interest' }) === 'interested';
+  const isInterested = useWatch({ control, name: 'interest' }) === INTEREST.INTERESTED;
   const { isSubmitting } = useFormState({ control });
   const primaryProps = { variant: 'accent', disabled: isSubmitting, style: commonStyles.fill };
 

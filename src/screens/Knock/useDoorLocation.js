@@ -5,7 +5,7 @@ const LOOKUP_TIMEOUT_MS = 3000;
 // An older position may be from another street.
 const MAX_POSITION_AGE_MS = 10 * 60 * 1000;
 
-/** Resolves to null if `promise` rejects or is late: a knock never depends on location. */
+/** Resolves to null if `promise` rejects or times out: a knock never depends on location. */
 function resolveBeforeTimeout(promise) {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), LOOKUP_TIMEOUT_MS);
@@ -20,11 +20,11 @@ function resolveBeforeTimeout(promise) {
 export function useDoorLocation({ isAddressNeeded, onAddressFound }) {
   const { location } = useServices();
   const [status, setStatus] = useState(isAddressNeeded ? 'locating' : 'idle');
-  const lastFix = useRef(null);
+  const lastReadingRef = useRef(null);
 
   const updatePosition = useCallback(async () => {
     const position = await location.getPosition();
-    lastFix.current = { position, time: Date.now() };
+    lastReadingRef.current = { position, time: Date.now() };
     return position;
   }, [location]);
 
@@ -52,15 +52,17 @@ export function useDoorLocation({ isAddressNeeded, onAddressFound }) {
     };
   }, [status, location, updatePosition, onAddressFound]);
 
+  const isDenied = status === 'denied';
   const refreshPosition = useCallback(async () => {
-    if (await location.requestPermission()) {
+    // Android would show its permission dialog again after one refusal.
+    if (!isDenied && (await location.requestPermission())) {
       await resolveBeforeTimeout(updatePosition());
     }
-  }, [location, updatePosition]);
+  }, [isDenied, location, updatePosition]);
 
   function getRecentPosition() {
-    const fix = lastFix.current;
-    return fix && Date.now() - fix.time < MAX_POSITION_AGE_MS ? fix.position : null;
+    const reading = lastReadingRef.current;
+    return reading && Date.now() - reading.time < MAX_POSITION_AGE_MS ? reading.position : null;
   }
 
   return {

@@ -33,7 +33,7 @@ export function useDoorSequence(address, returnRoute) {
     const upcoming = returnRoute.slice(currentStop.index + 1).slice(0, MAX_SUGGESTION_COUNT);
     return {
       knockNumber,
-      routePosition: `Going back · ${currentStop.index + 1} of ${returnRoute.length}`,
+      routePosition: `Door ${currentStop.index + 1} of ${returnRoute.length}`,
       nextAddress: upcoming[0] ?? null,
       suggestions: buildSuggestions('Skip to', upcoming, getDoorLabel),
     };

@@ -1,17 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { AccessibilityInfo } from 'react-native';
+import { useDispatch, useStore } from 'react-redux';
+import { isAnswered } from '../../constants/interests';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import { getStreetLine } from '../../lib/address';
+import { findLeadAtExactAddress } from '../../lib/doors';
 import { buildKnockFields } from '../../lib/knockForm';
+import { selectLeads } from '../../redux/selectors';
 import { createKnock, deleteKnock } from '../../redux/writes';
 
 /** The three ways to save the form of `useKnockCapture`, and undoing a Not home knock. */
 export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const showToast = useToast();
   const runAction = useAction();
@@ -21,11 +26,14 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
 
   async function saveKnock(values) {
     const fields = buildKnockFields(values);
-    const ids = await dispatch(createKnock({ ...fields, ...doorLocation.getRecentPosition() }));
+    const leadId = findLeadAtExactAddress(selectLeads(store.getState()), fields.address)?.id;
+    const ids = await dispatch(
+      createKnock({ ...fields, leadId, ...doorLocation.getRecentPosition() }),
+    );
     return {
       ...ids,
       address: fields.address,
-      isUndoable: fields.interest === 'not_home',
+      isUndoable: !isAnswered(fields),
       message: `Saved ${getStreetLine(fields.address)}`,
     };
   }
@@ -42,19 +50,27 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
     navigation.goBack();
   });
 
-  // Undo moves to the header here: on a small phone the toast covers the next door's buttons.
-  const saveAndContinue = useFormSubmit(form, async (values) => {
-    const knock = await saveKnock(values);
-    showToast({ message: knock.message });
-    setPreviousKnock(knock);
+  // The header confirms this save: on a small phone, a toast would cover the next door's buttons.
+  function startNextDoor(savedKnock) {
+    AccessibilityInfo.announceForAccessibility(savedKnock.message);
+    setPreviousKnock(savedKnock);
     startDoor(sequence.nextAddress);
-  });
+  }
+
+  const saveAndContinue = useFormSubmit(form, (values) => saveKnock(values).then(startNextDoor));
 
   const saveAndBook = useFormSubmit(form, async (values) => {
-    const { message, leadId } = await saveKnock(values);
-    showToast({ message });
-    allowLeaving();
-    navigation.replace('AppointmentForm', { leadId });
+    const knock = await saveKnock(values);
+    const params = { leadId: knock.leadId };
+    showToast({ message: knock.message });
+    // During a sequence of doors the screen stays mounted, so that booking returns to the next one.
+    if (sequence.nextAddress && (previousKnock || sequence.routePosition)) {
+      navigation.navigate('AppointmentForm', params);
+      startNextDoor(knock);
+    } else {
+      allowLeaving();
+      navigation.replace('AppointmentForm', params);
+    }
   });
 
   async function undoPreviousKnock() {
@@ -69,6 +85,6 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
     saveAndContinue,
     saveAndBook,
     undoPreviousKnock,
-    canUndo: Boolean(previousKnock?.isUndoable),
+    previousKnock,
   };
 }
