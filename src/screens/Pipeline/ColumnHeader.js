@@ -7,6 +7,7 @@ import { STAGE_LABELS, STAGE_TONES } from '../../constants/stages';
 import { SPACING } from '../../constants/theme';
 import { formatCompactCurrency, formatNumber } from '../../lib/formatNumber';
 import { commonStyles } from '../../styles/common';
+import { COLUMN_PADDING } from './boardGeometry';
 
 export function ColumnHeader({ column: { stage, leadCount, totalDealValue }, onCollapse }) {
   return (
@@ -33,7 +34,7 @@ export function ColumnHeader({ column: { stage, leadCount, totalDealValue }, onC
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6, minHeight: 48, paddingHorizontal: 14 },
+  header: { gap: 6, minHeight: 48, paddingHorizontal: COLUMN_PADDING },
   total: { marginLeft: 'auto' },
   collapseButton: { marginRight: -SPACING.md },
 });

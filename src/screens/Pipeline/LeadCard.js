@@ -7,12 +7,13 @@ import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
-import { STAGE_LABELS, STAGE_TONES } from '../../constants/stages';
+import { STAGE, STAGE_LABELS, STAGE_TONES } from '../../constants/stages';
 import { SPACING } from '../../constants/theme';
 import { splitAddress } from '../../lib/address';
 import { formatCount, formatKilowatts } from '../../lib/formatNumber';
 import { getFirstName } from '../../lib/formatText';
 import { getDaysInStage, getLeadTitle, isLeadStale } from '../../lib/lead';
+import { selectLeadInterest } from '../../redux/interestSelectors';
 import { selectMemberById } from '../../redux/selectors';
 import { commonStyles } from '../../styles/common';
 
@@ -23,6 +24,10 @@ export const LeadCard = memo(function LeadCard({ lead, isStageShown = false, ...
   const navigation = useNavigation();
   const { startOfToday, isOwnerShown, openStagePicker } = useContext(LeadCardContext);
   const owner = useSelector((state) => isOwnerShown && selectMemberById(state, lead.ownerId));
+  // Knocked holds every answered door, whatever its result.
+  const interest = useSelector(
+    (state) => lead.stage === STAGE.KNOCKED && selectLeadInterest(state, lead.id),
+  );
   const title = getLeadTitle(lead);
   const { streetLine, locality } = splitAddress(lead.address);
   const subtitle =
@@ -47,6 +52,8 @@ export const LeadCard = memo(function LeadCard({ lead, isStageShown = false, ...
           {isStageShown && (
             <Badge tone={STAGE_TONES[lead.stage]} label={STAGE_LABELS[lead.stage]} />
           )}
+          {interest && <Badge tone={interest.tone} label={interest.label} />}
+          {Boolean(lead.lostReason) && <Badge tone="danger" label={lead.lostReason} />}
           {lead.systemKw > 0 && (
             <Badge tone="primary" icon="flash" label={formatKilowatts(lead.systemKw)} />
           )}

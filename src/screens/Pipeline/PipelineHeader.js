@@ -4,6 +4,7 @@ import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatNumber } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
 import { countOpenDeals } from '../../lib/pipeline';
@@ -13,9 +14,12 @@ import { selectIsOnline } from '../../redux/connectionSlice';
 export function PipelineHeader({ filter, columns = [], isSearching, onToggleSearch }) {
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
+  const isNarrowScreen = useIsNarrowScreen();
   const filterSheet = useDisclosure();
   const openDealCount = countOpenDeals(columns);
-  const countLabel = openDealCount > 0 && `${formatNumber(openDealCount)} open`;
+  // On a small phone, a teammate's name or "Whole team" leaves no room for the count.
+  const isCountShown = openDealCount > 0 && !(isNarrowScreen && filter.teamFilter);
+  const countLabel = isCountShown && `${formatNumber(openDealCount)} open`;
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { buildLead } from '../../../test/factories';
+import { buildKnock, buildLead } from '../../../test/factories';
+import { pressButtons } from '../../../test/interactions';
 import { getColumnQueries, moveCard } from '../../../test/pipeline';
 import { renderScreen } from '../../../test/renderScreen';
 import { ColumnHeader } from './ColumnHeader';
@@ -38,6 +39,21 @@ it('shows the name, street, system size and days in stage on a card', async () =
   );
 });
 
+it('shows the result of the latest answered knock on a card in Knocked', async () => {
+  const lead = buildLead();
+  const knocks = ['not_home', 'maybe', 'not_interested'].map((interest, hourCount) =>
+    buildKnock({
+      leadId: lead.id,
+      interest,
+      createdAt: dayjs().subtract(hourCount, 'hour').toISOString(),
+    }),
+  );
+
+  await renderScreen(PipelineScreen, { state: { leads: [lead], knocks } });
+
+  expect(screen.getByText(/^(Not |Maybe)/)).toHaveTextContent('Maybe');
+});
+
 it('shows the count and total value of a column', async () => {
   await renderBoard([buildLead({ dealValue: 30000 }), buildLead({ dealValue: 1400 }), buildLead()]);
 
@@ -61,14 +77,24 @@ it('opens at the stage in the route params', async () => {
   expect(getColumnQueries('Installed').getByText('Priya Nair')).toBeOnTheScreen();
 });
 
-it('expands and collapses the Lost column', async () => {
-  const { user } = await renderBoard([buildLead({ stage: 'lost', lostReason: 'Renting' })]);
+describe('the Lost column', () => {
+  const lostLead = buildLead({ stage: 'lost', lostReason: 'Renting' });
 
-  await user.press(screen.getByRole('button', { name: 'Show 1 lost deal' }));
-  expect(getColumnQueries('Lost').getByText('Priya Nair')).toBeOnTheScreen();
+  it('shows its cards when expanded', async () => {
+    const { user } = await renderBoard([lostLead]);
 
-  await user.press(screen.getByRole('button', { name: 'Hide lost deals' }));
-  expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
+    await pressButtons(user, 'Show 1 lost deal');
+
+    expect(getColumnQueries('Lost').getByText(lostLead.name)).toBeOnTheScreen();
+  });
+
+  it('hides its cards when collapsed', async () => {
+    const { user } = await renderBoard([lostLead], { stage: 'lost' });
+
+    await pressButtons(user, 'Hide lost deals');
+
+    expect(screen.queryByText(lostLead.name)).not.toBeOnTheScreen();
+  });
 });
 
 it.each([
@@ -107,7 +133,7 @@ it('re-renders only the two columns that a move changes', async () => {
   expect(renderedStages).toEqual(['knocked', 'proposal_sent']);
 });
 
-it('shows the cached board and says so while offline', async () => {
+it('labels the cached board while offline', async () => {
   await renderScreen(PipelineScreen, { state: { leads: [buildLead()], isOnline: false } });
 
   expect(screen.getByText('My deals · offline')).toBeOnTheScreen();

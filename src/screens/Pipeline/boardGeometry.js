@@ -19,13 +19,13 @@ import { clampNumber } from '../../lib/clampNumber';
 
 export const COLUMN_GAP = SPACING.lg;
 export const COLUMN_PADDING = 10;
-export const COLLAPSED_COLUMN_WIDTH = 50;
+export const COLLAPSED_COLUMN_WIDTH = MIN_TOUCH_SIZE;
 /** How far beyond the viewport a list mounts cards: about one card. */
 export const CARD_DRAW_DISTANCE = 100;
 export const TARGET_PANEL_HEADER_HEIGHT = 38;
 export const TARGET_PANEL_BOTTOM_PADDING = SPACING.sm;
 
-const MIN_COLUMN_WIDTH = 256;
+const MIN_COLUMN_WIDTH = 244;
 const MAX_COLUMN_WIDTH = 340;
 const EDGE_WIDTH = 32;
 const TARGET_ROW_COUNT = STAGES.length / STAGE_GRID_COLUMN_COUNT;

@@ -106,7 +106,7 @@ it('searches the team on the server', async () => {
   expect(await screen.findByText('June Castellano')).toBeOnTheScreen();
 });
 
-it('says that the team board needs a connection', async () => {
+it('shows the offline error for the team board', async () => {
   await renderTeamBoard({ routes: { 'GET /pipeline': NETWORK_FAILURE } });
 
   expect(await screen.findByRole('heading', { name: 'No connection' })).toBeOnTheScreen();

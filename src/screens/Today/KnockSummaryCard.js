@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -8,6 +8,7 @@ import { SummaryCard } from '../../components/ui/SummaryCard';
 import { SummaryFigure } from '../../components/ui/SummaryFigure';
 import { Touchable } from '../../components/ui/Touchable';
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { summarizeDay } from '../../lib/dailyActivity';
 import { formatCount, formatNumber, formatPercent } from '../../lib/formatNumber';
 import { selectAppointments, selectKnocks } from '../../redux/selectors';
@@ -19,14 +20,13 @@ const MIN_WIDE_LAYOUT_WIDTH = 370;
 
 export function KnockSummaryCard({ now }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isWide = !useIsNarrowScreen(MIN_WIDE_LAYOUT_WIDTH);
   const goal = useSelector((state) => selectTeam(state).dailyKnockGoal);
   const knocks = useSelector(selectKnocks);
   const appointments = useSelector(selectAppointments);
 
   const summary = summarizeDay({ knocks, appointments, now });
   const progress = Math.floor((100 * summary.knockCount) / goal) / 100;
-  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
 
   return (
     <Touchable

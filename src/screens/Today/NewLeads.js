@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { Avatar } from '../../components/ui/Avatar';
+import { LeadRow } from '../../components/LeadRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -10,7 +10,7 @@ import { listNewLeads } from '../../lib/dailyActivity';
 import { formatInlineDayAndTime } from '../../lib/formatDate';
 import { formatNumber } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
-import { getLeadTitle } from '../../lib/lead';
+import { selectLeadInterest } from '../../redux/interestSelectors';
 import { selectAreRecordsLoaded, selectLeads, selectNotifications } from '../../redux/selectors';
 import { usePreviousVisit } from './usePreviousVisit';
 
@@ -41,7 +41,6 @@ export function NewLeads({ now }) {
 }
 
 function NewLeadList({ leads }) {
-  const navigation = useNavigation();
   const areRecordsLoaded = useSelector(selectAreRecordsLoaded);
 
   if (leads.length === 0 && !areRecordsLoaded) {
@@ -58,17 +57,25 @@ function NewLeadList({ leads }) {
         />
       )}
       {leads.map((lead) => (
-        <ListRow
-          key={lead.id}
-          leading={<Avatar name={lead.name} />}
-          title={getLeadTitle(lead)}
-          subtitle={joinDetails([
-            SOURCE_DESCRIPTIONS[lead.source],
-            formatInlineDayAndTime(lead.createdAt),
-          ])}
-          onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
-        />
+        <NewLeadRow key={lead.id} lead={lead} />
       ))}
     </ListGroup>
+  );
+}
+
+function NewLeadRow({ lead }) {
+  const navigation = useNavigation();
+  const interest = useSelector((state) => selectLeadInterest(state, lead.id));
+
+  return (
+    <LeadRow
+      lead={lead}
+      subtitle={joinDetails([
+        interest?.label ?? SOURCE_DESCRIPTIONS[lead.source],
+        formatInlineDayAndTime(lead.createdAt),
+      ])}
+      subtitleLineCount={2}
+      onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
+    />
   );
 }

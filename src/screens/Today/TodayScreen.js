@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { LogKnockButton } from '../../components/LogKnockButton';
 import { NotificationBell } from '../../components/NotificationBell';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { PushPermissionBanner } from '../../components/PushPermissionBanner';
 import { SetupChecklist } from '../../components/SetupChecklist';
 import { SyncStatusBadge } from '../../components/SyncStatusBadge';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { TodayAppointments } from '../../components/TodayAppointments';
 import { TodayTasks } from '../../components/TodayTasks';
 import { VerifyEmailBanner } from '../../components/VerifyEmailBanner';
@@ -45,7 +45,7 @@ export function TodayScreen() {
       refresh={refresh}
       floatingAction={<LogKnockButton />}
     >
-      <OfflineBanner />
+      <SyncStatusBanner />
       {isFirstLoad ? <TodaySkeleton /> : <TodaySections now={now} />}
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { buildKnock, buildLead } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { selectLastVisitAt } from '../../redux/preferencesSlice';
+import { pullFailed } from '../../redux/recordsSlice';
 import { createKnock } from '../../redux/writes';
 import { TodayScreen } from './TodayScreen';
 
@@ -23,6 +24,14 @@ it('shows a skeleton instead of zeros before the first pull', async () => {
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/knocks today/)).toBeNull();
+});
+
+it('offers a retry after a failed pull', async () => {
+  const { store } = await renderScreen(TodayScreen);
+
+  await act(async () => store.dispatch(pullFailed()));
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it.each([
