@@ -43,7 +43,7 @@ export function AppointmentSheet({ sheet, hasLeadActions = true }) {
 
 function AppointmentActions({ appointment, hasLeadActions, onClose }) {
   const { lead } = useLead(appointment.leadId);
-  const leadActions = useLeadActions(hasLeadActions ? lead : undefined);
+  const leadActions = useLeadLinks(hasLeadActions ? lead : undefined);
   const appointmentActions = useAppointmentActions(appointment);
 
   return (
@@ -57,7 +57,7 @@ function AppointmentActions({ appointment, hasLeadActions, onClose }) {
   );
 }
 
-function useLeadActions(lead) {
+function useLeadLinks(lead) {
   const navigation = useNavigation();
   const { openDirections } = useExternalApps();
   if (!lead) {

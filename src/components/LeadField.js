@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useExternalApps } from '../hooks/useExternalApps';
@@ -12,6 +13,8 @@ import { ListRow } from './ui/ListRow';
 
 /** The `leadId` field of a form. With `isFixed`, it links to the lead instead of changing it. */
 export function LeadField({ control, isOptional = false, isFixed = false }) {
+  const navigation = useNavigation();
+  const route = useRoute();
   const { field, fieldState } = useController({ control, name: 'leadId' });
   const { lead, error } = useLead(field.value);
   const picker = useDisclosure();
@@ -25,9 +28,21 @@ export function LeadField({ control, isOptional = false, isFixed = false }) {
         subtitle: isOptional ? 'Optional' : 'Who are you visiting?',
       };
 
+  // The lead form returns to this route with the id of the lead that it added.
+  const addedLeadId = route.params?.addedLeadId;
+  const { onChange } = field;
+  useEffect(() => {
+    if (addedLeadId) onChange(addedLeadId);
+  }, [addedLeadId, onChange]);
+
+  function addLead() {
+    picker.close();
+    navigation.navigate('LeadForm', { returnRouteName: route.name });
+  }
+
   function selectLead(leadId) {
     picker.close();
-    field.onChange(leadId);
+    onChange(leadId);
   }
 
   if (isFixed) {
@@ -47,6 +62,7 @@ export function LeadField({ control, isOptional = false, isFixed = false }) {
         visible={picker.visible}
         canClear={isOptional && Boolean(field.value)}
         onSelect={selectLead}
+        onAddLead={addLead}
         onClose={picker.close}
       />
     </>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,17 +17,10 @@ import { Sheet } from './ui/Sheet';
 const MAX_VISIBLE_LEADS = 6;
 
 /** `onSelect` receives the lead's id, or null for "No lead". */
-export function LeadPickerSheet({ visible, canClear, onSelect, onClose }) {
-  const navigation = useNavigation();
-
-  function addLead() {
-    onClose();
-    navigation.navigate('LeadForm');
-  }
-
+export function LeadPickerSheet({ visible, canClear, onSelect, onAddLead, onClose }) {
   return (
     <Sheet visible={visible} onClose={onClose} title="Which lead?" icon="person">
-      <LeadChoices canClear={canClear} onSelect={onSelect} onAddLead={addLead} />
+      <LeadChoices canClear={canClear} onSelect={onSelect} onAddLead={onAddLead} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { MIN_TOUCH_SIZE } from '../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { useHaptics } from '../hooks/useHaptics';
 import { describeTask, isOverdue } from '../lib/tasks';
@@ -24,6 +24,8 @@ export function TaskRow({ task, now, isLeadShown = true }) {
       leadingAction={<TaskCheckbox task={task} />}
       title={task.title}
       subtitle={describeTask(task, lead, now)}
+      subtitleLineCount={3}
+      hasChevron={false}
       trailing={isOverdue(task, now) ? <Badge label="Overdue" tone="danger" /> : null}
       onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
     />
@@ -68,5 +70,5 @@ function TaskCheckbox({ task }) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { height: MIN_TOUCH_SIZE, width: MIN_TOUCH_SIZE },
+  checkbox: { height: MIN_TOUCH_SIZE, marginLeft: -SPACING.xs, width: MIN_TOUCH_SIZE },
 });

@@ -13,7 +13,7 @@ import {
   isUpcoming,
 } from '../lib/appointments';
 import { formatInlineDayAndTime, formatRelativeTime } from '../lib/formatDate';
-import { joinDetails } from '../lib/formatText';
+import { joinDetails, preventWrapping } from '../lib/formatText';
 import { selectAppointments } from '../redux/selectors';
 import { AppointmentSheet } from './AppointmentSheet';
 import { AppointmentTime } from './AppointmentTime';
@@ -54,7 +54,7 @@ export function TodayAppointments() {
             subtitle={
               nextAppointment
                 ? `Next: ${formatInlineDayAndTime(nextAppointment.start, now)}`
-                : 'Open your calendar to book a visit'
+                : 'Open your calendar to book one'
             }
             onPress={() => navigation.navigate('Calendar')}
           />
@@ -69,20 +69,20 @@ function TodayAppointmentRow({ appointment, isNext, now, onPress }) {
   const { lead } = useLead(appointment.leadId);
   const { openDirections } = useExternalApps();
   const title = getAppointmentTitle(lead);
-  const isAhead = isUpcoming(appointment, now);
+  const isScheduled = isUpcoming(appointment, now);
 
   return (
     <ListRow
       leading={<AppointmentTime start={appointment.start} />}
       title={title}
       subtitle={joinDetails([
-        lead && getStreetLine(lead.address),
-        isNext && formatRelativeTime(appointment.start, now),
-        isAhead && appointment.isPending && 'Queued',
+        lead?.name && getStreetLine(lead.address),
+        isNext && preventWrapping(formatRelativeTime(appointment.start, now)),
+        isScheduled && appointment.isPending && 'Queued',
       ])}
-      trailing={isAhead ? null : <Badge {...getAppointmentBadge(appointment, { now })} />}
+      trailing={isScheduled ? null : <Badge {...getAppointmentBadge(appointment, { now })} />}
       action={
-        isAhead && lead?.address ? (
+        isScheduled && lead?.address ? (
           <IconButton
             icon="navigate"
             label={`Directions to ${title}`}

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { combineDateAndTime } from './calendarDates';
-import { formatDayAndTime, formatInlineDay } from './formatDate';
-import { joinDetails } from './formatText';
+import { formatDay, formatInlineDay, formatTime } from './formatDate';
+import { joinDetails, preventWrapping } from './formatText';
 import { getLeadTitle } from './lead';
 
 /** @typedef {import('../api/schema').components['schemas']['TaskResponse']} Task */
@@ -33,16 +33,16 @@ export function listCompletedTasks(tasks) {
 }
 
 /**
- * Splits the open tasks into the non-empty sections Overdue, Today and Upcoming.
+ * Splits the open tasks into the sections Overdue, Today and Upcoming.
  * @param {Task[]} tasks
  */
 export function groupOpenTasks(tasks, now) {
   const notYetDueTasks = tasks.filter((task) => !task.completedAt && !isOverdue(task, now));
   return [
-    { title: 'Overdue', tasks: tasks.filter((task) => isOverdue(task, now)) },
-    { title: 'Today', tasks: notYetDueTasks.filter((task) => isDueByEndOfDay(task, now)) },
-    { title: 'Upcoming', tasks: notYetDueTasks.filter((task) => !isDueByEndOfDay(task, now)) },
-  ].filter((section) => section.tasks.length > 0);
+    { title: 'Overdue', items: tasks.filter((task) => isOverdue(task, now)) },
+    { title: 'Today', items: notYetDueTasks.filter((task) => isDueByEndOfDay(task, now)) },
+    { title: 'Upcoming', items: notYetDueTasks.filter((task) => !isDueByEndOfDay(task, now)) },
+  ];
 }
 
 /** Returns the end of today's working hours, or the start of tomorrow's once that has passed. */
@@ -61,7 +61,7 @@ export function describeTask(task, lead, now) {
     task.note,
     task.completedAt
       ? `Done ${formatInlineDay(task.completedAt, now)}`
-      : formatDayAndTime(task.dueAt, now),
+      : `${formatDay(task.dueAt, now)}, ${preventWrapping(formatTime(task.dueAt))}`,
     task.isPending && 'Queued',
   ]);
 }

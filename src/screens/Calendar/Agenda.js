@@ -26,7 +26,7 @@ export function Agenda({ appointments, view, selectedDate, now, onBook, onOpenAp
         icon="calendar"
         isCompact={isNarrowScreen}
         title={isWeek ? 'Nothing booked this week' : 'Nothing booked this day'}
-        message="Visits that you or the call agent book show up here."
+        message="Appointments that you or the call agent book show up here."
         actionLabel="Book appointment"
         onAction={onBook}
       />

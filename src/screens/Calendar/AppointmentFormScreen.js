@@ -1,15 +1,12 @@
 import { useController, useWatch } from 'react-hook-form';
 import { CalendarRecordLoader } from '../../components/CalendarRecordLoader';
-import { DateTimeRow } from '../../components/DateTimeRow';
+import { DateTimeField } from '../../components/DateTimeField';
+import { FormFooter } from '../../components/FormFooter';
 import { LeadField } from '../../components/LeadField';
-import { Button } from '../../components/ui/Button';
-import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { ListGroup } from '../../components/ui/ListGroup';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { commonStyles } from '../../styles/common';
 import { Availability } from './Availability';
 import { useAppointmentForm } from './useAppointmentForm';
 import { useAvailability } from './useAvailability';
@@ -36,7 +33,7 @@ export function AppointmentFormScreen({ route }) {
 
 function AppointmentForm({ header, appointment, leadId, date }) {
   const { form, submitForm } = useAppointmentForm({ appointment, leadId, date });
-  const { control, formState } = form;
+  const { control } = form;
   const { field: startField } = useController({ control, name: 'start' });
   const { field: durationField } = useController({ control, name: 'durationMinutes' });
   const availability = useAvailability({
@@ -45,49 +42,26 @@ function AppointmentForm({ header, appointment, leadId, date }) {
     start: startField.value,
     durationMinutes: durationField.value,
   });
-  const submitVerb = appointment ? 'Save' : 'Book';
   const hasOverlap = availability.overlappingAppointments.length > 0;
+  const submitLabel = `${appointment ? 'Save' : 'Book'} ${hasOverlap ? 'anyway' : 'appointment'}`;
 
   return (
     <FormScreen
       header={header}
-      footer={
-        <Button
-          variant="accent"
-          label={`${submitVerb} ${hasOverlap ? 'anyway' : 'appointment'}`}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-          style={commonStyles.fill}
-        />
-      }
+      footer={<FormFooter form={form} submitLabel={submitLabel} onSubmit={submitForm} />}
     >
-      <FormError form={form} />
       <LeadField control={control} isFixed={Boolean(appointment)} />
-      <SectionHeader title="When" />
-      <ListGroup>
-        <DateTimeRow
-          label="Date"
-          mode="date"
-          value={startField.value}
-          onChange={startField.onChange}
-        />
-        <DateTimeRow
-          label="Time"
-          mode="time"
-          value={startField.value}
-          onChange={startField.onChange}
-        />
-      </ListGroup>
+      <DateTimeField label="When" value={startField.value} onChange={startField.onChange} />
+      <Availability
+        availability={availability}
+        start={startField.value}
+        onChangeStart={startField.onChange}
+      />
       <SectionHeader title="Length" />
       <SegmentedControl
         options={DURATION_OPTIONS}
         value={durationField.value}
         onChange={durationField.onChange}
-      />
-      <Availability
-        availability={availability}
-        start={startField.value}
-        onChangeStart={startField.onChange}
       />
     </FormScreen>
   );

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { freezeDate } from '../../../test/clock';
 import { buildAppointment, buildLead, buildMember, buildPage } from '../../../test/factories';
 import { buildErrorResponse } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
+import { LeadFormScreen } from '../Lead/LeadFormScreen';
 import { AppointmentFormScreen } from './AppointmentFormScreen';
 
 const lead = buildLead({ name: 'Marisol Vega' });
@@ -13,23 +15,22 @@ const appointment = buildAppointment({ leadId: otherLead.id, start: '2027-01-08T
 async function renderForm(params, options) {
   const state = { leads: [lead, otherLead], appointments: [appointment] };
   const result = await renderScreen(AppointmentFormScreen, { params, state, ...options });
-  const pressButton = (name) => result.user.press(screen.getByRole('button', { name }));
 
   async function chooseValue(rowName, value) {
-    await pressButton(rowName);
+    await pressButtons(result.user, rowName);
     await result.services.dateTimePicker.chooseValue(new Date(value));
   }
 
-  return { ...result, pressButton, chooseValue };
+  return { ...result, chooseValue };
 }
 
 describe('AppointmentFormScreen', () => {
   freezeDate('2027-01-08T10:12');
 
   it('queues one hour at the next free time for the given lead', async () => {
-    const { pressButton, store, getCurrentRoute } = await renderForm({ leadId: lead.id });
+    const { user, store, getCurrentRoute } = await renderForm({ leadId: lead.id });
 
-    await pressButton('Book appointment');
+    await pressButtons(user, 'Book appointment');
 
     const body = {
       leadId: lead.id,
@@ -41,31 +42,43 @@ describe('AppointmentFormScreen', () => {
   });
 
   it('requires a lead', async () => {
-    const { pressButton } = await renderForm();
+    const { user } = await renderForm();
 
-    await pressButton('Book appointment');
+    await pressButtons(user, 'Book appointment');
 
     expect(screen.getByText('Choose who the appointment is with.')).toBeOnTheScreen();
   });
 
   it('books the lead that was found in the picker', async () => {
-    const { pressButton, store, user } = await renderForm();
-    await pressButton(/^Choose a lead/);
+    const { user, store } = await renderForm();
+    await pressButtons(user, /^Choose a lead/);
     await user.type(screen.getByLabelText('Search leads'), 'tom');
-    await pressButton(/Juniper/);
+    await pressButtons(user, /Juniper/);
 
-    await pressButton('Book appointment');
+    await pressButtons(user, 'Book appointment');
 
     expect(getQueuedRequests(store)[0].body.leadId).toBe(otherLead.id);
+  });
+
+  it('books a lead that was added from the picker', async () => {
+    const screens = { LeadForm: LeadFormScreen };
+    const { user, store } = await renderForm({}, { state: {}, screens });
+    await pressButtons(user, /^Choose a lead/, 'Add a lead');
+    await user.paste(screen.getByLabelText('Address'), '12 Oak St');
+
+    await pressButtons(user, 'Save lead', 'Book appointment');
+
+    const [leadRequest, appointmentRequest] = getQueuedRequests(store);
+    expect(appointmentRequest.body.leadId).toBe(leadRequest.body.id);
   });
 
   it('offers a manager the leads of teammates', async () => {
     const routes = {
       'GET /leads': buildPage([buildLead({ name: 'Omar Reyes', ownerId: 'teammate-id' })]),
     };
-    const { pressButton } = await renderForm({}, { routes });
+    const { user } = await renderForm({}, { routes });
 
-    await pressButton(/^Choose a lead/);
+    await pressButtons(user, /^Choose a lead/);
 
     expect(await screen.findByText('Omar Reyes')).toBeOnTheScreen();
   });
@@ -80,12 +93,12 @@ describe('AppointmentFormScreen', () => {
   });
 
   it('combines the picked date, a free time and the duration', async () => {
-    const { chooseValue, pressButton, store, user } = await renderForm({ leadId: lead.id });
+    const { chooseValue, user, store } = await renderForm({ leadId: lead.id });
     await chooseValue(/^Date/, '2027-01-12T11:00');
-    await pressButton('2 PM');
+    await pressButtons(user, '2 PM');
     await user.press(screen.getByRole('tab', { name: '30 min' }));
 
-    await pressButton('Book appointment');
+    await pressButtons(user, 'Book appointment');
 
     const { start, end } = getQueuedRequests(store)[0].body;
     expect([start, end]).toEqual(['2027-01-12T21:00:00.000Z', '2027-01-12T21:30:00.000Z']);
@@ -102,20 +115,20 @@ describe('AppointmentFormScreen', () => {
     expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
   });
 
-  it('books in spite of an overlap', async () => {
-    const { chooseValue, pressButton, store } = await renderForm({ leadId: lead.id });
+  it('books despite an overlap', async () => {
+    const { chooseValue, user, store } = await renderForm({ leadId: lead.id });
     await chooseValue(/^Time/, appointment.start);
 
-    await pressButton('Book anyway');
+    await pressButtons(user, 'Book anyway');
 
     expect(getQueuedRequests(store)[0].body.start).toBe(appointment.start);
   });
 
   it('reschedules without treating the previous time as an overlap', async () => {
-    const { chooseValue, pressButton, store } = await renderForm({ appointmentId: appointment.id });
+    const { chooseValue, user, store } = await renderForm({ appointmentId: appointment.id });
     await chooseValue(/^Time/, '2027-01-08T15:30');
 
-    await pressButton('Save appointment');
+    await pressButtons(user, 'Save appointment');
 
     expect(getQueuedRequests(store)).toMatchObject([
       { method: 'PATCH', body: { end: '2027-01-08T23:30:00.000Z' } },
@@ -137,10 +150,10 @@ describe('AppointmentFormScreen', () => {
   });
 
   it('stays open when the write cannot be stored', async () => {
-    const { pressButton, services, getCurrentRoute } = await renderForm({ leadId: lead.id });
+    const { user, services, getCurrentRoute } = await renderForm({ leadId: lead.id });
     services.keyValueStorage.failWrites();
 
-    await pressButton('Book appointment');
+    await pressButtons(user, 'Book appointment');
 
     expect(screen.getByRole('alert')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('Subject');

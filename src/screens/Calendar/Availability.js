@@ -5,6 +5,7 @@ import { useLead } from '../../hooks/useLead';
 import { getAppointmentTitle } from '../../lib/appointments';
 import { getTimeOfDay } from '../../lib/calendarDates';
 import { formatInlineDay, formatTime, formatTimeOfDay } from '../../lib/formatDate';
+import { preventWrapping } from '../../lib/formatText';
 
 /** Warnings about the chosen time, and the free hours of that day. */
 export function Availability({ availability, start, onChangeStart }) {
@@ -48,8 +49,8 @@ function OverlapWarning({ appointment }) {
   return (
     <Banner
       icon="warning-outline"
-      title="Overlaps another visit."
-      message={`${getAppointmentTitle(lead)}, ${times}`}
+      title="Overlaps another appointment."
+      message={`${getAppointmentTitle(lead)}, ${preventWrapping(times)}`}
     />
   );
 }

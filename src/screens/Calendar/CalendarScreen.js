@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AppointmentSheet } from '../../components/AppointmentSheet';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { LoadingState } from '../../components/ui/LoadingState';
@@ -52,7 +52,7 @@ export function CalendarScreen({ navigation }) {
         </TabHeader>
       }
     >
-      <OfflineBanner />
+      <SyncStatusBanner />
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       <WeekStrip
         appointments={appointments}

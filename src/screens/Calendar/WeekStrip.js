@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { TextButton } from '../../components/ui/TextButton';
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { filterAppointmentsByDate, isCancelled } from '../../lib/appointments';
 import { formatDateRange, getDateKey, getWeekDates } from '../../lib/calendarDates';
 import { commonStyles } from '../../styles/common';
@@ -23,6 +24,7 @@ export function WeekStrip({
   onChangeDate,
   onOpenDay,
 }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const dates = getWeekDates(selectedDate);
   const activeAppointments = appointments.filter((appointment) => !isCancelled(appointment));
   const shiftWeek = (offset) => onChangeDate(getDateKey(dayjs(selectedDate).add(offset, 'week')));
@@ -31,7 +33,9 @@ export function WeekStrip({
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
     .runOnJS(true)
-    .onEnd((event) => shiftWeek(event.translationX < 0 ? 1 : -1));
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) shiftWeek(event.translationX < 0 ? 1 : -1);
+    });
 
   function openDay(date) {
     onChangeDate(date);
@@ -39,7 +43,7 @@ export function WeekStrip({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrowScreen && styles.fullWidthCard]}>
       <View style={styles.header}>
         <AppText variant="bodyStrong" style={commonStyles.fill}>
           {formatDateRange(dates[0], dates[6])}
@@ -78,6 +82,8 @@ export function WeekStrip({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  // Seven touch targets of 44 points need the whole width of a small phone.
+  fullWidthCard: { borderRadius: 0, marginHorizontal: -SPACING.lg, paddingHorizontal: SPACING.xs },
   days: { flexDirection: 'row' },
   header: { alignItems: 'center', flexDirection: 'row', paddingLeft: SPACING.sm },
 });

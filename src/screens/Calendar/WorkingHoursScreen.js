@@ -3,18 +3,16 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { useUpdateProfileMutation } from '../../api/accountApi';
 import { DateTimeRow } from '../../components/DateTimeRow';
+import { FormFooter } from '../../components/FormFooter';
 import { Banner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { FieldMessage } from '../../components/ui/FieldMessage';
-import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackHeader } from '../../components/ui/StackHeader';
+import { useAccountFormSubmit } from '../../hooks/useAccountFormSubmit';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import { combineDateAndTime, getTimeOfDay } from '../../lib/calendarDates';
 import { joinDetails } from '../../lib/formatText';
@@ -39,14 +37,11 @@ const workingHoursSchema = z
 export function WorkingHoursScreen({ navigation }) {
   const { workingHours, teamZoneName } = useWorkingHours();
   const [updateProfile] = useUpdateProfileMutation();
-  const showToast = useToast();
   const form = useZodForm(workingHoursSchema, workingHours);
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
-  const submitForm = useFormSubmit(form, async (values) => {
-    await updateProfile(values).unwrap();
-    showToast({ message: 'Working hours saved' });
+  const submitForm = useAccountFormSubmit(form, updateProfile, 'Working hours saved', () => {
     allowLeaving();
     navigation.goBack();
   });
@@ -54,17 +49,8 @@ export function WorkingHoursScreen({ navigation }) {
   return (
     <FormScreen
       header={<StackHeader title="Working hours" />}
-      footer={
-        <Button
-          variant="accent"
-          label="Save working hours"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-          style={commonStyles.fill}
-        />
-      }
+      footer={<FormFooter form={form} submitLabel="Save working hours" onSubmit={submitForm} />}
     >
-      <FormError form={form} />
       <Banner
         tone="primary"
         icon="headset-outline"

@@ -1,11 +1,8 @@
-import { ErrorState } from '../../components/ui/ErrorState';
+import { LeadLoader } from '../../components/LeadLoader';
 import { IconButton } from '../../components/ui/IconButton';
-import { LoadingState } from '../../components/ui/LoadingState';
 import { Screen } from '../../components/ui/Screen';
-import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useExternalApps } from '../../hooks/useExternalApps';
-import { useLead } from '../../hooks/useLead';
 import { getLeadTitle } from '../../lib/lead';
 import { formatPhone } from '../../lib/phone';
 import { Composer } from './Composer';
@@ -14,16 +11,9 @@ import { useMarkRepliesRead } from './useMarkRepliesRead';
 import { useTextDraft } from './useTextDraft';
 
 export function ConversationScreen({ route }) {
-  const { lead, error, refetch } = useLead(route.params.leadId);
-
-  if (!lead) {
-    return (
-      <ScrollScreen header={<StackHeader title="Messages" />}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </ScrollScreen>
-    );
-  }
-  return <Conversation lead={lead} />;
+  return (
+    <LeadLoader leadId={route.params.leadId}>{(lead) => <Conversation lead={lead} />}</LeadLoader>
+  );
 }
 
 function Conversation({ lead }) {

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildLead, buildNotification, buildPage } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
 import { buildMessage } from '../../../test/messagingFactories';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
+import { deleteLead } from '../../redux/writes';
 import { ConversationScreen } from './ConversationScreen';
 
 const SEND_ROUTE = 'POST /leads/:id/messages';
@@ -42,21 +43,30 @@ describe('ConversationScreen', () => {
     expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
   });
 
-  it('explains an empty conversation', async () => {
+  it('shows the empty state', async () => {
     await renderConversation({});
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
 
-  it('marks only the reply alerts of this lead as read', async () => {
+  it('reports that the lead was deleted', async () => {
     const lead = buildLead();
-    const replyAlert = buildNotification({ kind: 'reply', leadId: lead.id });
-    const notifications = [replyAlert, buildNotification({ kind: 'reply', leadId: 'other-lead' })];
+    const { store } = await renderConversation({ lead });
+
+    await act(() => store.dispatch(deleteLead(lead.id)));
+
+    expect(screen.getByText('This lead was deleted.')).toBeOnTheScreen();
+  });
+
+  it('marks only the reply notifications of this lead as read', async () => {
+    const lead = buildLead();
+    const reply = buildNotification({ kind: 'reply', leadId: lead.id });
+    const notifications = [reply, buildNotification({ kind: 'reply', leadId: 'other-lead' })];
 
     const { store } = await renderConversation({ lead, notifications });
 
     await screen.findByText('No messages yet');
-    expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [replyAlert.id] } }]);
+    expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [reply.id] } }]);
   });
 
   it('sends the draft and clears it', async () => {

@@ -2,26 +2,28 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
-import { selectNotifications } from '../../redux/selectors';
+import { selectUnreadNotifications } from '../../redux/notificationSelectors';
 import { markNotificationsRead } from '../../redux/writes';
 
 function selectUnreadReplyIds(state, leadId) {
-  return selectNotifications(state)
-    .filter((alert) => alert.kind === 'reply' && alert.leadId === leadId && !alert.readAt)
-    .map((alert) => alert.id);
+  return selectUnreadNotifications(state)
+    .filter((notification) => notification.kind === 'reply' && notification.leadId === leadId)
+    .map((notification) => notification.id);
 }
 
-/** Clears the lead's reply alerts while its conversation is on screen. */
+/** Marks the lead's reply notifications as read while its conversation is focused. */
 export function useMarkRepliesRead(leadId) {
   const dispatch = useDispatch();
   const runAction = useAction();
   const isFocused = useIsFocused();
   const unreadIds = useSelector((state) => selectUnreadReplyIds(state, leadId), shallowEqual);
-  const markRead = useEffectEvent((ids) => runAction(() => dispatch(markNotificationsRead(ids))));
+  const markRepliesRead = useEffectEvent((ids) =>
+    runAction(() => dispatch(markNotificationsRead(ids))),
+  );
 
   useEffect(() => {
     if (isFocused && unreadIds.length > 0) {
-      markRead(unreadIds);
+      markRepliesRead(unreadIds);
     }
   }, [isFocused, unreadIds]);
 }

@@ -1,4 +1,5 @@
 import { LeadAppointments } from '../../components/LeadAppointments';
+import { LeadLoader } from '../../components/LeadLoader';
 import { LeadSequenceCard } from '../../components/LeadSequenceCard';
 import { LeadTasks } from '../../components/LeadTasks';
 import { StageChangeSheets } from '../../components/StageChangeSheets';
@@ -8,7 +9,6 @@ import { STAGE } from '../../constants/stages';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useStageChange } from '../../hooks/useStageChange';
 import { LeadHeader } from './LeadHeader';
-import { LeadLoader } from './LeadLoader';
 import { LeadQuickActions } from './LeadQuickActions';
 import { LeadSummary } from './LeadSummary';
 import { LeadTimeline } from './LeadTimeline';

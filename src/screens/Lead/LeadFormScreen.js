@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/ui/Button';
-import { FormError } from '../../components/ui/FormError';
+import { FormFooter } from '../../components/FormFooter';
+import { LeadLoader } from '../../components/LeadLoader';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -11,17 +11,16 @@ import { useToast } from '../../hooks/useToast';
 import { useZodForm } from '../../hooks/useZodForm';
 import { buildLeadFormValues, getChangedFields, getLeadFormSchema } from '../../lib/leadForm';
 import { createLead, updateLead } from '../../redux/writes';
-import { commonStyles } from '../../styles/common';
 import { LeadFields } from './LeadFields';
-import { LeadLoader } from './LeadLoader';
 
+/** A new lead opens after saving, unless `returnRouteName` names the form that asked for it. */
 export function LeadFormScreen({ route }) {
-  const leadId = route.params?.leadId;
-  if (!leadId) return <LeadForm />;
+  const { leadId, returnRouteName } = route.params ?? {};
+  if (!leadId) return <LeadForm returnRouteName={returnRouteName} />;
   return <LeadLoader leadId={leadId}>{(lead) => <LeadForm lead={lead} />}</LeadLoader>;
 }
 
-function useLeadForm(lead) {
+function useLeadForm(lead, returnRouteName) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -35,7 +34,11 @@ function useLeadForm(lead) {
     const { leadId } = await dispatch(createLead(values));
     showToast({ message: 'Lead added' });
     allowLeaving();
-    navigation.replace('LeadDetail', { leadId });
+    if (returnRouteName) {
+      navigation.popTo(returnRouteName, { addedLeadId: leadId }, { merge: true });
+    } else {
+      navigation.replace('LeadDetail', { leadId });
+    }
   }
 
   async function saveChanges(values) {
@@ -51,23 +54,14 @@ function useLeadForm(lead) {
   return { form, submitForm: useFormSubmit(form, lead ? saveChanges : addLead) };
 }
 
-function LeadForm({ lead }) {
-  const { form, submitForm } = useLeadForm(lead);
+function LeadForm({ lead, returnRouteName }) {
+  const { form, submitForm } = useLeadForm(lead, returnRouteName);
 
   return (
     <FormScreen
       header={<StackHeader isModal title={lead ? 'Edit lead' : 'New lead'} />}
-      footer={
-        <Button
-          variant="accent"
-          label="Save lead"
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-          style={commonStyles.fill}
-        />
-      }
+      footer={<FormFooter form={form} submitLabel="Save lead" onSubmit={submitForm} />}
     >
-      <FormError form={form} />
       <LeadFields form={form} isNewLead={!lead} />
     </FormScreen>
   );

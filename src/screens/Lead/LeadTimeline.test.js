@@ -94,7 +94,7 @@ it('applies only the merged details that still differ', async () => {
   });
 });
 
-it('marks a change that lost to a newer one', async () => {
+it('marks a superseded change', async () => {
   await renderTimeline(
     buildPage([buildEntry('edit', { changes: { name: 'Old' }, superseded: true })]),
   );
@@ -102,12 +102,17 @@ it('marks a change that lost to a newer one', async () => {
   expect(await screen.findByText('A newer change was kept')).toBeOnTheScreen();
 });
 
-it('opens a call', async () => {
-  const { user, getCurrentRoute } = await renderTimeline(
-    buildPage([buildEntry('call', { callId: 'call-id', outcome: 'qualified_booked' })]),
-  );
+it.each([
+  [
+    'CallDetail',
+    { callId: 'call-id' },
+    buildEntry('call', { callId: 'call-id', outcome: 'qualified_booked' }),
+  ],
+  ['Conversation', { leadId }, buildEntry('message', { channel: 'sms', direction: 'in' })],
+])('opens %s from its entry', async (name, params, entry) => {
+  const { user, getCurrentRoute } = await renderTimeline(buildPage([entry]));
 
-  await user.press(await screen.findByRole('button', { name: 'Call · Booked' }));
+  await user.press(await screen.findByRole('button', { name: /^(Call|Text)/ }));
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'CallDetail', params: { callId: 'call-id' } });
+  expect(getCurrentRoute()).toMatchObject({ name, params });
 });

@@ -17,16 +17,23 @@ import { ApplyDetailsButton } from './ApplyDetailsButton';
 const MAX_UNCOLLAPSED_LENGTH = 240;
 const COLLAPSED_LINE_COUNT = 3;
 
+function getEntryRoute({ type, callId }, lead) {
+  if (type === 'call') return { name: 'CallDetail', params: { callId } };
+  return type === 'message' ? { name: 'Conversation', params: { leadId: lead.id } } : undefined;
+}
+
 export function TimelineRow({ entry, lead, memberId, now, isLast }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { icon, tone, title, body } = describeTimelineEntry(entry, now);
-  const isCall = entry.type === 'call';
-  const Row = isCall ? Touchable : View;
-  const openCall = () => navigation.navigate('CallDetail', { callId: entry.callId });
+  const route = getEntryRoute(entry, lead);
+  const Row = route ? Touchable : View;
 
   return (
-    <Row onPress={isCall ? openCall : undefined} style={styles.row}>
+    <Row
+      onPress={route && (() => navigation.navigate(route.name, route.params))}
+      style={styles.row}
+    >
       <View style={styles.iconColumn}>
         <IconCircle icon={icon} tone={tone} />
         {!isLast && <View style={styles.connector} />}
@@ -43,7 +50,7 @@ export function TimelineRow({ entry, lead, memberId, now, isLast }) {
           <ApplyDetailsButton entry={entry} lead={lead} style={styles.attachment} />
         )}
       </View>
-      {isCall && (
+      {route && (
         <Icon name="chevron-forward" size={18} color="textSecondary" style={styles.attachment} />
       )}
     </Row>

@@ -1,24 +1,32 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { PushPermissionBanner } from '../../components/PushPermissionBanner';
+import { SectionedList } from '../../components/SectionedList';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useAction } from '../../hooks/useAction';
-import { formatNumber } from '../../lib/formatNumber';
 import { selectUnreadNotifications } from '../../redux/notificationSelectors';
 import { selectAreRecordsLoaded, selectNotifications } from '../../redux/selectors';
 import { markNotificationsRead } from '../../redux/writes';
+import { commonStyles } from '../../styles/common';
 import { NotificationCard } from './NotificationCard';
 
-const READ_SECTION_HEADER = { id: 'readSectionHeader' };
-
 export function NotificationsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const runAction = useAction();
   const notifications = useSelector(selectNotifications);
+  const unreadNotifications = useSelector(selectUnreadNotifications);
   const areRecordsLoaded = useSelector(selectAreRecordsLoaded);
+  const sections = [
+    { title: 'Unread', items: unreadNotifications },
+    { title: 'Read', items: notifications.filter((notification) => notification.readAt) },
+  ];
+
+  const markAllRead = () =>
+    runAction(() => dispatch(markNotificationsRead(unreadNotifications.map(({ id }) => id))));
 
   return (
     <Screen
@@ -31,17 +39,25 @@ export function NotificationsScreen({ navigation }) {
           />
         </StackHeader>
       }
+      footer={
+        unreadNotifications.length > 0 && (
+          <Button
+            icon="checkmark-done"
+            label="Mark all read"
+            onPress={markAllRead}
+            style={commonStyles.fill}
+          />
+        )
+      }
     >
-      <PagedList
-        items={buildItems(notifications)}
-        renderItem={renderItem}
-        getItemType={(item) => (item === READ_SECTION_HEADER ? 'section' : 'notification')}
+      <SectionedList
+        sections={sections}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
         isLoading={!areRecordsLoaded}
         header={
           <>
-            <OfflineBanner />
+            <SyncStatusBanner />
             <PushPermissionBanner />
-            <UnreadHeader />
           </>
         }
         emptyState={
@@ -53,32 +69,5 @@ export function NotificationsScreen({ navigation }) {
         }
       />
     </Screen>
-  );
-}
-
-function buildItems(notifications) {
-  const unread = notifications.filter((notification) => !notification.readAt);
-  const read = notifications.filter((notification) => notification.readAt);
-  const hasBothSections = unread.length > 0 && read.length > 0;
-  return hasBothSections ? [...unread, READ_SECTION_HEADER, ...read] : notifications;
-}
-
-function renderItem({ item }) {
-  if (item === READ_SECTION_HEADER) return <SectionHeader title="Read" />;
-  return <NotificationCard notification={item} />;
-}
-
-function UnreadHeader() {
-  const dispatch = useDispatch();
-  const runAction = useAction();
-  const unreadIds = useSelector(selectUnreadNotifications).map(({ id }) => id);
-  if (unreadIds.length === 0) return null;
-
-  return (
-    <SectionHeader
-      title={`${formatNumber(unreadIds.length)} unread`}
-      actionLabel="Mark all read"
-      onAction={() => runAction(() => dispatch(markNotificationsRead(unreadIds)))}
-    />
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildLead, buildNotification } from '../../../test/factories';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
 import { NotificationsScreen } from './NotificationsScreen';
@@ -27,17 +28,27 @@ it('lists an unread notification before a newer one that is read', async () => {
   expect(screen.getAllByText(/^Alert/)[0]).toHaveTextContent('Alert B');
 });
 
-it('opens the lead of a pressed notification and queues it as read', async () => {
+describe('pressing a notification', () => {
   const leadId = buildLead().id;
   const notification = buildNotification({ leadId });
-  const { store, user, getCurrentRoute } = await renderNotifications({
-    notifications: [notification],
+
+  async function pressNotification() {
+    const view = await renderNotifications({ notifications: [notification] });
+    await pressButtons(view.user, /^Unread: New lead from a call/);
+    return view;
+  }
+
+  it('opens its lead', async () => {
+    const { getCurrentRoute } = await pressNotification();
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId } });
   });
 
-  await user.press(screen.getByRole('button', { name: /^Unread: New lead from a call/ }));
+  it('queues it as read', async () => {
+    const { store } = await pressNotification();
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId } });
-  expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [notification.id] } }]);
+    expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [notification.id] } }]);
+  });
 });
 
 it('marks every unread notification read', async () => {

@@ -1,29 +1,27 @@
 import { useSelector } from 'react-redux';
+import { SectionedList } from '../../components/SectionedList';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { PagedList } from '../../components/ui/PagedList';
+import { ListGroup } from '../../components/ui/ListGroup';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { formatNumber } from '../../lib/formatNumber';
 import { selectPendingMutations, selectUnsavedMutations } from '../../redux/outboxSlice';
-import { PendingWriteCard } from './PendingWriteCard';
 import { SyncSummaryCard } from './SyncSummaryCard';
 import { UnsavedWriteCard } from './UnsavedWriteCard';
+import { WriteSummaryRow } from './WriteSummaryRow';
 
 export function SyncStatusScreen() {
   const unsavedMutations = useSelector(selectUnsavedMutations);
   const pendingMutations = useSelector(selectPendingMutations);
-  const items = [
-    ...buildSection('Couldn’t save', unsavedMutations),
-    ...buildSection('Waiting to sync', pendingMutations),
+  const sections = [
+    { title: 'Couldn’t save', items: unsavedMutations },
+    { title: 'Waiting to sync', items: pendingMutations },
   ];
 
   return (
     <Screen header={<StackHeader title="Sync" />}>
-      <PagedList
-        items={items}
-        renderItem={renderItem}
-        getItemType={(item) => item.status ?? 'section'}
+      <SectionedList
+        sections={sections}
+        renderItem={renderMutation}
         header={<SyncSummaryCard />}
         emptyState={
           <EmptyState
@@ -38,16 +36,11 @@ export function SyncStatusScreen() {
   );
 }
 
-function buildSection(title, mutations) {
-  if (mutations.length === 0) return [];
-  return [
-    { id: title, sectionTitle: `${title} · ${formatNumber(mutations.length)}` },
-    ...mutations,
-  ];
-}
-
-function renderItem({ item }) {
-  if (item.sectionTitle) return <SectionHeader title={item.sectionTitle} />;
-  if (item.status === 'pending') return <PendingWriteCard mutation={item} />;
-  return <UnsavedWriteCard mutation={item} />;
+function renderMutation(mutation) {
+  if (mutation.status !== 'pending') return <UnsavedWriteCard mutation={mutation} />;
+  return (
+    <ListGroup>
+      <WriteSummaryRow mutation={mutation} />
+    </ListGroup>
+  );
 }

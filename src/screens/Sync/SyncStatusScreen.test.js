@@ -20,7 +20,7 @@ async function renderWithKnock({ status, state } = {}) {
   return view;
 }
 
-it('says that everything is synced when nothing is queued', async () => {
+it('shows the synced status when the outbox is empty', async () => {
   await renderScreen(SyncStatusScreen);
 
   expect(screen.getByText('Everything is synced')).toBeOnTheScreen();

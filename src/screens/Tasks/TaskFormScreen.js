@@ -1,15 +1,14 @@
 import { useController } from 'react-hook-form';
 import { CalendarRecordLoader } from '../../components/CalendarRecordLoader';
+import { DateTimeField } from '../../components/DateTimeField';
+import { FormFooter } from '../../components/FormFooter';
 import { LeadField } from '../../components/LeadField';
-import { Button } from '../../components/ui/Button';
 import { ChipGroup } from '../../components/ui/ChipGroup';
-import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { commonStyles } from '../../styles/common';
-import { DueTimeField } from './DueTimeField';
+import { WRAPPING_INPUT_PROPS } from '../../constants/inputProps';
 import { useTaskForm } from './useTaskForm';
 
 const TITLE_SUGGESTIONS = ['Call back', 'Send proposal', 'Get power bill', 'Knock again'].map(
@@ -33,6 +32,7 @@ function TaskForm({ task, leadId }) {
   const { form, submitForm, confirmDeletion } = useTaskForm({ task, leadId });
   const { control } = form;
   const { field: titleField } = useController({ control, name: 'title' });
+  const { field: dueAtField } = useController({ control, name: 'dueAt' });
 
   return (
     <FormScreen
@@ -43,25 +43,16 @@ function TaskForm({ task, leadId }) {
           )}
         </StackHeader>
       }
-      footer={
-        <Button
-          variant="accent"
-          label="Save task"
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-          style={commonStyles.fill}
-        />
-      }
+      footer={<FormFooter form={form} submitLabel="Save task" onSubmit={submitForm} />}
     >
-      <FormError form={form} />
       <LeadField control={control} isOptional isFixed={Boolean(task)} />
       <FormTextField
+        {...WRAPPING_INPUT_PROPS}
         control={control}
         name="title"
         label="What needs doing?"
         placeholder="Type it, or pick one below"
         hint={task?.note}
-        multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
@@ -73,7 +64,7 @@ function TaskForm({ task, leadId }) {
           onChange={titleField.onChange}
         />
       )}
-      <DueTimeField control={control} />
+      <DateTimeField label="Due" value={dueAtField.value} onChange={dueAtField.onChange} />
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { freezeDate } from '../../../test/clock';
 import { buildLead, buildTask } from '../../../test/factories';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
 import { TaskFormScreen } from './TaskFormScreen';
@@ -8,7 +9,6 @@ import { TaskFormScreen } from './TaskFormScreen';
 const lead = buildLead();
 const task = buildTask({ title: 'Send proposal', leadId: lead.id, dueAt: '2027-01-08T17:00:00Z' });
 
-const getButton = (name) => screen.getByRole('button', { name });
 const renderForm = (params) =>
   renderScreen(TaskFormScreen, { params, state: { leads: [lead], tasks: [task] } });
 
@@ -17,10 +17,9 @@ describe('TaskFormScreen', () => {
 
   it('queues a task for the given lead without typing', async () => {
     const { store, user } = await renderForm({ leadId: lead.id });
-    await user.press(getButton('Call back'));
-    await user.press(getButton('Tomorrow'));
+    await pressButtons(user, 'Call back', 'Tomorrow');
 
-    await user.press(getButton('Save task'));
+    await pressButtons(user, 'Save task');
 
     const body = { leadId: lead.id, title: 'Call back', dueAt: '2027-01-10T03:00:00.000Z' };
     expect(getQueuedRequests(store)).toMatchObject([{ url: '/tasks', body }]);
@@ -29,16 +28,16 @@ describe('TaskFormScreen', () => {
   it('requires a title', async () => {
     const { user } = await renderForm();
 
-    await user.press(getButton('Save task'));
+    await pressButtons(user, 'Save task');
 
     expect(screen.getByText('Say what needs doing.')).toBeOnTheScreen();
   });
 
   it('sends only the changed fields of an existing task', async () => {
     const { store, user } = await renderForm({ taskId: task.id });
-    await user.press(getButton('In a week'));
+    await pressButtons(user, 'Jan 15');
 
-    await user.press(getButton('Save task'));
+    await pressButtons(user, 'Save task');
 
     expect(getQueuedRequests(store)[0].body).toEqual({
       dueAt: '2027-01-15T17:00:00.000Z',
@@ -48,9 +47,9 @@ describe('TaskFormScreen', () => {
 
   it('deletes a task after confirmation', async () => {
     const { store, user, getCurrentRoute } = await renderForm({ taskId: task.id });
-    await user.press(getButton('Delete task'));
+    await pressButtons(user, 'Delete task');
 
-    await user.press(getButton('Delete'));
+    await pressButtons(user, 'Delete');
 
     expect(getQueuedRequests(store)).toMatchObject([
       { method: 'DELETE', url: `/tasks/${task.id}` },
@@ -61,7 +60,7 @@ describe('TaskFormScreen', () => {
   it('calls the lead of an existing task', async () => {
     const { services, user } = await renderForm({ taskId: task.id });
 
-    await user.press(getButton('Call'));
+    await pressButtons(user, 'Call');
 
     expect(services.externalApps.openDialer).toHaveBeenCalledWith(lead.phone);
   });

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { SectionedList } from '../../components/SectionedList';
+import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { TaskRow } from '../../components/TaskRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { ListGroup } from '../../components/ui/ListGroup';
-import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -38,14 +37,16 @@ export function TasksScreen({ navigation }) {
   const areRecordsLoaded = useSelector(selectAreRecordsLoaded);
   const [filter, setFilter] = useState('open');
 
-  const renderItem = ({ item }) =>
-    item.heading ? (
-      <SectionHeader title={item.heading} />
-    ) : (
-      <ListGroup>
-        <TaskRow task={item} now={now} />
-      </ListGroup>
-    );
+  const sections =
+    filter === 'open'
+      ? groupOpenTasks(tasks, now)
+      : [{ title: 'Done', items: listCompletedTasks(tasks) }];
+
+  const renderTask = (task) => (
+    <ListGroup>
+      <TaskRow task={task} now={now} />
+    </ListGroup>
+  );
 
   return (
     <Screen
@@ -58,27 +59,19 @@ export function TasksScreen({ navigation }) {
         />
       }
     >
-      <PagedList
+      <SectionedList
         hasFloatingAction
         isLoading={!areRecordsLoaded}
-        items={filter === 'open' ? listOpenItems(tasks, now) : listCompletedTasks(tasks)}
-        getItemType={(item) => (item.heading ? 'heading' : 'task')}
-        renderItem={renderItem}
+        sections={sections}
+        renderItem={renderTask}
         emptyState={<EmptyState {...EMPTY_STATES[filter]} />}
         header={
           <>
-            <OfflineBanner />
+            <SyncStatusBanner />
             <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
           </>
         }
       />
     </Screen>
   );
-}
-
-function listOpenItems(tasks, now) {
-  return groupOpenTasks(tasks, now).flatMap((section) => [
-    { id: section.title, heading: `${section.title} · ${section.tasks.length}` },
-    ...section.tasks,
-  ]);
 }

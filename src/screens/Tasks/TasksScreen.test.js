@@ -51,7 +51,7 @@ describe('TasksScreen', () => {
     expect(getQueuedRequests(store)[0].body.completedAt).toBeNull();
   });
 
-  it('explains an empty list', async () => {
+  it('shows the empty state', async () => {
     await renderTasks({ tasks: [] });
 
     expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();

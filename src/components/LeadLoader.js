@@ -1,11 +1,11 @@
-import { ErrorState } from '../../components/ui/ErrorState';
-import { LoadingState } from '../../components/ui/LoadingState';
-import { ScrollScreen } from '../../components/ui/ScrollScreen';
-import { Skeleton } from '../../components/ui/Skeleton';
-import { SkeletonList } from '../../components/ui/SkeletonList';
-import { StackHeader } from '../../components/ui/StackHeader';
-import { RADIUS } from '../../constants/theme';
-import { useLead } from '../../hooks/useLead';
+import { RADIUS } from '../constants/theme';
+import { useLead } from '../hooks/useLead';
+import { ErrorState } from './ui/ErrorState';
+import { LoadingState } from './ui/LoadingState';
+import { ScrollScreen } from './ui/ScrollScreen';
+import { Skeleton } from './ui/Skeleton';
+import { SkeletonList } from './ui/SkeletonList';
+import { StackHeader } from './ui/StackHeader';
 
 const DELETED_LEAD_ERROR = { status: 404, message: 'This lead was deleted.' };
 
