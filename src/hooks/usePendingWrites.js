@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { createStableSelector, selectLeadAliases } from '../redux/collectionSelectors';
+import { selectLeadAliases } from '../redux/collectionSelectors';
+import { createStableSelector } from '../redux/createStableSelector';
 import { computeChangedRecords, getCurrentRecord } from '../redux/effects';
 import { selectAppliedMutations } from '../redux/outboxSlice';
 

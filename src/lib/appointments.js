@@ -38,12 +38,10 @@ export function formatAppointmentDuration(appointment) {
 
 /** Returns the appointments that start on the calendar date of `date`. */
 export function filterAppointmentsByDate(appointments, date) {
-  const dayStart = dayjs(date).startOf('day').valueOf();
-  const dayEnd = dayjs(date).endOf('day').valueOf();
-  return appointments.filter((appointment) => {
-    const start = Date.parse(appointment.start);
-    return start >= dayStart && start <= dayEnd;
-  });
+  // Timestamps are ISO 8601 in UTC, so comparing them as strings avoids parsing thousands of dates.
+  const dayStart = dayjs(date).startOf('day').toISOString();
+  const nextDayStart = dayjs(date).add(1, 'day').startOf('day').toISOString();
+  return appointments.filter(({ start }) => start >= dayStart && start < nextDayStart);
 }
 
 /**

@@ -1,22 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { createSelector } from '@reduxjs/toolkit';
+import { createStableSelector } from './createStableSelector';
 import { computeChangedRecords, getCurrentRecord } from './effects';
 import { selectAppliedMutations } from './outboxSlice';
-
-function hasSameItems(first, second) {
-  // On an array, shallowEqual would allocate a string key for each of thousands of indexes.
-  return Array.isArray(first)
-    ? first.length === second.length && first.every((item, index) => item === second[index])
-    : shallowEqual(first, second);
-}
-
-/** Like `createSelector`, but a shallowly equal result keeps the previous reference. */
-export function createStableSelector(inputSelectors, computeResult) {
-  return createSelector(inputSelectors, computeResult, {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: hasSameItems },
-  });
-}
 
 export const selectLeadAliases = (state) => state.records.collections.leadAliases;
 

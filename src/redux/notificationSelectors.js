@@ -1,4 +1,4 @@
-import { createStableSelector } from './collectionSelectors';
+import { createStableSelector } from './createStableSelector';
 import { selectLastAnnouncedAt } from './preferencesSlice';
 import { selectNotifications } from './selectors';
 

@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
+import { createStableSelector } from './createStableSelector';
 import { sessionEnded } from './sessionSlice';
 
 /**
@@ -41,7 +42,7 @@ export const { outboxRestored, mutationEnqueued, mutationUpdated, mutationsRemov
 
 /** @returns {(state: object) => Mutation[]} */
 function createStatusSelector(...statuses) {
-  return createSelector([(state) => state.outbox], (mutations) =>
+  return createStableSelector([(state) => state.outbox], (mutations) =>
     mutations.filter((mutation) => statuses.includes(mutation.status)),
   );
 }

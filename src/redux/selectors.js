@@ -1,9 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  createCollectionSelectors,
-  createStableSelector,
-  selectLeadAliases,
-} from './collectionSelectors';
+import { createCollectionSelectors, selectLeadAliases } from './collectionSelectors';
+import { createStableSelector } from './createStableSelector';
 import { resolveLeadId } from './effects';
 import { selectAppliedMutations } from './outboxSlice';
 

@@ -68,7 +68,6 @@ export function Board({
         isNearViewport={isDragSource || (offset >= -columnInterval && offset < windowWidth)}
         isInViewport={offset >= 0 && offset + columnWidth < windowWidth}
         isBoardEmpty={isEmpty}
-        draggedLeadId={isDragSource ? activeDrag.lead.id : undefined}
         {...columnDragProps}
         {...(column.stage === STAGE.LOST && lostColumnProps)}
       />

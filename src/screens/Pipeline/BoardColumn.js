@@ -26,7 +26,6 @@ export const BoardColumn = memo(function BoardColumn({
   isBoardEmpty,
   isCollapsed = false,
   onToggle,
-  draggedLeadId,
   hoveredStage,
   createDragGesture,
   endDrag,
@@ -36,14 +35,9 @@ export const BoardColumn = memo(function BoardColumn({
 
   const renderCard = useCallback(
     ({ item: lead }) => (
-      <DraggableLeadCard
-        lead={lead}
-        isDragged={lead.id === draggedLeadId}
-        createDragGesture={createDragGesture}
-        endDrag={endDrag}
-      />
+      <DraggableLeadCard lead={lead} createDragGesture={createDragGesture} endDrag={endDrag} />
     ),
-    [createDragGesture, draggedLeadId, endDrag],
+    [createDragGesture, endDrag],
   );
 
   return (

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { commonStyles } from '../../styles/common';
@@ -11,11 +11,16 @@ const ignoreLongPress = () => undefined;
 
 export const DraggableLeadCard = memo(function DraggableLeadCard({
   lead,
-  isDragged,
   createDragGesture,
   endDrag,
 }) {
-  const gesture = useMemo(() => createDragGesture(lead), [createDragGesture, lead]);
+  // Held here so that a drag does not render the list, and as an id because the list recycles cards.
+  const [draggedLeadId, setDraggedLeadId] = useState(null);
+  const isDragged = draggedLeadId === lead.id;
+  const gesture = useMemo(
+    () => createDragGesture(lead, setDraggedLeadId),
+    [createDragGesture, lead],
+  );
 
   // A sync can remove or recycle the dragged card, whose gesture then reports no end.
   useEffect(() => (isDragged ? endDrag : undefined), [endDrag, isDragged]);

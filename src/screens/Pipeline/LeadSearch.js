@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getPageItems } from '../../api/baseApi';
@@ -6,6 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { SearchField } from '../../components/ui/SearchField';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePendingWrites } from '../../hooks/usePendingWrites';
 import { searchLeads } from '../../lib/leadSearch';
@@ -16,9 +18,10 @@ import { CARD_DRAW_DISTANCE } from './boardGeometry';
 const renderResult = ({ item }) => <LeadCard lead={item} isStageShown />;
 
 /** Lists the matches of every stage together, so that none is hidden in an off-screen column. */
-export function LeadSearch({ teamFilter }) {
+export function LeadSearch({ teamFilter, onClose }) {
   const [searchText, setSearchText] = useState('');
   const Results = teamFilter ? TeamResults : OwnResults;
+  useBackButton(onClose, useIsFocused());
 
   return (
     <>

@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useEffect, useMemo, useState } from 'react';
 import { LogKnockButton } from '../../components/LogKnockButton';
 import { StageChangeSheets } from '../../components/StageChangeSheets';
 import { Screen } from '../../components/ui/Screen';
 import { STAGE } from '../../constants/stages';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStageChange } from '../../hooks/useStageChange';
 import { BoardView } from './BoardView';
@@ -18,7 +17,6 @@ import { useColumns } from './useColumns';
 /** Holds the visible column and the search mode. `requestedStage` opens the board at a column. */
 function useViewState(requestedStage) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [activeStage, setActiveStage] = useState(STAGE.KNOCKED);
   const [isSearching, setIsSearching] = useState(false);
 
@@ -30,8 +28,6 @@ function useViewState(requestedStage) {
   useEffect(() => {
     if (requestedStage) navigation.setParams({ stage: undefined });
   }, [navigation, requestedStage]);
-
-  useBackButton(() => setIsSearching(false), isSearching && isFocused);
 
   return {
     activeStage,
@@ -74,7 +70,7 @@ export function PipelineScreen({ route }) {
     >
       <LeadCardContext value={cardContext}>
         {isSearching ? (
-          <LeadSearch teamFilter={filter.teamFilter} />
+          <LeadSearch teamFilter={filter.teamFilter} onClose={toggleSearch} />
         ) : (
           <BoardView
             columnsQuery={columnsQuery}

@@ -17,30 +17,33 @@ export function useCardDrag({ scrollOffset, columnInterval, onActiveDragChange, 
   const haptics = useHaptics();
   const boardRef = useAnimatedRef();
   const pointer = useSharedValue(IDLE_POINTER);
-  const draggedLeadRef = useRef(null);
+  const draggedCardRef = useRef(null);
 
   const hoveredStage = useDerivedValue(() =>
     findDropStage(pointer.get(), scrollOffset.get(), columnInterval),
   );
 
   const endDrag = useCallback(() => {
-    draggedLeadRef.current = null;
+    draggedCardRef.current?.setDraggedLeadId(null);
+    draggedCardRef.current = null;
     pointer.set({ ...pointer.get(), hasMoved: false });
     onActiveDragChange(null);
   }, [onActiveDragChange, pointer]);
 
   const createDragGesture = useCallback(
-    (lead) => {
+    (lead, setDraggedLeadId) => {
       function startDrag(touchOffset, boardHeight) {
         haptics.playImpact();
-        draggedLeadRef.current = lead;
+        draggedCardRef.current?.setDraggedLeadId(null);
+        draggedCardRef.current = { lead, setDraggedLeadId };
+        setDraggedLeadId(lead.id);
         onActiveDragChange({ lead, touchOffset, boardHeight });
       }
 
       function dropLead(stage) {
-        if (stage && draggedLeadRef.current) {
+        if (stage && draggedCardRef.current) {
           haptics.playImpact();
-          onMoveLead(draggedLeadRef.current, stage);
+          onMoveLead(draggedCardRef.current.lead, stage);
         }
         endDrag();
       }

@@ -1,0 +1,41 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useSelector } from 'react-redux';
+import { buildSession } from '../../test/factories';
+import { NETWORK_FAILURE } from '../../test/fakeApi';
+import { pressButtons } from '../../test/interactions';
+import { renderApp } from '../../test/renderApp';
+import { Button } from '../components/ui/Button';
+import { selectKnocks } from '../redux/selectors';
+import { createKnock } from '../redux/writes';
+
+jest.mock('../screens/More/MoreScreen', () => ({ MoreScreen: (props) => mockRenderTab(props) }));
+
+const mockRenderTab = (props) => <KnockCountScreen {...props} />;
+
+function KnockCountScreen({ navigation }) {
+  const knocks = useSelector(selectKnocks);
+  return <Button label={`Count ${knocks.length}`} onPress={() => navigation.navigate('Tasks')} />;
+}
+
+const getCountLabel = () => screen.getByText(/^Count/, { includeHiddenElements: true });
+const openTab = (user, name) => user.press(screen.getByRole('tab', { name }));
+const pushScreen = (user) => pressButtons(user, 'Count 0');
+
+it.each([
+  ['its tab opens', (user) => openTab(user, 'Today'), (user) => openTab(user, 'More')],
+  ['the screen above it closes', pushScreen, (user) => pressButtons(user, 'Back')],
+  ['a back swipe starts', pushScreen, () => fireEvent(getCountLabel(), 'willAppear')],
+])('defers the update of a hidden screen until %s', async (_name, hideScreen, revealScreen) => {
+  const { store, user } = await renderApp({
+    session: buildSession(),
+    routes: { 'POST /knocks': NETWORK_FAILURE },
+  });
+  await openTab(user, 'More');
+  await hideScreen(user);
+  await act(() => store.dispatch(createKnock({ address: '12 Oak St', interest: 'not_home' })));
+  expect(getCountLabel()).toHaveTextContent('Count 0');
+
+  await revealScreen(user);
+
+  expect(getCountLabel()).toHaveTextContent('Count 1');
+});
