@@ -16,13 +16,14 @@ _HOURS_BY_DAY_PART = {
     r"early (?:in the )?afternoons?|(?:right |just )?after lunch": (12, 15.5),
     r"mid ?afternoons?": (14, 16.5),
     r"later? (?:in the )?afternoons?": (15, 18),
-    r"mornings?(?:'s)?|before lunch|earl(?:y|ier) in the day|1st thing|the am": (0, 12),
-    r"lunch ?(?:time|break|hour)?|mid ?day|middle of the day": (11.5, 14),
-    r"afternoons?(?:'s)?": (12, 17),
+    r"mornings?|before lunch|earl(?:y|ier) in the day|1st thing|the am": (0, 12),
+    r"(?<!late )(?<!long )lunch ?(?:time|break|hour)?|mid ?day|middle of the day": (11.5, 14),
+    r"afternoons?": (12, 17),
     r"later? in the day": (15, 24),
     r"during the day|day ?time|(?:work|business) hours": (0, 17),
     r"after (?:dinner|supper)": (18.5, 24),
-    r"evenings?(?:'s)?|nights?|after (?:i get off )?work|end of the day|dinner ?time": (17, 24),
+    r"evenings?|nights?|after (?:i get off )?work|end of the day": (17, 24),
+    r"(?:dinner|supper) ?time": (17, 20),
 }
 DAY_PART_EXPRESSION = compile_phrases(*_HOURS_BY_DAY_PART)
 
@@ -37,7 +38,7 @@ CLOCK_EXPRESSION = compile_phrases(
     rf"(?P<range_end>{_TIME.pattern})",
     rf"(?:(?P<after>{_LOWER_LIMIT}) |(?P<before>{_UPPER_LIMIT}) |(?P<from>from) )?"
     r"(?:(?<!would )like |(?<!how )(?<!what )about |around )?(?<!other )"
-    rf"(?P<time>{_TIME.pattern})(?P<onward> or later| or after| onwards?)?(?:'s)?"
+    rf"(?P<time>{_TIME.pattern})(?P<onward> or later| or after| onwards?)?"
     r"(?! (?:hours?|minutes|kids|children|people|jobs|more|of)\b)",
 )
 

@@ -10,7 +10,7 @@ from sunporch.calls.understanding.time_filter import TimeFilter
 _WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"]
 _MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 
-WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day(?:'?s)?|mon|tues?|weds?|thu(?:rs?)?|fri)"
+WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)days?|mon|tues?|weds?|thu(?:rs?)?|fri)"
 MONTH = (
     r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept(?:ember)?"
     r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
@@ -20,20 +20,21 @@ _DAY_OFFSETS = {
     r"a week from tomorrow": 8,
     r"a week from (?:today|now)|in a week": 7,
     r"(?:the )?day after tomorrow|in 2 days|2 days from (?:now|today)": 2,
-    r"tomorrow(?:'?s)?": 1,
-    r"today(?:'?s)?": 0,
+    r"tomorrows?": 1,
+    r"todays?": 0,
 }
 _WEEKDAY_GROUPS = {
     r"weekends?": {5, 6},
     r"week ?days?|during the week": {0, 1, 2, 3, 4},
-    r"(?:later?|end) (?:in|of) the week": {3, 4},
+    r"later? in the week": {3, 4},
+    r"end of the week": {4},
     r"(?:early|earlier|start|beginning) (?:in|of) the week": {0, 1},
     r"mid ?week|middle of the week": {2},
 }
 _WEEK_OFFSETS = {
     r"week after next|in (?:2|a couple(?: of)?) weeks|2 weeks from now": 2,
-    r"(?:next|following) week(?:'s)?|week after": 1,
-    r"this week(?:'s)?|all week|(?:the |this )whole week|rest of the week": 0,
+    r"(?:next|following) week|week after": 1,
+    r"this week|all week|(?:the |this )whole week|rest of the week": 0,
 }
 
 # Without a month or a weekday, "the 1st" to "the 3rd" are positions in the offer.

@@ -13,7 +13,9 @@ _PERSON_REQUEST = compile_phrases(
     rf"(?:get|give|find|send|hand|switch|pass|take) me (?:over )?(?:to )?(?:\w+ ){{0,2}}{_PERSON}",
     rf"(?:want|need|like|prefer|get|i have|rather have) (?:an? |the |your )?{_PERSON}"
     r"(?=$|,| please| now| instead| for me| not)",
-    rf"put (?:\w+ ){{0,5}}{_PERSON}|{_PERSON} on the (?:phone|line)",
+    rf"(?:rather|prefer) (?:\w+ ){{1,5}}(?:with|to|from) an? {_EMPLOYEE}",
+    r"(?:get|reach|have) (?:some\w+|one of (?:the|your) \w+) (?:in|at|from) (?:the|your) office",
+    rf"put (?:\w+ ){{0,5}}{_PERSON}|{_PERSON} (?:on the (?:phone|line)|pick up|take over)",
     rf"(?:real|live|actual|living) (?:{_PERSON}|people)|humans?|operator|someone real",
     r"customer (?:service|support)",
     r"(?:transfer|connect) (?:me|(?:my|this|the) call)|(?:put|patch) me through",

@@ -18,25 +18,28 @@ from sunporch.calls.understanding.text import (
     compile_phrases,
     compile_rules,
     normalize_utterance,
+    remove_visit_instructions,
 )
 from sunporch.calls.understanding.time_filter import Mention, TimeFilter
 
 # The filter for "the third one" when two slots were offered. It matches no slot.
 NONEXISTENT_POSITION = TimeFilter(dates=frozenset({date.min}))
 
-_CONNECTOR = re.compile(r"(?: (?:at|on|in|the|of|one|slot|for|sometime|anytime))* ")
+_CONNECTOR = re.compile(r"(?: (?:at|on|in|is|the|of|one|slot|for|sometime|anytime))* ")
 _WORD_BEFORE_NUMBER = (
     r"(?:at|number|option|around|after|before|between|from|until|about|do|or|to)\b"
 )
 _REWRITE_RULES = compile_rules(
+    (r"(day|morrow|morning|noon|evening|night|week|end|oclock|[ap]m|\d|st|nd|rd|th)'s\b", r"\1 is"),
     # "One" is a pronoun in "the Thursday one", and a number in "Thursday at one".
     (
-        r"\b((?:the|that|this|which|whichever|either|neither|any|another|a|1st|2nd|3rd|last"
-        rf"|middle|{WEEKDAY})"
-        rf"(?: (?!{_WORD_BEFORE_NUMBER})[\w:']+){{0,3}}?) 1\b"
+        r"\b((?:the|that|this|your|which|whichever|either|neither|any|another|a|1st|2nd|3rd|last"
+        rf"|middle|\w+est|{WEEKDAY})"
+        rf"(?:(?: [\w:]+){{0,2}}? (?!{_WORD_BEFORE_NUMBER})[\w:]+)??) 1\b"
         r"(?![: ]\d\d| pm| oclock)",
         r"\1 one",
     ),
+    (r"\b(?:out )?of (?:the|those|these) [23]\b(?![: ]\d)|(?<=\ball) 3\b", ""),
     (r"\bnoon(?:ish| ?time)?\b", "12 pm"),
     (r"\b12 12 pm\b", "12 pm"),
     (
@@ -46,7 +49,8 @@ _REWRITE_RULES = compile_rules(
     (r"\bnot (?:have to )?(?:work|start|leave|go in)(?: work)? (?:until|till?)\b", "only before"),
     (r"\b(?:not(?: \w+){0,3}|nothing) (?:before|until|till?) (?=\d)", "only from "),
     (
-        r"\b(?:i|we|s?he) (?:gets?|am|are|is) (?:off|home|done)(?: work)? (?:at|by|around) (?=\d)",
+        r"\b(?:i|we|s?he|my \w+) (?:gets?|am|are|is|(?:will|can|should) be) (?:off|home|done|back)"
+        r"(?: (?:from |with )?work| the \w+)? (?:at|by|around) (?=\d)",
         "only from ",
     ),
     (r"\bnot (?:free|available|home) (?:until|till?)\b", "only"),
@@ -56,6 +60,7 @@ _REWRITE_RULES = compile_rules(
         rf"(?= (?:the \w+(?: one)?|{WEEKDAY}|tomorrow)$)",
         "except",
     ),
+    (r", please$", " please"),
     (r"\b100 percent\b", "definitely"),
     (r"\b(\d\d?) 31\b", r"\1 30 one"),
     (r"\btonight\b", "today evening"),
@@ -69,17 +74,18 @@ _POSITION_EXPRESSION = compile_phrases(
     r"(?<!call )(?<!text )(?<!me )(?P<ordinal>[1-3])(?:st|nd|rd)"
     r"(?! thing| of all| thought| to last| week| 2\b)",
     r"(?P<first>earliest|soonest|(?:the|that) (?:earlier|early|sooner)(?! morning| afternoon| eve)"
-    r"|former|as soon as (?:possible|you can)|asap)",
+    r"|former|as (?:soon|early) as (?:possible|you can)|asap)",
     r"(?P<pair>1st|last) 2",
     r"(?P<middle>middle(?! of))",
     r"(?P<last>(?<!to )last(?! week| year| guy| company| name)"
-    r"|latest|latter|final|(?:the|that) later?(?! morning| after))",
+    r"|latest|latter|final|f[au]rthest|(?:the|that) later?(?! morning| after))",
 )
 
 
 def normalize_time_utterance(utterance: str) -> str:
     """Normalize an utterance for find_mentions."""
-    text = replace_number_words(re.sub(r"(?<!fin)(?<!w)ish\b", "", normalize_utterance(utterance)))
+    text = remove_visit_instructions(normalize_utterance(utterance))
+    text = replace_number_words(re.sub(r"(?<!fin)(?<!w)ish\b", "", text))
     return apply_rules(_REWRITE_RULES, text)
 
 

@@ -39,6 +39,10 @@ _LEADING_FILLER = re.compile(
     r"|right|alright|certainly|absolutely"
     r"|sorry|of course|no problem|good (?:morning|afternoon|evening))\b)+"
 )
+_STATEMENT = re.compile(
+    r"\b(?:(?:sorry,? )?(?P<subject>it|that|i|we) (?:is|am|are)|sorry,?)"
+    r" (?P<predicate>(?:(?!sorry)[^,])+)"
+)
 _PARTICIPLE = re.compile(r"\w{4,}(?<!sterl)(?:ing|[^mr]ed|ous)")
 
 
@@ -47,12 +51,21 @@ def parse_name(utterance: str) -> str | None:
     source = _ABBREVIATION_PERIOD.sub(r"\1 ", _INTERRUPTION.sub(" ", utterance))
     # Normalization splits on hyphens, so an underscore holds a double-barrelled name together.
     text = _TITLE.sub("", normalize_utterance(re.sub(r"(?<=\w)-(?=\w)", "_", source)))
-    parts = split_corrections(text, VALUE_CORRECTION)
+    parts = split_corrections(_STATEMENT.sub(_remove_remark, text).strip(" ,"), VALUE_CORRECTION)
     names = (_find_labelled_name(part) or _find_unlabelled_name(part) for part in reversed(parts))
     words = next(filter(None, names), [])
     if len("".join(words)) < 2:
         return None
     return " ".join(restore_case(word.replace("_", "-"), utterance) for word in words)
+
+
+def _remove_remark(match: re.Match[str]) -> str:
+    """After a full name, "it's loud in here" is a remark unless it gives another full name."""
+    words = _read_name(match["predicate"])
+    earlier_name = _find_unlabelled_name(match.string[: match.start()])
+    is_name = words == match["predicate"].split() and (len(words) > 1 or not match["subject"])
+    is_remark = len(earlier_name) > 1 and not is_name and set(words).isdisjoint(earlier_name)
+    return "" if words and is_remark else match[0]
 
 
 def _find_labelled_name(text: str) -> list[str]:
@@ -89,7 +102,7 @@ def _read_name(text: str) -> list[str]:
         _PARTICIPLE.fullmatch(words[0]) or {"you", "me"} & {*clause_words[1:2]}
     ):
         return []
-    words = words[1:] if len(words) > 2 and words[0] == words[-1] else words
+    words = words[1:] if len(words) > 2 and words[0] in words[1:] else words
     return words if len(words) <= _MAX_WORD_COUNT and words != ["do"] else []
 
 

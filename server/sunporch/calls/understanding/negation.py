@@ -23,7 +23,7 @@ _DISTANT_NEGATION = re.compile(
 # A phrase with its own degree is a separate statement: "not much, mostly shade".
 _DEGREE = re.compile(r"mostly|only|little|more")
 _NEGATED_PREDICATE = re.compile(
-    r" (?:(?:is|are|does|do|can) (?:not|never)|(?:never|hardly|barely|rarely) (?:ever )?"
+    r" (?:(?:is|are|does|do|can|has|have) (?:not|never)|(?:never|hardly|barely|rarely) (?:ever )?"
     r"(?:hit|reach|get|touch|shine|block|shade|cover|come|make))"
 )
 

@@ -14,7 +14,7 @@ from sunporch.calls.understanding.mentions import (
     find_mentions,
     normalize_time_utterance,
 )
-from sunporch.calls.understanding.stance import Stance, find_stances
+from sunporch.calls.understanding.stance import UNAVAILABILITY, Stance, find_stances
 from sunporch.calls.understanding.text import (
     DEFERRAL,
     OPENING_FILLER,
@@ -54,20 +54,24 @@ class SlotRequest:
 
 _KEYPAD_DIGIT = re.compile(r"\s*([0-9])#?\s*")
 _BARE_NUMBER = re.compile(r"(?<!at )(?<!the )[1-3]")
-_PROPOSAL = compile_phrases(r"instead|(?:how|what) about|(?:can|could) you|come|around|only")
+_PROPOSAL = compile_phrases(
+    r"instead|(?:how|what) about|(?:can|could) (?:you|we|s?he|they|some\w+)|come|around|only",
+    r"(?:got|have|there|need) (?:any|some)\w*|do you (?:have|do|work)|you got",
+    r"look like|open|your next",
+)
 _CLARIFYING_QUESTION = compile_phrases(
     r"what (?:time|day|date) (?:was|is|on|did)|did you say|was (?:that|it)|is that (?:this|next)",
     r"(?:what|when|which) (?:was|is) the|how (?:long|much)|again|^is \w+ the \d+\w\w|am or pm",
     r"^(?:is|was|what is) (?!there"
     r"|.*(?:ok|okay|alright|good|open|available|possible|option|free$))\w+",
-    r"at what time|when$|the other one$",
+    r"at what time|when$|^(?:no,? )?the other one$",
 )
 _OTHER_TIMES_REQUEST = compile_phrases(
-    r"none|neither|no|nope|nah|not|nothing|else|others?|another|different|more (?:options|times)",
-    r"besides|later|earlier|sooner|further out|busy",
-    r"booked|out of town|away|all (?:bad|too)|working",
-    r"(?:at|i|we) work|during \w+|shifts?|vacation|traveling|gone|unavailable|tied up",
-    rf"next month|{MONTH}(?! i)|is that all|alternatives?|full|after (?!all)\w+",
+    UNAVAILABILITY.pattern,
+    r"none|no|nope|nah|else|others?|another|different|more (?:options|times)|alternatives?",
+    r"later|earlier|sooner|further out|during \w+|shifts?|after (?!all)\w+|all (?:\w+ ){0,2}days",
+    rf"weeks?|months?|{MONTH}(?! i)|spring|summer|fall|winter|next year",
+    r"is that all|keep going|(?:any|me) more",
 )
 _ALTERNATIVE_REQUEST = compile_phrases(
     r"else|another|different|(?:any|some) other|(?:none|neither) of th(?:ose|em)$",
@@ -75,7 +79,7 @@ _ALTERNATIVE_REQUEST = compile_phrases(
 )
 _REASON = re.compile(r"^.+ so\b(?! that| much|,? ?$)|\b(?:because|since|cause|as long as) [^,]*")
 _REMAINING_SLOT = compile_phrases(
-    r"the (?:other|remaining) (?:one|day) (?:is (?:fine|good|okay)|works)"
+    r"the (?:other|remaining) (?:one|day)(?: is (?:fine|good|okay)| works| then| please|$)"
 )
 _INDIFFERENCE = compile_phrases(
     r"whichever|whatever|whenever|not (?:really )?(?:matter|care|mind|picky)|no preference",
@@ -137,8 +141,9 @@ def _resolve_mentions(
     rejected, unknown = groups[Stance.REJECTED], groups[Stance.UNKNOWN]
     if NONEXISTENT_POSITION in accepted:
         return None
-    if unknown and not groups[Stance.ACCEPTED]:
-        return _resolve_unknown_days(text, accepted + unknown, offered_slots)
+    # A bare time after one of unknown stance may continue it: "I'm teaching Wednesday, Thursday".
+    if unknown and not groups[Stance.ACCEPTED] and mentions[0].time_filter not in accepted:
+        return _resolve_unknown_times(text, accepted + unknown, offered_slots)
     number_match = _BARE_NUMBER.fullmatch(text, mentions[0].start, mentions[-1].end)
     if number_match and accepted and len(offered_slots) > 1 and not _PROPOSAL.search(text):
         return _resolve_bare_number(int(number_match[0]), accepted[0], offered_slots)
@@ -153,17 +158,16 @@ def _resolve_mentions(
     return choice
 
 
-def _resolve_unknown_days(
+def _resolve_unknown_times(
     text: str, time_filters: list[TimeFilter], offered_slots: Sequence[datetime]
 ) -> SlotRequest | None:
-    """Days that cover the whole offer are a conflict. Days outside it may be a proposal."""
-    if not all(time_filter.has_days for time_filter in time_filters):
-        return None
+    """Days that cover the whole offer are a conflict. Times outside it may be a proposal."""
     conflict = SlotRequest(rejected=tuple(time_filters))
     covered_slots = list(filter(conflict.rejects_slot, offered_slots))
     if not covered_slots and _PROPOSAL.search(text):
         return SlotRequest(reduce(or_, time_filters))
-    return conflict if len(covered_slots) == len(offered_slots) > 1 else None
+    has_days = all(time_filter.has_days for time_filter in time_filters)
+    return conflict if has_days and len(covered_slots) == len(offered_slots) > 1 else None
 
 
 def _group_by_stance(text: str, mentions: list[Mention]) -> dict[Stance, list[TimeFilter]]:

@@ -32,13 +32,14 @@ _REWRITE_RULES = compile_rules(
     (r"\b(?:uh[- ]?huh|m+[- ]?hm+)\b", "yes"),
     (r"\b(?:n?uh-uh|nuh uh|mm-mm)\b|^uh uh\W*$", "no"),
     (r"\b(?:u+h+|u+h?m+|erm?|a+h+|h+m+|m{2,}|eh|o{2,}h|oof|ugh|y'know)\b", ""),
+    (r"\b(?:what )?the (?:heck|hell)\b|\b(?:darn|dang|damn|oh (?:boy|gosh|shoot))\b", ""),
     (r"\b(?:can'?t|cannot)\b", "can not"),
     (r"\bwon'?t\b", "will not"),
     (r"\bain'?t\b", "is not"),
     (r"\b(do|does|did|is|are|was|were|has|have|had|would|could|should)n'?t\b", r"\1 not"),
     (r"\blet'?s\b", "let us"),
     (r"\b(it|that|there|what|who|he|she|how)'?s\b", r"\1 is"),
-    (r"\b(one|whichever|whatever|nothing|sun|roof|name)'s\b", r"\1 is"),
+    (r"\b(one|whichever|whatever|nothing|sun|shade|roof|name)'s\b", r"\1 is"),
     (r"'s(?= the\b)", " is"),
     (r"\bi'?m\b", "i am"),
     (r"\b(?:alrighty|m?kay|okey doke\w*|okie dokie)\b|^k$", "okay"),
@@ -53,6 +54,7 @@ _REWRITE_RULES = compile_rules(
     (r"\bhave a (?:good|great|nice|blessed|lovely) (?:day|night|evening|afternoon|weekend)", "bye"),
     (r"\b(?:see|talk to) you later|\bgood ?night\b", "bye"),
     (r"\b100 ?%", "100 percent"),
+    (r" (?:am|is|are) the ones? (?:who|that)(?= owns?\b)", ""),
     (r"\bgonna\b", "going to"),
     (r"\bgotta\b", "have to"),
     (r"\bwanna\b", "want to"),
@@ -71,14 +73,20 @@ _REWRITE_RULES = compile_rules(
     (r" +", " "),
 )
 
+PRAISE = (
+    r"fine|good|great|perfect|excellent|awesome|wonderful|lovely|fantastic|terrific|ideal"
+    r"|super(?! \w)|dandy|swell|golden"
+)
 OPENING_FILLER = re.compile(
-    r"^(?:(?:well|oh|so|okay|ok|alright|honestly|i mean|sorry),? )+(?=\w)(?!then$)"
+    r"^(?:(?:well|oh|so|okay|ok|alright|honestly|i mean|sorry|ha|are you kidding(?: me)?),? )+"
+    r"(?=\w)(?!then$)"
 )
 UNCERTAINTY = compile_phrases(
     r"not (?:\w+ ){0,3}(?:sure|certain|positive)|unsure|(?:no|any) (?:idea|clue)|beats me",
     r"not (?:really |even |actually |honestly )?(?:know|remember|recall|tell|decide)",
     r"can not say(?! (?:i|we|it|that) )",
-    r"(?:hard|tough|difficult) to (?:say|tell)|could not say|who knows|good question|i forget",
+    r"(?:hard|tough|difficult) (?:to (?:say|tell|choose|pick)|call|choice|decision)",
+    r"could not say|who knows|good question|i forget",
 )
 DEFERRAL = compile_phrases(
     r"(?:hold|hang) on|(?:1|one|a|2|two) (?:secs?|seconds?|2nd|moment|minutes?)",
@@ -87,12 +95,23 @@ DEFERRAL = compile_phrases(
     r"(?:let me|have to|need to|want to|should) (?:talk|speak|run (?:it|that))",
     r"call (?:you )?back|get back to you|let you know|(?:decide|confirm) later",
 )
+_VISIT_INSTRUCTION = re.compile(
+    r",? (?:(?:but|and|just|please) )*"
+    r"(?:(?:(?:tell|have|ask|warn|let) (?:him|her|them)|do not|(?:make|be) sure|use)"
+    r"(?: (?!come|but)\w+){0,3} (?:knock(?! on my)|ring|park|(?:side|back|front) door|gate|dogs?)"
+    r"|(?:i|we) have (?:got )?\w+ dogs?(?=,|$| by| so))\b"
+)
 
 
 def normalize_utterance(utterance: str) -> str:
     """Lowercase, expand contractions, drop filler sounds and turn punctuation into commas."""
     text = unicodedata.normalize("NFKC", utterance).lower()
     return apply_rules(_REWRITE_RULES, text).strip(" ,")
+
+
+def remove_visit_instructions(text: str) -> str:
+    """The negation in "just don't ring the bell" concerns neither the time nor the booking."""
+    return _VISIT_INSTRUCTION.sub(",", text).strip(",")
 
 
 def restore_case(word: str, utterance: str) -> str:

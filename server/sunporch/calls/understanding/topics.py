@@ -48,7 +48,7 @@ OWNERSHIP = Topic(
     statements=Lexicon(
         affirming=compile_phrases(
             rf"(?<!my )(?<!our )(?<!to )own(?! nothing| the (?!{_DWELLING}|whole))",
-            rf"{_SPOUSE} (?:owns|does)|mine|ours",
+            rf"(?:{_SPOUSE}|i) (?:owns|does)|mine|ours",
             r"(?:(?<=i am )|(?<=we are )|(?<=i are )|(?<=been )|(?<=not )|(?<=, )|^)"
             r"(?:(?!my |not )\w+ ){0,2}"
             r"(?:home)?owners?(?!'| is| lives)",
@@ -58,7 +58,7 @@ OWNERSHIP = Topic(
         denying=compile_phrases(
             rf"\w*owner is my {_THIRD_PARTY}|\w*owner's \w+",
             rf"{_THIRD_PARTY}s? (?:\w+ly )?(?:own|does|do|bought|(?:is|are) the \w*owners?)",
-            rf"(?<!nobody )(?!{_SPOUSE}|\w+ly )\w+ owns|they own",
+            rf"(?<!nobody )(?!{_SPOUSE}|\w+ly |i )\w+ owns|they own",
             rf"(?<!'s )(?<!from my ){_THIRD_PARTY}(?:'s|s'|s)(?: (?:{_DWELLING}|name)|(?=,|$))",
             rf"(?:belongs to|owned by) (?!me|us|(?:my )?{_SPOUSE})\w+",
             r"rent(?:s|ing|al|ers?)?|leas(?:e|ing)|sublet(?:ting)?|(?<!have )tenants?",
@@ -70,17 +70,18 @@ OWNERSHIP = Topic(
         affirming=compile_phrases(
             r"owned|^owner|bought|purchased|inherited|built|closed|buying it|free and clear",
             r"(?:no |not have a )?mortgage",
-            r"(?:not )?paid (?:it )?(?:off|for)|paying (?:\w+ ){1,2}off",
+            r"(?:not )?paid (?:it )?(?:off|for|up)|paying (?:\w+ ){1,2}off",
             rf"(?:my|our) (?:own )?(?:{_DWELLING}|names?)|the (?:deed|title)|paid cash|the bank",
             r"(?:i am|we are) the landlords?|have tenants",
+            r"^since \d+$|^(?:for|going on|almost|over) (?:\w+ ){1,3}years(?: now)?$",
         ),
         denying=compile_phrases(
             r"(?:(?:live|living|stay|staying) (?:here )?with"
             rf"|calling for|would be) \w+ {_THIRD_PARTY}s?",
             r"landlord|landlady|apartment|house ?sitting|housing",
             r"(?<=is )(?:rented|leased)|sold|just live here",
-            r"(?:hop\w+|want|plan\w*|like|love|looking|trying|about) to (?:own|buy)|took it",
-            r"section 8|property manager|on behalf of",
+            r"(?:hop\w+|want|plan\w*|like|love|looking|trying|about) to (?:own|buy)",
+            r"(?:took|lost) it|section 8|property manager|on behalf of",
         ),
     ),
     ignored=compile_phrases(
@@ -99,9 +100,13 @@ SUN = Topic(
         affirming=compile_phrases(
             rf"(?:{_MUCH}|good|great|enough|strong|decent)(?: \w+)? {_SUNLIGHT}",
             rf"{_SUNLIGHT} all day|sunny|more sun than shade|shade free",
+            rf"{_SUNLIGHT} is (?:(?!not)\w+ )?(?:good|great|strong)|sunniest",
+            rf"(?:{_SHADE}|{_TREES}|{_SUNLIGHT}) \w+ (?:not|never) "
+            r"(?:\w+ ){1,4}(?:problem|issue)",
         ),
         denying=compile_phrases(
             rf"(?:little|poor|bad|minimal|limited|terrible) (?:\w+ )?{_SUNLIGHT}",
+            rf"{_SUNLIGHT} is (?:(?!not)\w+ )?(?:poor|bad|minimal|limited|terrible|scarce|weak)",
             rf"only (?:\w+ ){{1,5}}hours?(?:(?: \w+){{0,3}} {_SUNLIGHT})?|more shade than sun",
             r"(?:block|cover|shade)s? (?:it|most|all of|the (?:roof|whole))",
             rf"(?:{_MUCH}|mostly|all|heavy|total)(?: in(?: the)?)? {_SHADE}",
@@ -113,7 +118,7 @@ SUN = Topic(
     hints=Lexicon(
         affirming=compile_phrases(
             r"(?:(?<=gets )|(?<=get )|(?<=no )|(?<=but )"
-            rf"|(?<=in the )|direct |much |any ){_SUNLIGHT}",
+            rf"|(?<=in the )|direct |much |any |sees? (?:the )?){_SUNLIGHT}",
             rf"{_SUNLIGHT}(?= (?:hits|shines|is (?:on|always|not)"
             r"|from|most|all|never|hardly|barely|does))",
             rf"{_SUNLIGHT}(?=.* {_SHADE})",
@@ -126,7 +131,7 @@ SUN = Topic(
             rf"(?:only|block\w*|cover\w*|hid\w*) (?:\w+ ){{0,4}}{_SUNLIGHT}",
             rf"{_SHADE}|{_TREES}|shad(?:y|ed|es)",
             r"(?<!the )block(?:s|ed|ing)?|cover(?:s|ed|ing)|canopy",
-            r"wood(?:s|ed)|forest|dark|gloomy|cloudy|foggy|north|in the way",
+            r"wood(?:s|ed)|forest|cave|dim|dark|gloomy|cloudy|foggy|north|in the way",
         ),
     ),
     ignored=compile_phrases(
@@ -136,6 +141,7 @@ SUN = Topic(
         rf"(?:one|1|a (?:small|little|tiny))(?: \w+)? {_TREES}",
         rf"(?<!very )(?:few|little|minimal|less|small|short|young) (?:{_SHADE}|{_TREES})",
         rf"{_TREES} (?:is|are) (?:\w+ )?(?:gone|small|short|low|far)|{_SHADE} only",
+        rf"{_TREES} (?:\w+ )?(?:(?:came|cut|taken|blew) (?:down|out)|fell|died|removed|trimmed)",
         rf"(?:cut|took|removed|trimmed|cleared|got rid of)(?: \w+){{0,3}} {_TREES}",
     ),
 )

@@ -22,7 +22,8 @@ _COMMON_WORD_TEXT = """
     wants was we well were what whatever when where which who why wife with wondering would wrong
     yeah yep yes yet your yup you across anonymous absolutely
     away bad boy busy connection gee geez good gosh hard important necessary okey ready seriously
-    man dear honey hon nice people put sounds tired under works wow
+    man dear honey hon dude bro sweetie sweetheart
+    nice people put sounds tired under works wow
 """
 
 COMMON_WORDS = frozenset(_COMMON_WORD_TEXT.split())

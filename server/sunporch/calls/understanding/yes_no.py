@@ -11,6 +11,7 @@ from sunporch.calls.understanding.negation import NEGATION, find_lexicon_polarit
 from sunporch.calls.understanding.text import (
     DEFERRAL,
     OPENING_FILLER,
+    PRAISE,
     UNCERTAINTY,
     compile_phrases,
     normalize_utterance,
@@ -22,26 +23,34 @@ KEYPAD_ANSWERS = {"1": True, "one": True, "2": False, "two": False}
 
 # "Yeah, no" opens both a yes and a no. It means no only if nothing after it decides.
 _MIXED_OPENER = re.compile(
-    r"^yeah,? (?:no|nah)(?=,|$| (?:we|i|it|not|that|there|my|sorry|thanks|for sure|\w+ly)\b)"
+    r"^yeah,? (?:well,? )?(?:no|nah)"
+    r"(?=,|$| (?:we|i|it|not|that|there|my|sorry|thanks|for sure|\w+ly)\b)"
 )
 # The "yes" with which a caller opens a call answers nothing.
 _GREETING = re.compile(
     r"^(?:(?:hi|hello),? )?(?:yes|yeah),? (?=hi\b|hello\b|i (?:am|was) (?:just )?calling)"
 )
+# After an answer, a question about its relevance or doubt about a detail leaves it valid.
+_FOLLOW_UP = re.compile(
+    r"(?<!why),? (?:why(?: do.*)?|(?:does|would|will|is) that (?:matter|(?:be )?a problem)"
+    rf"|i (?:do|am|can) (?:{UNCERTAINTY.pattern})"
+    r" (?:(?:for )?how (?:long|many)|which|if that)\b.*)$"
+)
 _CLAUSE_BOUNDARY = compile_phrases(
     r"(?<!thing )but|although|though|except|other than|apart from|unless|because",
-    r"good (?:morning|afternoon|evening|grief|lord)(?! sun)|you know|no offense",
+    r"good (?:morning|afternoon|evening|grief|lord)(?! sun)|you know(?! it$)|no offense",
 )
 _NON_ANSWER = compile_phrases(
     UNCERTAINTY.pattern,
     DEFERRAL.pattern,
-    r"depends|yes and no|half and half|50 50|fifty fifty|so so|what (?:do you mean|counts)|what$",
-    r"^why (?!not)\w+|not comfortable|your concern",
+    r"depends|yes and no(?! mortgage| shade| trees)|half and half|50 50|fifty fifty|so so",
+    r"what (?:do you mean|counts)|what$|^why (?!not)\w+|not comfortable|your concern",
     r"(?:rather|prefer|want) not (?:to )?(?:say|answer)|your business",
     r"(?:does|would|will) (?:that|it) (?:count|matter)|not (?:hear|catch|understand|get that)",
     r"(?:never|not) (?:really )?(?:looked|checked|noticed|thought|been up|paid (?:\w+ )?attention)",
     r"^(?:do|does|is|am|are|can|will|would|should) (?:i|we|you|it|my|this|that|there|an?|\w+ing)",
-    r"^(?:what|who|how|which|where|when|define)|not (?:want to )?(?:say|answer)\w*(?: that)?$",
+    r"^(?:what|who|how|which|where|when(?! it)|define)",
+    r"not (?:want to )?(?:say|answer)\w*(?: that)?$",
 )
 _HEDGE = compile_phrases(
     r"maybe|perhaps|possibly|might|could be|wish",
@@ -51,29 +60,33 @@ _HEDGE = compile_phrases(
 )
 _AFFIRMING_IDIOM = compile_phrases(
     r"no (?:problems?|doubt|worries|question|complaints|issues?|objections?|conflicts?)",
-    r"no (?:shortage|lack|reason not to|sweat)|you could say (?:that|so)|without a doubt",
-    r"(?:do not see )?why not|can not (?:wait|complain)|not (?:too |half )?bad|do not mind",
+    r"no (?:shortage|lack|reason not to|sweat|kidding|changes|trouble)",
+    r"you could say (?:that|so)|without a doubt|not (?:too |half )?bad|do not mind",
+    r"(?:do not see )?why not|(?:can|could) not (?:wait|complain|hurt)",
     r"(?:no|nah),? (?:yeah|yes)|last (?:time )?i checked",
-    r"guilty|not a problem|could not be better",
+    r"guilty|not (?:see )?a problem|could not be better|you would not believe|you know it$",
 )
 _DENYING_IDIOM = compile_phrases(
     r"^yeah,? (?:i|we|it|that|let us)(?: do| does| is| can| will)? not"
     r"(?=$| (?:going to )?work| make)",
     # The lookahead tells the reply "not really, lots of shade" from "not really sunny".
-    r"^(?:yeah,? |no,? )*not (?:really|exactly|currently|anymore|yet|me|quite|at all|right now"
-    r"|(?:so |very |too )?much|a (?:whole )?(?:lot|ton)|great|good|enough|particularly)"
+    r"^(?:yeah,? |no,? )*(?:(?:hardly|barely)(?: any| ever| at all)?"
+    r"|not (?:really|exactly|currently|anymore|yet|me|quite|at all|right now"
+    r"|(?:so |very |too )?much|a (?:whole )?(?:lot|ton)|great|good|enough|particularly))"
     r"(?=,|$| (?:i|we|it|there|my|the|our|rent\w*|leas\w*|big|pretty|lots|too|mostly|just)\b)",
     r"(?:absolutely|definitely|certainly|of course|probably|afraid|guess|sure) not(?=,|$)",
     r"(?:yeah,? )?(?:i )?(?:do|would) not (?:really )?(?:think|believe|say) so",
+    r"(?:love|like|could|if i) (?:to )?(?:say|said) yes|not a chance(?! of)|would not say that$",
     r"can not say (?:that )?(?:i|we|it) \w+|no good|less than|next to no\w*|not in the \w+st",
     r"doubt (?:it|that)|far from it|(?:yeah,? )?(?:i|we|sure) wish(?=,|$)",
-    r"no,? (?:i am|we are) (?:good|fine|okay|all set)",
+    r"(?:no|nah|nope),? (?:i am|we are) (?:good|fine|okay|all set)",
 )
 _YES_WORD = compile_phrases(
     r"yes+|yeah?|yah?|yeh|yep|yup|yessir|yessiree|aye|s[ií]|affirmative|indeed|you bet(?:cha)?",
     r"^(?:sure|absolutely|definitely|certainly|of course|correct)(?!,? (?:\w+ )?not)"
     r"(?=,|$| (?:i|we|it|that|thing|do|does|am|are|enough|please|thanks?|why)\b)",
-    r"^(?:i|we|it) (?:sure )?(?:do|does)(?= (?:and|me|my|we|i|it)\b)",
+    r"^(?:i|we|it) (?:sure |would )?(?:do|does|should|(?:think|say|believe) so)"
+    r"(?=,| (?:and|me|my|we|i|it|there|the|since|now|for|with)\b)",
 )
 # In "no trees" the word negates a noun. In "no trees everywhere" it is the answer.
 _NEGATED_NOUN = (
@@ -93,39 +106,46 @@ _AMBIGUOUS_NO = re.compile(
 )
 _AUXILIARY = r"(?:do|does|am|are|is|have|has|should|will|would|can)"
 _REPLY_START = (
-    rf"(?:^|,) ?(?:(?:i|we|it|that|me|my|and|wife|husband|both|{_AUXILIARY}|be|gets?|sounds|think"
-    r"|believe|guess|proud|happy|glad|to"
-    r"|say|pretty(?: much)?|very|almost|just|oh|well|sorry|sure"
+    rf"(?:^|,) ?(?:(?:i|we|you|it|that|me|my|and|wife|husband|both|{_AUXILIARY}|be|gets?"
+    r"|sounds|think|believe|guess|proud|happy|glad|to"
+    r"|say|all(?= good)|pretty(?: much)?|very|almost|just|oh|well|sorry|sure"
     r"|please|afraid|for|rather(?: you did)?|better|let us|\w+ly) )*"
 )
-_PRAISE = r"fine|good|great|perfect|excellent"
-_DISPRAISE = r"terrible|poor|bad|awful|lousy|doubtful|used to|only a (?:little|bit)"
+_DISPRAISE = (
+    r"terrible|poor(?:ly)?|bad|awful|lousy|doubtful|used to|someday|only (?:for )?a (?:little|bit)"
+)
 _SHORT_DENIAL = re.compile(rf"{_REPLY_START}(?:{NEGATION}|{_DISPRAISE})\b[^,]*")
 _SHORT_AGREEMENT = re.compile(
-    rf"{_REPLY_START}(?:{_PRAISE}|sure(?! is)|absolutely|definitely|certainly|of course|totally"
+    rf"{_REPLY_START}(?:{PRAISE}|sure(?! is)|absolutely|definitely|certainly|of course|totally"
     r"|exactly|correct|true|naturally|obviously"
     r"|(?:all )?right(?! now)|alright|ok|okay|decent|pretty well"
-    r"|roger|you got it|big time|seems to|more than|as far as i know"
+    r"|roger|bingo|you got it|big time|seems (?:to|like it)"
+    r"|(?:more|better) than|as far as i know"
     r"|(?:think|believe|guess|suppose|say|reckon|hope|assume|imagine|afraid) so"
     r"|(?:guess|suppose|probably|mostly|very)$"
-    r"|much|for the most part|plenty|tons?|lots|a (?:lot|ton)|loads|quite a (?:bit|lot)|always"
+    r"|much|for the most part|plenty|tons?|lots|a (?:whole )?(?:lot|ton)|loads|always"
     r"|all (?:day|afternoon|year|the time)|most (?:of the (?:day|time|year)|days|definitely)"
     r"|(?:100|(?:a|one) hundred) percent|too much|(?:more than )?enough|like crazy|and then some"
-    r"|a (?:good|decent|fair) (?:amount|bit)"
-    rf"|(?<=\w ){_AUXILIARY}(?=,|$| (?:\w+ly|now|since|for)\b))\b"
+    r"|a (?:good|decent|fair) (?:amount|bit)|fair share|quite a (?:bit|lot)"
+    rf"|(?<=\w ){_AUXILIARY}(?: \w+ly)?(?=,|$| (?:now|since|for)\b))\b"
 )
-_SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{_PRAISE}|plenty)\b")
+_SHORT_PRAISE = re.compile(rf"{_REPLY_START}(?:{PRAISE}|plenty(?! of))\b")
+_COMPLETE_AGREEMENT = re.compile(
+    rf"{_SHORT_AGREEMENT.pattern}"
+    r"(?=,| (?:i|we|it|there|the|my|our|until|now|since|got|even|despite)\b)"
+)
 _FINAL_DENIAL = re.compile(
     rf"\b(?:i|we|it|roof) (?:\w+ly )?{_AUXILIARY} not$|\bnot (?:really|here)$"
 )
 _FINAL_AGREEMENT = re.compile(
     r"(?:^|,)(?![^,]*\b(?:not|doubt)\b)[^,]*\b(?:(?:i|we) do|it does|gets (?:plenty|lots|tons))$"
 )
+_REASON = re.compile(r"(?:(?<=not )|(?<=not much ))(?:on|with|since|in this|at th\w+)\b.*")
 _DENIAL_WORDS = compile_phrases(
-    rf"{NEGATION}|{_AUXILIARY}|{_PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
+    rf"{NEGATION}|{_AUXILIARY}|{PRAISE}|{_DISPRAISE}|i|we|it|that|this|me|my|us|you|the|an?|of",
     r"\w+ly|at|all|so|too|as|very|pretty|almost|just|much|lot|whole|ton|any|enough|best|greatest",
-    r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks|sir",
-    r"did|works|gets?|say|think|like|want|need|rather|better|let",
+    r"yet|anymore|now|right|moment|time|day|then|one|quite|ever|please|sorry|afraid|thanks?|sir",
+    r"did|works|gets?|say|think|believe|suppose|like|want|need|rather|better|let",
     r"going|to|work|make|sounds?|be|ready|okay|with",
     r"interested|for|oh|well|sure|ma'am|here|there|up|either|after",
 )
@@ -136,11 +156,13 @@ def parse_yes_no(utterance: str, question: str = "") -> bool | None:
     text = normalize_utterance(_remove_repeated_question(utterance, question))
     if text in KEYPAD_ANSWERS:
         return KEYPAD_ANSWERS[text]
-    text = _GREETING.sub("", OPENING_FILLER.sub("", text))
+    text = _FOLLOW_UP.sub("", _GREETING.sub("", OPENING_FILLER.sub("", text)))
     corrected_text = _MIXED_OPENER.sub("", split_corrections(text)[-1]).strip(" ,")
-    has_ambiguous_no = _AMBIGUOUS_NO.match(corrected_text) and not _AFFIRMING_IDIOM.search(text)
-    if has_ambiguous_no or _NON_ANSWER.search(text):
+    if _NON_ANSWER.search(corrected_text):
         return None
+    if _AMBIGUOUS_NO.match(corrected_text) and not _AFFIRMING_IDIOM.search(text):
+        is_supported = _find_polarities(corrected_text.removeprefix("no "), question) == {False}
+        return False if is_supported else None
     polarities = _find_polarities(corrected_text, question) or _find_polarities(
         _MIXED_OPENER.sub("no", text), question
     )
@@ -166,8 +188,12 @@ def _find_polarities(text: str, question: str) -> set[bool]:
     hinted = find_lexicon_polarities(text, topic.hints) if topic else set()
     if not explicit:
         polarities = stated or hinted or _read_reply(text, question)
-        is_contradicted = polarities == {True} and _FINAL_DENIAL.search(text)
-        return set() if is_contradicted or _HEDGE.search(text) else polarities
+        # A tree in "we get a lot, the trees are in back" does not make the answer no.
+        if polarities and not stated and _COMPLETE_AGREEMENT.search(text):
+            polarities.add(True)
+        if polarities and _FINAL_DENIAL.search(text):
+            polarities.add(False)
+        return set() if _HEDGE.search(text) else polarities
     # "No, that's perfect" is not a refusal, and "Yeah, I don't" is not a yes.
     if _SHORT_PRAISE.search(text) or _FINAL_AGREEMENT.search(text):
         explicit.add(True)
@@ -196,12 +222,12 @@ def _read_reply(text: str, question: str) -> set[bool]:
     if _SHORT_DENIAL.search(text):
         has_agreement = _SHORT_AGREEMENT.search(_SHORT_DENIAL.sub(",", text))
         return {False} if _has_short_denial(text, question) and not has_agreement else set()
-    return {True} if _SHORT_AGREEMENT.search(text) else set()
+    return {True} if _SHORT_AGREEMENT.search(text) or _FINAL_AGREEMENT.search(text) else set()
 
 
 def _has_short_denial(text: str, question: str) -> bool:
     """A negation with words that are not in the question ("I'm not an expert") denies nothing."""
     return any(
-        _split_words(_DENIAL_WORDS.sub("", clause)) <= _split_words(question)
+        _split_words(_DENIAL_WORDS.sub("", _REASON.sub("", clause))) <= _split_words(question)
         for clause in _SHORT_DENIAL.findall(text)
     )
