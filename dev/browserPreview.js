@@ -10,6 +10,12 @@ const PHONE_STYLES = `
   [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
+/** The browser scrolls a sheet's clipped container to an input that is focused during its entry. */
+function resetSheetContainerScroll({ target }) {
+  const isClipped = target !== document && getComputedStyle(target).overflowY === 'hidden';
+  if (isClipped && target.querySelector('[role=dialog]')) target.scrollTop = 0;
+}
+
 /** Covers the differences between react-native-web and React Native that the app runs into. */
 export function configureBrowserPreview() {
   // BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has its old name.
@@ -18,4 +24,6 @@ export function configureBrowserPreview() {
   const styleElement = document.createElement('style');
   styleElement.textContent = PHONE_STYLES;
   document.head.append(styleElement);
+
+  document.addEventListener('scroll', resetSheetContainerScroll, { capture: true });
 }
