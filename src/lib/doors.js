@@ -87,7 +87,11 @@ export function findRecordsAtAddress(records, address) {
     return [];
   }
   // The search narrows thousands of records to the few that are worth parsing.
-  const candidates = searchLeads(records, `${parseInt(door.houseNumber, 10)} ${door.streetKey}`);
+  const digits = String(parseInt(door.houseNumber, 10));
+  const candidates = searchLeads(
+    records.filter((record) => record.address.includes(digits)),
+    door.streetKey,
+  );
   return candidates.filter((record) => isSameDoor(door, parseDoor(record.address)));
 }
 

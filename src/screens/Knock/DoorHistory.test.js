@@ -1,6 +1,8 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { buildDoNotKnockAddress, buildKnock, buildLead } from '../../../test/factories';
 import { buildErrorResponse, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
 import { KnockCaptureScreen } from './KnockCaptureScreen';
@@ -23,6 +25,20 @@ it('shows the last visit of the rep offline', async () => {
   await renderOffline({ knocks: [buildKnock({ address: STORED_ADDRESS })] });
 
   expect(screen.getByText(/Not home today/)).toBeOnTheScreen();
+});
+
+it('does not show the saved knock as an earlier visit while the screen closes', async () => {
+  function ClosingScreen(screenProps) {
+    usePreventRemove(true, jest.fn());
+    return <KnockCaptureScreen {...screenProps} />;
+  }
+  const { store, user } = await renderScreen(ClosingScreen, { params: { address: ADDRESS } });
+  await user.press(screen.getByRole('radio', { name: 'Not home' }));
+
+  await pressButtons(user, 'Save');
+
+  expect(getQueuedRequests(store)).toHaveLength(1);
+  expect(screen.queryByText(/Not home today/)).not.toBeOnTheScreen();
 });
 
 it('opens an existing lead offline', async () => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { SyncStatusBanner } from '../../components/SyncStatusBanner';
 import { Screen } from '../../components/ui/Screen';
@@ -19,15 +19,20 @@ export function KnockLogScreen() {
   const isLoading = !useSelector(selectAreRecordsLoaded);
   const knocks = useSelector(selectKnocks);
   const doNotKnockAddresses = useSelector(selectDoNotKnockAddresses);
+  // Grouping parses thousands of addresses, so the first render shows the log without it.
+  const deferredKnocks = useDeferredValue(knocks, null);
   const streets = useMemo(
-    () => listReturnStreets(knocks, doNotKnockAddresses),
-    [knocks, doNotKnockAddresses],
+    () => listReturnStreets(deferredKnocks ?? [], doNotKnockAddresses),
+    [deferredKnocks, doNotKnockAddresses],
   );
   const visitCount = streets.reduce((total, street) => total + street.visits.length, 0);
 
   const tabs = [
     { value: 'log', label: 'All knocks' },
-    { value: 'returnVisits', label: `Go back (${formatNumber(visitCount)})` },
+    {
+      value: 'returnVisits',
+      label: deferredKnocks ? `Go back (${formatNumber(visitCount)})` : 'Go back',
+    },
   ];
   const header = (
     <>

@@ -5,10 +5,8 @@ import { useGetDoorHistoryQuery } from '../../api/doorsApi';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { findRecordsAtAddress, parseDoor } from '../../lib/doors';
 import { selectIsOnline } from '../../redux/connectionSlice';
-import { selectDoNotKnockAddresses, selectKnocks, selectLeads } from '../../redux/selectors';
 
-function useRecordAtAddress(selectRecords, address) {
-  const records = useSelector(selectRecords);
+function useRecordAtAddress(records, address) {
   return useMemo(() => findRecordsAtAddress(records, address)[0], [records, address]);
 }
 
@@ -27,10 +25,10 @@ function getLatestKnock(ownKnock, teamKnock) {
  * Combines the phone's records at `address` with the team's history from the server.
  * `checkStatus` describes that request: 'idle', 'pending', 'failed' or 'succeeded'.
  */
-export function useDoorHistory(address) {
-  const ownKnock = useRecordAtAddress(selectKnocks, address);
-  const ownLead = useRecordAtAddress(selectLeads, address);
-  const doNotKnockRecord = useRecordAtAddress(selectDoNotKnockAddresses, address);
+export function useDoorHistory(address, { knocks, leads, doNotKnockAddresses }) {
+  const ownKnock = useRecordAtAddress(knocks, address);
+  const ownLead = useRecordAtAddress(leads, address);
+  const doNotKnockRecord = useRecordAtAddress(doNotKnockAddresses, address);
 
   const isOnline = useSelector(selectIsOnline);
   const isComplete = parseDoor(address).key !== '';

@@ -1,4 +1,3 @@
-import { useSelector } from 'react-redux';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getStreetLine } from '../../lib/address';
 import { listKnocksOfDay } from '../../lib/dailyActivity';
@@ -9,7 +8,6 @@ import {
   listNeighboringAddresses,
   suggestNextAddress,
 } from '../../lib/nextDoor';
-import { selectKnocks } from '../../redux/selectors';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -21,8 +19,7 @@ function buildSuggestions(title, addresses, getLabel) {
  * Determines the doors around `address`: along `returnRoute` during return visits, otherwise from
  * today's knocks. `nextAddress` is null at the end of the route.
  */
-export function useDoorSequence(address, returnRoute) {
-  const knocks = useSelector(selectKnocks);
+export function useDoorSequence(address, returnRoute, knocks) {
   const knocksToday = listKnocksOfDay(knocks, useCurrentTime());
   const visitedAddresses = knocksToday.map((knock) => knock.address);
   const routeStops = returnRoute.map((stopAddress, index) => ({ address: stopAddress, index }));

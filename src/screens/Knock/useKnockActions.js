@@ -14,7 +14,7 @@ import { selectLeads } from '../../redux/selectors';
 import { createKnock, deleteKnock } from '../../redux/writes';
 
 /** The three ways to save the form of `useKnockCapture`, and undoing a Not home knock. */
-export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
+export function useKnockActions({ form, doorLocation, sequence, startDoor, setAreRecordsFrozen }) {
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
@@ -27,9 +27,13 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor }) {
   async function saveKnock(values) {
     const fields = buildKnockFields(values);
     const leadId = findLeadAtExactAddress(selectLeads(store.getState()), fields.address)?.id;
+    setAreRecordsFrozen(true);
     const ids = await dispatch(
       createKnock({ ...fields, leadId, ...doorLocation.getRecentPosition() }),
-    );
+    ).catch((error) => {
+      setAreRecordsFrozen(false);
+      throw error;
+    });
     return {
       ...ids,
       address: fields.address,

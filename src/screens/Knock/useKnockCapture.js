@@ -1,12 +1,20 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useZodForm } from '../../hooks/useZodForm';
 import { joinAddress, splitAddress } from '../../lib/address';
 import { buildKnockFormValues, knockFormSchema } from '../../lib/knockForm';
+import { selectDoNotKnockAddresses, selectKnocks, selectLeads } from '../../redux/selectors';
 import { useDoorHistory } from './useDoorHistory';
 import { useDoorLocation } from './useDoorLocation';
 import { useDoorSequence } from './useDoorSequence';
+
+const selectDoorRecords = (state) => ({
+  knocks: selectKnocks(state),
+  leads: selectLeads(state),
+  doNotKnockAddresses: selectDoNotKnockAddresses(state),
+});
 
 /** Holds the form of the door that the rep is at, and what is known about that door. */
 export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
@@ -16,6 +24,13 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     name: ['streetLine', 'locality'],
   });
   const address = streetLine.trim() && joinAddress({ streetLine, locality });
+
+  // From a save until the next door, so that the new knock is not rendered as an earlier visit.
+  const [areRecordsFrozen, setAreRecordsFrozen] = useState(false);
+  const records = useSelector(
+    selectDoorRecords,
+    (previous, next) => areRecordsFrozen || shallowEqual(previous, next),
+  );
 
   // A suggested address becomes the default value, so it does not count as an unsaved change.
   const fillAddress = useCallback(
@@ -40,6 +55,7 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
   function startDoor(doorAddress) {
     Keyboard.dismiss();
     doorLocation.cancelLookup();
+    setAreRecordsFrozen(false);
     form.reset(buildKnockFormValues(doorAddress), { keepFieldsRef: true });
   }
 
@@ -47,8 +63,9 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     form,
     address,
     doorLocation,
-    history: useDoorHistory(address),
-    sequence: useDoorSequence(address, returnRoute),
+    history: useDoorHistory(address, records),
+    sequence: useDoorSequence(address, returnRoute, records.knocks),
+    setAreRecordsFrozen,
     selectAddress,
     startDoor,
   };

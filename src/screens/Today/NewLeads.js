@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { LeadRow } from '../../components/LeadRow';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -63,7 +63,7 @@ function NewLeadList({ leads }) {
   );
 }
 
-function NewLeadRow({ lead }) {
+const NewLeadRow = memo(function NewLeadRow({ lead }) {
   const navigation = useNavigation();
   const interest = useSelector((state) => selectLeadInterest(state, lead.id));
 
@@ -78,4 +78,4 @@ function NewLeadRow({ lead }) {
       onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
     />
   );
-}
+});
