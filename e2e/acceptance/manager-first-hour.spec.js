@@ -74,7 +74,7 @@ test('a new manager sets up a team, runs it and deletes it', async ({ page }) =>
     await selectMember('Dana Reed');
     await clickButtons(page, 'Reassign');
     await expectText('3 deals moved to Dana Reed');
-    await clickButtons(page, /Luis Ortega/, /Remove from team/);
+    await clickButtons(page, 'Dismiss alert', /Luis Ortega.*synced/, /Remove from team/);
     await selectMember('Dana Reed');
     await clickButtons(page, 'Remove');
     await expectText('Just you so far');

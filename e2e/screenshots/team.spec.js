@@ -11,19 +11,24 @@ async function openTeam(page, account = DEMO_MANAGER) {
   await openFromMore(page, 'Team');
 }
 
-test('team and its invites', async ({ context, page }) => {
+test('team and its invites', async ({ page }) => {
   await openTeam(page);
   await expect(page.getByText('sam@example.com')).toBeVisible();
   await captureScreen(page, 'team');
-  await clickButton(page, 'Back');
-  await context.setOffline(true);
-  await openFromMore(page, 'Team');
-  await captureScreen(page, 'team-offline');
   await clickButton(page, 'Invite a rep');
   await captureScreen(page, 'team-invite-sheet');
   await clickButton(page, 'Cancel');
   await clickButton(page, /sam@example.com/);
   await captureScreen(page, 'team-invite-menu');
+});
+
+test('team while offline', async ({ context, page }) => {
+  await openTeam(page);
+  await expect(page.getByText('sam@example.com')).toBeVisible();
+  await clickButton(page, 'Back');
+  await context.setOffline(true);
+  await openFromMore(page, 'Team');
+  await captureScreen(page, 'team-offline');
 });
 
 test('member sheets', async ({ page }) => {

@@ -72,7 +72,7 @@ function NoCalls({ onSetUp }) {
   const overview = useTeamOverview();
   const nextStepProps = overview?.callAgentEnabled
     ? {
-        message: `Your agent is answering ${formatPhone(overview.callAgentLineNumber)}. Put that number on your cards and door hangers.`,
+        message: `Put ${formatPhone(overview.callAgentLineNumber)} on your cards and door hangers. Your agent is ready to answer.`,
       }
     : {
         message: 'Every call to your business line shows up here, with its transcript.',

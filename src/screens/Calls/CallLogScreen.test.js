@@ -55,5 +55,5 @@ it('shows the line of an enabled agent in an empty log', async () => {
 
   await renderCallLog([], { 'GET /team/overview': overview });
 
-  expect(await screen.findByText(/answering \(480\) 555-0100/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Put \(480\) 555-0100/)).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ async function renderDashboard(overrides, state) {
 async function restartOffline({ keyValueStorage }) {
   await screen.unmountAsync();
   const routes = { [ROUTE]: NETWORK_FAILURE };
-  await renderScreen(DashboardScreen, { routes, services: { keyValueStorage } });
+  return renderScreen(DashboardScreen, { routes, services: { keyValueStorage } });
 }
 
 const getLastParams = (api) => api.getRequests(ROUTE).at(-1).params;
@@ -167,6 +167,17 @@ describe('DashboardScreen', () => {
 
     expect(await screen.findByLabelText('Knocks: 7')).toBeOnTheScreen();
     expect(screen.getByText(/as of today/)).toBeOnTheScreen();
+  });
+
+  it('replaces the stored figures after reconnecting', async () => {
+    const { services } = await renderDashboard({ knockCount: 7 });
+    const { api, store } = await restartOffline(services);
+    await screen.findByLabelText('Knocks: 7');
+    api.setRoute(ROUTE, buildDashboard({ knockCount: 8 }));
+
+    await act(() => store.dispatch(refetchLiveQueries()));
+
+    expect(await screen.findByLabelText('Knocks: 8')).toBeOnTheScreen();
   });
 
   it('erases the stored figures with the cache', async () => {
