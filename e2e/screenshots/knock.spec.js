@@ -1,5 +1,6 @@
 import { createAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { createKnock, getAddressInput, openKnockCapture, saveKnock } from '../support/knocks';
 import { captureScreen } from '../support/screenshots';
 import { DEMO_MANAGER, openTab, signIn } from '../support/session';
@@ -7,6 +8,8 @@ import { inviteRep } from '../support/team';
 
 const THREE_DAYS_MS = 3 * 24 * 60 * 60 * 1000;
 const LONG_ADDRESS = '18250 North Camino de los Montañeses Apt 2104, Fountain Hills, AZ 85268';
+
+const openKnockLog = (page) => clickButton(page, /knocks? today/);
 
 test('Knock Capture with location', async ({ page, context }) => {
   const account = await createAccount();
@@ -24,10 +27,16 @@ test('Knock Capture with location', async ({ page, context }) => {
   await page.getByLabel('Note', { exact: true }).fill('South roof, bill about $240');
   await page.getByRole('radio', { name: 'Interested', exact: true }).click();
   await captureScreen(page, 'knock-capture');
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'knock-capture-discard');
+  await clickButton(page, 'Keep editing');
 
   await context.setOffline(true);
   await saveKnock(page, 'Not home', 'Save & next door');
   await captureScreen(page, 'knock-capture-next-door');
+  await clickButton(page, 'Close');
+  await openKnockLog(page);
+  await captureScreen(page, 'knock-log-offline');
 });
 
 test('Knock Capture without location', async ({ page }) => {
@@ -49,7 +58,7 @@ test('Knock Capture without location', async ({ page }) => {
 
 test('knock log and return visits', async ({ page }) => {
   await signIn(page, DEMO_MANAGER);
-  await page.getByRole('button', { name: /knocks? today/ }).click();
+  await openKnockLog(page);
   await captureScreen(page, 'knock-log');
   await page
     .getByRole('button', { name: /Not home/ })
@@ -68,7 +77,7 @@ test('knock log and return visits', async ({ page }) => {
 
 test('empty knock log', async ({ page }) => {
   await signIn(page, await createAccount());
-  await page.getByRole('button', { name: /knocks today/ }).click();
+  await openKnockLog(page);
   await captureScreen(page, 'knock-log-empty');
   await page.getByRole('tab', { name: 'Go back' }).click();
   await captureScreen(page, 'go-back-empty');
@@ -88,6 +97,9 @@ test('do-not-knock list', async ({ page }) => {
   await captureScreen(page, 'do-not-knock-paste');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await captureScreen(page, 'do-not-knock');
+  await clickButton(page, 'Remove 418 Juniper Ct');
+  await captureScreen(page, 'do-not-knock-remove');
+  await clickButton(page, 'Cancel');
   await page.getByLabel('Search addresses').fill('Mesquite');
   await captureScreen(page, 'do-not-knock-no-results');
 });

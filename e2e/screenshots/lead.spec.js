@@ -1,9 +1,11 @@
 import { createAccount, createLead } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/forms';
 import { failRequests, stallRequests } from '../support/network';
 import { LONG_LEAD_FIELDS, filterDeals, getCard, openLead, showColumn } from '../support/pipeline';
 import { captureScreen } from '../support/screenshots';
 import { DEMO_MANAGER, DEMO_REP, openTab, signIn } from '../support/session';
+import { inviteRep } from '../support/team';
 
 async function openFirstCard(page, stageLabel) {
   await getCard(await showColumn(page, stageLabel), /day/i)
@@ -34,6 +36,10 @@ test("a teammate's lead", async ({ page }) => {
   await filterDeals(page, 'Luis');
   await openFirstCard(page, 'Lost');
   await captureScreen(page, 'lead-teammate-lost');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Reassign');
+  await captureScreen(page, 'lead-reassign');
+  await page.getByRole('button', { name: 'Dismiss sheet' }).click({ position: { x: 20, y: 100 } });
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await stallRequests(page, '/leads/');
   await openFirstCard(page, 'Knocked');
@@ -42,6 +48,17 @@ test("a teammate's lead", async ({ page }) => {
   await failRequests(page, '/leads/');
   await openFirstCard(page, 'Interested');
   await captureScreen(page, 'lead-error');
+});
+
+test('a lead that was reassigned while open', async ({ page }) => {
+  const manager = await createAccount();
+  const rep = await inviteRep(manager);
+  const lead = await createLead(rep);
+  await signIn(page, rep);
+  await openLead(page, lead.name);
+  await manager.api.post(`/leads/${lead.id}/reassign`, { toMemberId: manager.member.id });
+  await expect(page.getByText('You don’t have access')).toBeVisible();
+  await captureScreen(page, 'lead-denied');
 });
 
 test('long text and a merged duplicate', async ({ page }) => {

@@ -20,7 +20,7 @@ async function openBoard(page, account) {
 
 test('own board', async ({ page }) => {
   await openBoard(page, DEMO_REP);
-  await showColumn(page, 'Proposal Sent');
+  await showColumn(page, 'Appointment Set');
   await captureScreen(page, 'pipeline-board');
   await showColumn(page, 'Installed');
   await captureScreen(page, 'pipeline-lost-collapsed');

@@ -1,7 +1,7 @@
 import { createAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { logKnock } from '../support/knocks';
-import { stallRequests } from '../support/network';
+import { failRequests, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 import { DEMO_MANAGER, signIn } from '../support/session';
 
@@ -17,6 +17,12 @@ test('Today while loading', async ({ page }) => {
   await stallRequests(page, '/sync');
   await signIn(page, DEMO_MANAGER);
   await captureScreen(page, 'today-loading');
+});
+
+test('Today after a failed first load', async ({ page }) => {
+  await failRequests(page, '/sync');
+  await signIn(page, DEMO_MANAGER);
+  await captureScreen(page, 'today-error');
 });
 
 test('Today for a new team, then offline', async ({ page, context }) => {
