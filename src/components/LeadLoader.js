@@ -9,7 +9,7 @@ import { StackHeader } from './ui/StackHeader';
 
 const DELETED_LEAD_ERROR = { status: 404, message: 'This lead was deleted.' };
 
-/** Renders `children(lead)`, or a whole screen that says why the lead is not available. */
+/** Renders `children(lead)`, or a screen with the loading or error state. */
 export function LeadLoader({ leadId, children }) {
   const { lead, isLoading, error, refetch } = useLead(leadId);
   if (lead) return children(lead);

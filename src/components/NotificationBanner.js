@@ -15,7 +15,7 @@ import { IconButton } from './ui/IconButton';
 import { IconCircle } from './ui/IconCircle';
 import { Touchable } from './ui/Touchable';
 
-/** Mounted once while signed in, above every screen: it delivers all that arrives unprompted. */
+/** Mounted once above the signed-in screens. It also handles pushes and rejected writes. */
 export function NotificationBanner() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();

@@ -30,7 +30,7 @@ it('opens the system settings when the permission is permanently denied', async 
   expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
 });
 
-it('does not ask for the permission when the server has no push gateway', async () => {
+it('does not request the permission when the server has no push gateway', async () => {
   await renderBanner('undetermined', { state: { capabilities: { pushConnected: false } } });
 
   expect(screen.getByText('Push isn’t connected for your team.')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { StagePickerSheet } from './StagePickerSheet';
 export function StageChangeSheets({ stageChange }) {
   const { moveLead, showUndoToast, stageSheet, lostReasonSheet, dealValueSheet } = stageChange;
 
-  // The deal has already moved; its toast waits so that it does not cover the sheet.
+  // The deal has already moved; its toast is deferred so that it does not cover the sheet.
   function closeDealValueSheet() {
     dealValueSheet.close();
     showUndoToast(dealValueSheet.value.lead, dealValueSheet.value.stage);

@@ -30,7 +30,7 @@ it('does not show Synced after the API fails a pull', async () => {
   expect(getBadge('Delayed')).toBeOnTheScreen();
 });
 
-it('leads from a rejected write to the Sync screen', async () => {
+it('opens the Sync screen after a rejected write', async () => {
   const { store, user, getCurrentRoute } = await renderScreen(SyncStatusBadge);
   await act(() => store.dispatch(createKnock(KNOCK)));
   await act(async () => failFirstQueuedWrite(store, 'rejected', 'Check the address.'));

@@ -54,7 +54,7 @@ export function TodayAppointments() {
             subtitle={
               nextAppointment
                 ? `Next: ${formatInlineDayAndTime(nextAppointment.start, now)}`
-                : 'Open your calendar to book one'
+                : 'Open your calendar to book'
             }
             onPress={() => navigation.navigate('Calendar')}
           />

@@ -88,7 +88,7 @@ describe('a move to Lost', () => {
 
 describe('signing', () => {
   it.each(['signed', 'permitting', 'installed'])(
-    'asks for a missing value on %s',
+    'prompts for a missing value on %s',
     async (stage) => {
       const { user, pressButtons, getQueuedBodies } = await renderHost(stage);
 
@@ -100,7 +100,7 @@ describe('signing', () => {
     },
   );
 
-  it('keeps the move when the value is left for later', async () => {
+  it('keeps the move when the value prompt is dismissed', async () => {
     const { pressButtons, getQueuedBodies } = await renderHost('signed');
 
     await pressButtons('Move', 'Add later');
@@ -108,7 +108,7 @@ describe('signing', () => {
     expect(getQueuedBodies()).toMatchObject([{ stage: 'signed' }]);
   });
 
-  it('does not ask when the deal has a value', async () => {
+  it('does not prompt when the deal has a value', async () => {
     const { pressButtons } = await renderHost('signed', { lead: buildLead({ dealValue: 30000 }) });
 
     await pressButtons('Move');
@@ -144,7 +144,7 @@ describe('a move to Appointment Set', () => {
       'the server',
       { state: { leads: [] }, routes: { 'GET /appointments': buildPage(appointments) } },
     ],
-  ])('does not ask when %s has a future appointment', async (_source, options) => {
+  ])('does not prompt when %s has a future appointment', async (_source, options) => {
     const { pressButtons } = await renderHost('appointment_set', options);
 
     await pressButtons('Move');

@@ -31,7 +31,7 @@ export function CalendarScreen({ navigation }) {
   const areRecordsLoaded = useSelector(selectAreRecordsLoaded);
   const { description } = useWorkingHours();
   const [view, setView] = useState('day');
-  // Null stands for today, so that an open calendar follows the date past midnight.
+  // Null means today, so that an open calendar follows the date past midnight.
   const [chosenDate, setChosenDate] = useState(null);
 
   const today = getDateKey(now);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { QueuedBadge } from '../../components/QueuedBadge';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { getInterest } from '../../constants/interests';
@@ -55,8 +54,12 @@ function KnockRow({ knock, onPress }) {
       icon={icon}
       tone={tone}
       title={getStreetLine(knock.address)}
-      subtitle={joinDetails([label, formatTime(knock.createdAt), knock.note])}
-      trailing={knock.isPending && <QueuedBadge />}
+      subtitle={joinDetails([
+        label,
+        formatTime(knock.createdAt),
+        knock.isPending && 'Queued',
+        knock.note,
+      ])}
       onPress={onPress}
     />
   );

@@ -52,13 +52,11 @@ export function useDoorLocation({ isAddressNeeded, onAddressFound }) {
     };
   }, [status, location, updatePosition, onAddressFound]);
 
-  const isDenied = status === 'denied';
   const refreshPosition = useCallback(async () => {
-    // Android would show its permission dialog again after one refusal.
-    if (!isDenied && (await location.requestPermission())) {
+    if (await location.requestPermission()) {
       await resolveBeforeTimeout(updatePosition());
     }
-  }, [isDenied, location, updatePosition]);
+  }, [location, updatePosition]);
 
   function getRecentPosition() {
     const reading = lastReadingRef.current;

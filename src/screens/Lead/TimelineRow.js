@@ -17,9 +17,10 @@ import { ApplyDetailsButton } from './ApplyDetailsButton';
 const MAX_UNCOLLAPSED_LENGTH = 240;
 const COLLAPSED_LINE_COUNT = 3;
 
-function getEntryRoute({ type, callId }, lead) {
+function getEntryRoute({ type, callId, channel }, lead) {
   if (type === 'call') return { name: 'CallDetail', params: { callId } };
-  return type === 'message' ? { name: 'Conversation', params: { leadId: lead.id } } : undefined;
+  const isText = type === 'message' && channel === 'sms';
+  return isText ? { name: 'Conversation', params: { leadId: lead.id } } : undefined;
 }
 
 export function TimelineRow({ entry, lead, memberId, now, isLast }) {

@@ -10,7 +10,7 @@ import { selectKnocks } from '../../redux/selectors';
 
 /**
  * Returns a lead's timeline, newest first, with the member's queued writes. Until the server's
- * entries are loaded, the knocks stored on the phone take their place.
+ * entries are loaded, the knocks stored on the phone are the fallback.
  */
 export function useTimeline(leadId, memberId) {
   const query = useListTimelineEntriesInfiniteQuery(leadId);

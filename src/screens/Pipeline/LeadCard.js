@@ -52,7 +52,7 @@ export const LeadCard = memo(function LeadCard({ lead, isStageShown = false, ...
           {isStageShown && (
             <Badge tone={STAGE_TONES[lead.stage]} label={STAGE_LABELS[lead.stage]} />
           )}
-          {interest && <Badge tone={interest.tone} label={interest.label} />}
+          {interest && !isStageShown && <Badge tone={interest.tone} label={interest.label} />}
           {Boolean(lead.lostReason) && <Badge tone="danger" label={lead.lostReason} />}
           {lead.systemKw > 0 && (
             <Badge tone="primary" icon="flash" label={formatKilowatts(lead.systemKw)} />

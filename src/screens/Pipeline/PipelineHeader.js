@@ -9,11 +9,17 @@ import { formatNumber } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
 import { countOpenDeals } from '../../lib/pipeline';
 import { selectIsOnline } from '../../redux/connectionSlice';
+import { selectSyncStatus } from '../../redux/syncStatusSelectors';
+
+function selectSyncWarning(state) {
+  if (!selectIsOnline(state)) return 'offline';
+  return selectSyncStatus(state) === 'delayed' ? 'not synced' : null;
+}
 
 /** `filter` is the result of useBoardFilter. */
 export function PipelineHeader({ filter, columns = [], isSearching, onToggleSearch }) {
   const navigation = useNavigation();
-  const isOnline = useSelector(selectIsOnline);
+  const syncWarning = useSelector(selectSyncWarning);
   const isNarrowScreen = useIsNarrowScreen();
   const filterSheet = useDisclosure();
   const openDealCount = countOpenDeals(columns);
@@ -23,10 +29,7 @@ export function PipelineHeader({ filter, columns = [], isSearching, onToggleSear
 
   return (
     <>
-      <TabHeader
-        title="Pipeline"
-        subtitle={joinDetails([filter.label, isOnline ? countLabel : 'offline'])}
-      >
+      <TabHeader title="Pipeline" subtitle={joinDetails([filter.label, syncWarning ?? countLabel])}>
         <IconButton
           icon={isSearching ? 'close' : 'search'}
           label={isSearching ? 'Close search' : 'Search deals'}

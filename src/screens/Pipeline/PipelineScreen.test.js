@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { buildKnock, buildLead } from '../../../test/factories';
 import { pressButtons } from '../../../test/interactions';
 import { getColumnQueries, moveCard } from '../../../test/pipeline';
 import { renderScreen } from '../../../test/renderScreen';
+import { pullFailed } from '../../redux/recordsSlice';
 import { ColumnHeader } from './ColumnHeader';
 import { PipelineScreen } from './PipelineScreen';
 
@@ -138,4 +139,12 @@ it('labels the cached board while offline', async () => {
 
   expect(screen.getByText('My deals · offline')).toBeOnTheScreen();
   expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+});
+
+it('labels the cached board after a failed pull', async () => {
+  const { store } = await renderBoard([]);
+
+  await act(async () => store.dispatch(pullFailed()));
+
+  expect(screen.getByText('My deals · not synced')).toBeOnTheScreen();
 });

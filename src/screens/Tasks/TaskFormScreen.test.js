@@ -45,6 +45,14 @@ describe('TaskFormScreen', () => {
     });
   });
 
+  it('queues nothing for an unchanged task', async () => {
+    const { store, user } = await renderForm({ taskId: task.id });
+
+    await pressButtons(user, 'Save task');
+
+    expect(getQueuedRequests(store)).toEqual([]);
+  });
+
   it('deletes a task after confirmation', async () => {
     const { store, user, getCurrentRoute } = await renderForm({ taskId: task.id });
     await pressButtons(user, 'Delete task');

@@ -47,8 +47,10 @@ export function useTaskForm({ task, leadId = null }) {
     const changes = Object.fromEntries(
       Object.entries(values).filter(([name]) => dirtyFields[name]),
     );
-    await dispatch(task ? updateTask(task.id, changes) : createTask(values));
-    showToast({ message: `Task due ${formatInlineDayAndTime(values.dueAt)}` });
+    if (!task || isDirty) {
+      await dispatch(task ? updateTask(task.id, changes) : createTask(values));
+      showToast({ message: `Task due ${formatInlineDayAndTime(values.dueAt)}` });
+    }
     closeForm();
   });
 
