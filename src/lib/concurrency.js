@@ -22,3 +22,8 @@ export function coalesceCalls(runTask) {
     return nextRun;
   };
 }
+
+/** Resolves in a later task, so that pending renders and touches are handled first. */
+export function yieldToEventLoop() {
+  return new Promise((resolve) => setTimeout(resolve));
+}

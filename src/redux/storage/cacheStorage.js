@@ -1,4 +1,4 @@
-import { createSerialQueue } from '../../lib/concurrency';
+import { createSerialQueue, yieldToEventLoop } from '../../lib/concurrency';
 import { parseJsonObject } from '../../lib/json';
 import { createEmptyCollections } from '../recordsSlice';
 import { addShardRecords, ALL_SHARD_INDEXES, buildShards, findChangedShardIndexes } from './shards';
@@ -15,7 +15,6 @@ const SHARDS_PER_READ = 8;
 
 const buildShardKey = (index) => `${KEY_PREFIX}shard:${index}`;
 const buildResponseKey = (name) => `${KEY_PREFIX}response:${name}`;
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve));
 
 /** Stores the confirmed records. The load functions return null for a missing or damaged cache. */
 export function createCacheStorage(storage) {

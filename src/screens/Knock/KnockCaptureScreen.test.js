@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildLead } from '../../../test/factories';
 import { pressButtons } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { getQueuedRequests } from '../../../test/testStore';
+import { yieldToEventLoop } from '../../lib/concurrency';
 import { selectKnocks, selectLeads } from '../../redux/selectors';
 import { KnockCaptureScreen } from './KnockCaptureScreen';
 
@@ -14,6 +15,7 @@ async function renderCapture(params = { address: ADDRESS }, state) {
   async function saveKnock(interestLabel, buttonLabel = 'Save') {
     await selectInterest(interestLabel);
     await pressButtons(view.user, buttonLabel);
+    await act(yieldToEventLoop);
   }
   const getQueuedBodies = () => getQueuedRequests(view.store).map((request) => request.body);
   return { ...view, selectInterest, saveKnock, getQueuedBodies };

@@ -8,13 +8,15 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
 import { getStreetLine } from '../../lib/address';
+import { yieldToEventLoop } from '../../lib/concurrency';
 import { findLeadAtExactAddress } from '../../lib/doors';
 import { buildKnockFields } from '../../lib/knockForm';
 import { selectLeads } from '../../redux/selectors';
 import { createKnock, deleteKnock } from '../../redux/writes';
 
 /** The three ways to save the form of `useKnockCapture`, and undoing a Not home knock. */
-export function useKnockActions({ form, doorLocation, sequence, startDoor, setAreRecordsFrozen }) {
+export function useKnockActions(capture) {
+  const { form, doorLocation, sequence, startDoor, freezeRecords, unfreezeRecords } = capture;
   const dispatch = useDispatch();
   const store = useStore();
   const navigation = useNavigation();
@@ -27,11 +29,11 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor, setAr
   async function saveKnock(values) {
     const fields = buildKnockFields(values);
     const leadId = findLeadAtExactAddress(selectLeads(store.getState()), fields.address)?.id;
-    setAreRecordsFrozen(true);
+    freezeRecords();
     const ids = await dispatch(
       createKnock({ ...fields, leadId, ...doorLocation.getRecentPosition() }),
     ).catch((error) => {
-      setAreRecordsFrozen(false);
+      unfreezeRecords();
       throw error;
     });
     return {
@@ -50,6 +52,8 @@ export function useKnockActions({ form, doorLocation, sequence, startDoor, setAr
     const knock = await saveKnock(values);
     const undoAction = { actionLabel: 'Undo', onAction: () => undoKnock(knock) };
     showToast({ message: knock.message, ...(knock.isUndoable && undoAction) });
+    // The confirmation does not wait for the render of the screen below.
+    await yieldToEventLoop();
     allowLeaving();
     navigation.goBack();
   });

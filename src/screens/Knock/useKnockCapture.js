@@ -26,11 +26,8 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
   const address = streetLine.trim() && joinAddress({ streetLine, locality });
 
   // From a save until the next door, so that the new knock is not rendered as an earlier visit.
-  const [areRecordsFrozen, setAreRecordsFrozen] = useState(false);
-  const records = useSelector(
-    selectDoorRecords,
-    (previous, next) => areRecordsFrozen || shallowEqual(previous, next),
-  );
+  const [frozenRecords, setFrozenRecords] = useState(null);
+  const records = useSelector((state) => frozenRecords ?? selectDoorRecords(state), shallowEqual);
 
   // A suggested address becomes the default value, so it does not count as an unsaved change.
   const fillAddress = useCallback(
@@ -55,7 +52,7 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
   function startDoor(doorAddress) {
     Keyboard.dismiss();
     doorLocation.cancelLookup();
-    setAreRecordsFrozen(false);
+    setFrozenRecords(null);
     form.reset(buildKnockFormValues(doorAddress), { keepFieldsRef: true });
   }
 
@@ -65,7 +62,8 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     doorLocation,
     history: useDoorHistory(address, records),
     sequence: useDoorSequence(address, returnRoute, records.knocks),
-    setAreRecordsFrozen,
+    freezeRecords: () => setFrozenRecords(records),
+    unfreezeRecords: () => setFrozenRecords(null),
     selectAddress,
     startDoor,
   };
