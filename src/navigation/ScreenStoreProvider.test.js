@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useSelector } from 'react-redux';
 import { buildSession } from '../../test/factories';
-import { NETWORK_FAILURE } from '../../test/fakeApi';
 import { pressButtons } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
+import { createDeferred } from '../../test/syncHarness';
 import { Button } from '../components/ui/Button';
 import { selectKnocks } from '../redux/selectors';
 import { createKnock } from '../redux/writes';
@@ -28,7 +28,7 @@ it.each([
 ])('defers the update of a hidden screen until %s', async (_name, hideScreen, revealScreen) => {
   const { store, user } = await renderApp({
     session: buildSession(),
-    routes: { 'POST /knocks': NETWORK_FAILURE },
+    routes: { 'POST /knocks': () => createDeferred().promise },
   });
   await openTab(user, 'More');
   await hideScreen(user);

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../lib/concurrency';
 import { onlineStatusChanged, selectIsRealtimeConnected } from '../connectionSlice';
 import { selectAcknowledgedMutations } from '../outboxSlice';
 import { removeMutations } from '../outboxThunks';
@@ -92,7 +93,9 @@ export function startSyncSession(store, dependencies, signal) {
 
   return {
     synchronize,
-    handleNewWrite() {
+    async handleNewWrite() {
+      // The screen shows the write before the request is built.
+      await yieldToEventLoop();
       if (!sender.isBackingOff()) sendWrites();
     },
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { MemberPickerSheet } from '../../components/MemberPickerSheet';
 import { IconButton } from '../../components/ui/IconButton';
@@ -7,7 +8,6 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatNumber } from '../../lib/formatNumber';
 import { joinDetails } from '../../lib/formatText';
-import { countOpenDeals } from '../../lib/pipeline';
 import { selectIsOnline } from '../../redux/connectionSlice';
 import { selectSyncStatus } from '../../redux/syncStatusSelectors';
 
@@ -17,12 +17,16 @@ function selectSyncWarning(state) {
 }
 
 /** `filter` is the result of useBoardFilter. */
-export function PipelineHeader({ filter, columns = [], isSearching, onToggleSearch }) {
+export const PipelineHeader = memo(function PipelineHeader({
+  filter,
+  openDealCount,
+  isSearching,
+  onToggleSearch,
+}) {
   const navigation = useNavigation();
   const syncWarning = useSelector(selectSyncWarning);
   const isNarrowScreen = useIsNarrowScreen();
   const filterSheet = useDisclosure();
-  const openDealCount = countOpenDeals(columns);
   // On a small phone, a teammate's name or "Whole team" leaves no room for the count.
   const isCountShown = openDealCount > 0 && !(isNarrowScreen && filter.teamFilter);
   const countLabel = isCountShown && `${formatNumber(openDealCount)} open`;
@@ -59,4 +63,4 @@ export function PipelineHeader({ filter, columns = [], isSearching, onToggleSear
       />
     </>
   );
-}
+});

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { LogKnockButton } from '../../components/LogKnockButton';
 import { StageChangeSheets } from '../../components/StageChangeSheets';
 import { Screen } from '../../components/ui/Screen';
 import { STAGE } from '../../constants/stages';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStageChange } from '../../hooks/useStageChange';
+import { countOpenDeals } from '../../lib/pipeline';
 import { BoardView } from './BoardView';
 import { LeadCardContext } from './LeadCard';
 import { LeadSearch } from './LeadSearch';
@@ -19,6 +20,7 @@ function useViewState(requestedStage) {
   const navigation = useNavigation();
   const [activeStage, setActiveStage] = useState(STAGE.KNOCKED);
   const [isSearching, setIsSearching] = useState(false);
+  const toggleSearch = useCallback(() => setIsSearching((wasSearching) => !wasSearching), []);
 
   if (requestedStage && (requestedStage !== activeStage || isSearching)) {
     setActiveStage(requestedStage);
@@ -33,7 +35,7 @@ function useViewState(requestedStage) {
     activeStage,
     setActiveStage,
     isSearching,
-    toggleSearch: () => setIsSearching(!isSearching),
+    toggleSearch,
   };
 }
 
@@ -61,7 +63,7 @@ export function PipelineScreen({ route }) {
       header={
         <PipelineHeader
           filter={filter}
-          columns={columns}
+          openDealCount={countOpenDeals(columns ?? [])}
           isSearching={isSearching}
           onToggleSearch={toggleSearch}
         />

@@ -24,11 +24,14 @@ export function useBoardFilter({ scope, ownerId } = {}) {
     [memberId, selectedOwnerId],
   );
 
-  return {
-    teamFilter,
-    selectedOwnerId,
-    canFilter: isManager,
-    label: teamFilter ? (ownerName ?? 'Whole team') : 'My deals',
-    selectOwner: (owner) => navigation.setParams({ scope: 'team', ownerId: owner?.id }),
-  };
+  return useMemo(
+    () => ({
+      teamFilter,
+      selectedOwnerId,
+      canFilter: isManager,
+      label: teamFilter ? (ownerName ?? 'Whole team') : 'My deals',
+      selectOwner: (owner) => navigation.setParams({ scope: 'team', ownerId: owner?.id }),
+    }),
+    [isManager, navigation, ownerName, selectedOwnerId, teamFilter],
+  );
 }
