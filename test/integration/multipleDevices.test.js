@@ -9,6 +9,7 @@ import {
   selectLeadById,
   selectLeads,
 } from '../../src/redux/selectors';
+import { signOut } from '../../src/redux/sessionThunks';
 import {
   createAppointment,
   createKnock,
@@ -125,4 +126,18 @@ it("gives the owner an appointment queued for a knock that merges into the owner
   ]);
   expect(repDevice.select(selectAppointments)).toEqual([]);
   expect(repDevice.select(selectKnocks)).toHaveLength(1);
+});
+
+it('clears the push token when the network returns after an offline sign-out', async () => {
+  const { api } = repDevice.account;
+  const getPushToken = async () => (await api.get('/me')).member.pushToken;
+  await api.patch('/me', { pushToken: 'device-token' });
+  repDevice.network.setConnected(false);
+  await repDevice.dispatch(signOut());
+  await repDevice.restartApp();
+
+  repDevice.network.setConnected(true);
+  await waitUntil(async () => (await getPushToken()) !== 'device-token');
+
+  expect(await getPushToken()).toBeNull();
 });
