@@ -1,8 +1,8 @@
 import { TextInput } from 'react-native';
 
 // On a phone, inputs have no focus ring, a multiline input grows with its text, and scroll
-// indicators take no room. A covered screen also keeps its layout: under `display: none`, FlashList
-// measures its rows as 0 points high and mounts all of them.
+// indicators take no space. A covered screen also keeps its layout: under `display: none`,
+// FlashList measures its rows as 0 points high and mounts all of them.
 const PHONE_STYLES = `
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
@@ -16,7 +16,7 @@ function resetSheetContainerScroll({ target }) {
   if (isClipped && target.querySelector('[role=dialog]')) target.scrollTop = 0;
 }
 
-/** Covers the differences between react-native-web and React Native that the app runs into. */
+/** Handles the differences between react-native-web and React Native that affect the app. */
 export function configureBrowserPreview() {
   // BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has its old name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -11,7 +11,7 @@ import { signIn } from '../support/session';
 const ADDRESSES = Array.from({ length: 20 }, (_, index) => `${1400 + 2 * index} Larkspur Dr`);
 const NOT_HOME_ADDRESSES = ADDRESSES.filter((_, index) => index % 4 !== 3);
 
-test('a street and its return visits need no signal and one typed address', async ({
+test('a street and its return visits are logged offline with one typed address', async ({
   page,
   context,
 }) => {

@@ -3,7 +3,7 @@ import { createAccount, createLead } from './api';
 import { signIn } from './session';
 import { inviteRep } from './team';
 
-/** Signs in a new rep, then gives them a lead from the manager's session. */
+/** Signs in a new rep, then reassigns a lead to them from the manager's session. */
 export async function reassignLeadToSignedInRep(page, leadOverrides) {
   const manager = await createAccount();
   const rep = await inviteRep(manager);

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { clickButton } from './forms';
 import { openFromMore } from './session';
 
-/** An opt-out on the default line binds every team, so tests must not share a number. */
+/** An opt-out on the default line applies to every team, so tests must not share a number. */
 export function createUniquePhone() {
   return `+16232${randomInt(200_000, 1_000_000)}`;
 }

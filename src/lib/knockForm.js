@@ -15,7 +15,7 @@ import {
 // The two parts together stay within the server's limit for an address.
 const MAX_STREET_LINE_LENGTH = 190;
 const MAX_LOCALITY_LENGTH = 100;
-// Leaves room for the contact details that a Not home knock adds to its note.
+// Reserves 500 characters for the contact details that a Not home knock adds to its note.
 const MAX_NOTE_LENGTH = MAX_LONG_TEXT_LENGTH - 500;
 
 export const knockFormSchema = z.object({

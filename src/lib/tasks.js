@@ -16,7 +16,7 @@ export function isDueByEndOfDay(task, now) {
   return Date.parse(task.dueAt) <= dayjs(now).endOf('day').valueOf();
 }
 
-/** Returns the open tasks, then those completed today, which can still be unchecked. */
+/** Returns the open tasks, then those completed today, which can still be reopened. */
 export function listCurrentTasks(tasks, now) {
   const dayStart = dayjs(now).startOf('day').valueOf();
   return [

@@ -6,7 +6,7 @@ import { TAB_BAR_HEIGHT } from '../constants/theme';
 import { commonStyles } from '../styles/common';
 import { createThemedStyles } from '../styles/createThemedStyles';
 
-// Five labels share the screen's width, so larger text would run them together.
+// Five labels share the screen's width, so larger text would make them overlap.
 const MAX_LABEL_FONT_SCALE = 1.1;
 
 export function TabBar({ state, descriptors, navigation, insets }) {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { formatAddress } from '../lib/address';
 
-// With only approximate location allowed, a position is kilometres away, at a stranger's address.
+// With only approximate location allowed, a position can be wrong by kilometres.
 const MAX_ACCURACY_METERS = 100;
 
 let hasPrompted = false;

@@ -49,7 +49,7 @@ def record_outcome(call: Call, state: DialogueState, directory: DatabaseDirector
 def create_voicemail_task(call: Call, transcript: str) -> None:
     """Create a task for the voicemail of `call`, unless `record_outcome` created one."""
     if call.lead is None:
-        # The caller withheld the number, so any way to reach them is in the message.
+        # The caller withheld the number, so only `transcript` can contain contact details.
         assignee, _ = DatabaseDirectory(call.team).choose_assignee()
         create_automatic_task(assignee, "Voicemail from a private number", transcript)
     elif call.dialogue["end_reason"] not in CALLBACK_REASONS:

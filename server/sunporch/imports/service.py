@@ -1,4 +1,4 @@
-"""Imports store leads and nothing else: no message, enrollment or alert."""
+"""Imports store leads, notes and opt-outs, and create no message, enrollment or alert."""
 
 from uuid import UUID, uuid5
 

@@ -16,7 +16,7 @@ class NotificationResponse(ResponseSchema):
     created_at: datetime
     read_at: datetime | None
     push_status: PushStatus
-    """`failed` makes the app show its banner; `muted` means that the member turned `kind` off."""
+    """`muted` means that the member turned `kind` off, so the app shows no banner either."""
 
 
 class NotificationReadRequest(RequestSchema):

@@ -44,7 +44,7 @@ def find_active_enrollment(lead: Lead) -> Enrollment | None:
 
 
 def stop_enrollment(lead: Lead, reason: StopReason) -> None:
-    """Stop the lead's active enrollment, if any. Delivery then withdraws its queued message."""
+    """Stop the lead's active enrollment, if any. Delivery then cancels its queued message."""
     if enrollment := find_active_enrollment(lead):
         mark_enrollment_stopped(enrollment, reason)
 

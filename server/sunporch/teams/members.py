@@ -47,7 +47,7 @@ def find_other_manager(member: Member) -> Member | None:
 
 
 def add_member(team: Team, user: User, role: Role, display_name: str) -> Member:
-    """A user who rejoins a team gets the former member back, with its knocks and commission."""
+    """If `user` was on `team` before, reactivate that member, with its knocks and commission."""
     former_member = db.session.scalar(select(Member).filter_by(team_id=team.id, user_id=user.id))
     member = former_member or Member(team_id=team.id, user_id=user.id)
     member.role = role
@@ -80,7 +80,7 @@ def update_profile(member: Member, auth_session: AuthSession, body: ProfileUpdat
         )
     if body.push_token:
         auth_session.push_token = body.push_token
-        # A sign-out while offline leaves the device's token with the previous member.
+        # After an offline sign-out, the device's previous member may still have this token.
         db.session.execute(
             update(Member)
             .where(Member.push_token == body.push_token, Member.id != member.id)

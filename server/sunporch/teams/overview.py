@@ -1,4 +1,4 @@
-"""Counts from several features, for the app's More screen and set-up checklist."""
+"""Counts from several features, for the app's More screen and setup checklist."""
 
 from sqlalchemy import ColumnElement, func, select
 

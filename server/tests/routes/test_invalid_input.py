@@ -32,7 +32,7 @@ SAMPLES_WITH_PATH_VARIABLES = [sample for sample in ALL_SAMPLES if "{" in sample
 
 @pytest.fixture(autouse=True)
 def roll_back_requests(record_ids, monkeypatch):
-    """Execute each request's SQL and then undo it, so that every input meets the same records."""
+    """Roll back each request's SQL, so that every input runs against the same records."""
 
     def flush_and_roll_back():
         db.session.flush()

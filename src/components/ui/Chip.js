@@ -36,7 +36,7 @@ export function Chip({ label, icon, isSelected, style, ...touchableProps }) {
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  // The touch target is taller than the pill and takes no extra room in the layout.
+  // The touch target is taller than the pill and adds no height to the layout.
   touchTarget: { maxWidth: '100%', marginVertical: -TOUCH_MARGIN, paddingVertical: TOUCH_MARGIN },
   pill: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/theme';
 import { commonStyles } from '../../styles/common';
 import { Chip } from './Chip';
 
-// Keeps the previous chip within reach when the row scrolls to the selected one.
+// Keeps the previous chip visible when the row scrolls to the selected one.
 const SELECTED_CHIP_INSET = 120;
 
 /** A single choice. With `isScrollable` it is one row that extends into the screen's gutter. */

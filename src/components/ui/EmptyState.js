@@ -9,7 +9,7 @@ import { SummaryCard } from './SummaryCard';
 
 const MIN_TALL_SCREEN_HEIGHT = 700;
 
-/** Says what belongs here and offers the action that adds it. Without `icon` it shows the logo. */
+/** Describes the missing content, with an action that adds it. Without `icon` it shows the logo. */
 export function EmptyState({
   title,
   message,

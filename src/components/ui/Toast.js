@@ -20,7 +20,7 @@ const TONE_ICONS = {
   danger: 'alert-circle',
   neutral: 'information-circle',
 };
-// Clears the tab bar with its floating button, and therefore also a form's footer.
+// Above the tab bar and its floating button, and therefore also above a form's footer.
 const BOTTOM_OFFSET = TAB_BAR_HEIGHT + FLOATING_BUTTON_INSET + SPACING.sm;
 
 /** Dark in both themes. Only its action takes touches, so it never blocks the next tap. */

@@ -35,7 +35,7 @@ function getAgendaTexts() {
 describe('CalendarScreen', () => {
   freezeDate('2027-01-08T16:12');
 
-  it('places the now line between past and later appointments', async () => {
+  it('renders the now line between past and later appointments', async () => {
     await renderCalendar();
 
     expect(getAgendaTexts()).toEqual(['Walter Hsu', 'Now', 'Marisol Vega']);

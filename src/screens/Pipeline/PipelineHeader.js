@@ -27,7 +27,7 @@ export const PipelineHeader = memo(function PipelineHeader({
   const syncWarning = useSelector(selectSyncWarning);
   const isNarrowScreen = useIsNarrowScreen();
   const filterSheet = useDisclosure();
-  // On a small phone, a teammate's name or "Whole team" leaves no room for the count.
+  // On a small phone, a teammate's name or "Whole team" leaves no width for the count.
   const isCountShown = openDealCount > 0 && !(isNarrowScreen && filter.teamFilter);
   const countLabel = isCountShown && `${formatNumber(openDealCount)} open`;
 

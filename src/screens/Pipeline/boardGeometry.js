@@ -30,7 +30,7 @@ const MAX_COLUMN_WIDTH = 340;
 const EDGE_WIDTH = 32;
 const TARGET_ROW_COUNT = STAGES.length / STAGE_GRID_COLUMN_COUNT;
 
-/** Leaves room for the start of the next column, which shows that the board scrolls. */
+/** Reserves width for the start of the next column, which shows that the board scrolls. */
 export function getColumnWidth(windowWidth) {
   const availableWidth = windowWidth - 2 * SPACING.lg - COLUMN_GAP - COLLAPSED_COLUMN_WIDTH;
   return clampNumber(availableWidth, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);

@@ -152,7 +152,7 @@ class Dialogue:
             farewell = phrases.format_booking(availability.rep_name, slot, self.local_time.date())
             self._end_dialogue(EndReason.BOOKED, farewell)
         else:
-            # Losing a slot to another caller does not use up this caller's offers.
+            # The offer that replaces a taken slot does not count toward MAX_OFFER_COUNT.
             self.state.offer_count -= 1
             self._offer_slots(SlotRequest(), phrases.SLOT_TAKEN)
 
