@@ -10,7 +10,7 @@ from sunporch.leads.schemas import LeadResponse
 from sunporch.notifications.schemas import NotificationResponse
 from sunporch.sync.models import RecordType
 from sunporch.tasks.schemas import TaskResponse
-from sunporch.teams.schemas import MemberResponse, MemberSummaryResponse, TeamResponse
+from sunporch.teams.schemas import MemberSummaryResponse, ProfileResponse, TeamResponse
 
 MAX_UUID = UUID(int=2**128 - 1)
 
@@ -50,7 +50,7 @@ class SyncResponse(ResponseSchema):
     has_more: bool = False
     team: TeamResponse | None = None
     """Null when nothing in the team changed after the request's cursor."""
-    member: MemberResponse | None = None
+    member: ProfileResponse | None = None
     """The caller. Null when `team` is."""
     members: list[MemberSummaryResponse] = Field(default_factory=list)
     leads: list[LeadResponse] = Field(default_factory=list)

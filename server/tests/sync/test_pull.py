@@ -176,3 +176,10 @@ def test_pull_records_last_synced_at_without_a_new_version(rep, team, rep_client
 )
 def test_malformed_or_future_cursor_returns_422(rep_client, cursor):
     assert rep_client.get("/sync", query_string={"cursor": cursor}).status_code == 422
+
+
+@pytest.mark.parametrize("record_name", ["member", "team"])
+def test_pull_returns_same_account_fields_as_get_me(rep_client, record_name):
+    pulled_record = pull_page(rep_client)[record_name]
+
+    assert pulled_record.keys() == rep_client.get("/me").json[record_name].keys()
