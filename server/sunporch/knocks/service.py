@@ -69,6 +69,7 @@ def build_lead_draft(member: Member, body: KnockCreate) -> LeadDraft:
         id=body.lead_id or uuid4(),
         owner_id=member.id,
         source=LeadSource.KNOCK,
+        has_knock=True,
         name=body.name or "",
         phone=body.phone,
         email=body.email,

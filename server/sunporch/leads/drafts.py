@@ -26,3 +26,5 @@ class LeadDraft:
     created_at: datetime = field(default_factory=get_current_time)
     last_contact_at: datetime | None = None
     is_imported: bool = False
+    # `source` cannot tell: an import or an API client may also name a knock as the source.
+    has_knock: bool = False

@@ -10,7 +10,7 @@ from sunporch.leads.credit import update_credit
 from sunporch.leads.drafts import LeadDraft
 from sunporch.leads.duplicates import DuplicateIndex, LeadMatch, MatchedField
 from sunporch.leads.merging import merge_draft
-from sunporch.leads.models import Lead, LeadAlias, LeadSource
+from sunporch.leads.models import Lead, LeadAlias
 from sunporch.messages.opt_outs import apply_opt_outs
 from sunporch.timeline.models import TimelineEntryType
 from sunporch.timeline.service import add_timeline_entry
@@ -57,7 +57,7 @@ def process_draft(
     else:
         lead = build_lead(team_id, draft)
         db.session.add(lead)
-        record_creation(lead, actor_id)
+        record_creation(lead, draft, actor_id)
     index.add_lead(lead)
     return IntakeResult(lead, merged=match is not None)
 
@@ -90,10 +90,10 @@ def build_lead(team_id: UUID, draft: LeadDraft) -> Lead:
     return lead
 
 
-def record_creation(lead: Lead, actor_id: UUID | None) -> None:
+def record_creation(lead: Lead, draft: LeadDraft, actor_id: UUID | None) -> None:
     # A knock has a timeline entry of its own.
-    if lead.source != LeadSource.KNOCK:
-        payload = {"source": lead.source, "imported": lead.imported_at is not None}
+    if not draft.has_knock:
+        payload = {"source": lead.source, "imported": draft.is_imported}
         add_timeline_entry(
             lead, TimelineEntryType.CREATED, payload, actor_id=actor_id, at=lead.created_at
         )

@@ -1,3 +1,5 @@
+import pytest
+
 from sunporch.leads.models import Lead
 from sunporch.notifications.models import Notification
 from tests.factories.leads import build_lead_body, create_lead, list_timeline_payloads
@@ -68,3 +70,12 @@ def test_opt_outs_sent_with_a_new_lead_are_stored(rep_client):
     body = build_lead_body(phone="+14805550142", email="elena@example.com", **opt_outs)
 
     assert rep_client.post("/leads", json=body).json["lead"].items() >= opt_outs.items()
+
+
+@pytest.mark.parametrize("source", ["manual", "knock"])
+def test_create_lead_adds_created_entry_for_any_source(rep_client, source):
+    lead = rep_client.post("/leads", json=build_lead_body(source=source)).json["lead"]
+
+    entries = rep_client.get(f"/leads/{lead['id']}/timeline").json["items"]
+
+    assert [entry["type"] for entry in entries] == ["created"]
