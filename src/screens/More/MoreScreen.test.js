@@ -18,7 +18,7 @@ const OVERVIEW = buildTeamOverview({
 describe('MoreScreen', () => {
   it.each([
     '3 active · 41 enrolled',
-    '4 reps · 1 invited',
+    '4 members · 1 invited',
     'On · (480) 555-0100',
     '6 calls today',
     '1 overdue',

@@ -79,7 +79,7 @@ export function describeOverview(overview) {
       describeCount(overview.activeEnrollmentCount, 'enrolled'),
     ]),
     Team: joinDetails([
-      overview.memberCount === 1 ? 'Just you' : formatCount(overview.memberCount, 'rep'),
+      overview.memberCount === 1 ? 'Just you' : formatCount(overview.memberCount, 'member'),
       describeCount(overview.pendingInviteCount, 'invited'),
     ]),
     CallAgentSetup: joinDetails([
