@@ -3,8 +3,8 @@ import { buildLead, buildNotification, buildPage } from '../../../test/factories
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
 import { buildMessage } from '../../../test/messagingFactories';
 import { renderScreen } from '../../../test/renderScreen';
-import { getQueuedRequests } from '../../../test/testStore';
-import { deleteLead } from '../../redux/writes';
+import { failFirstQueuedWrite, getQueuedRequests } from '../../../test/testStore';
+import { createLeadNote, deleteLead } from '../../redux/writes';
 import { ConversationScreen } from './ConversationScreen';
 
 const SEND_ROUTE = 'POST /leads/:id/messages';
@@ -68,6 +68,22 @@ describe('ConversationScreen', () => {
     await screen.findByText('No messages yet');
     expect(getQueuedRequests(store)).toMatchObject([{ body: { ids: [reply.id] } }]);
   });
+
+  it.each(['failed', 'rejected'])(
+    'does not repeat a %s write of the read state',
+    async (status) => {
+      const lead = buildLead();
+      const notifications = [buildNotification({ kind: 'reply', leadId: lead.id })];
+      const { store } = await renderConversation({ lead, notifications });
+      await screen.findByText('No messages yet');
+
+      await act(async () => failFirstQueuedWrite(store, status, 'Something went wrong.'));
+      // Writes are stored in order, so a repeated one would precede this note.
+      await act(() => store.dispatch(createLeadNote(lead.id, 'Back at 5')));
+
+      expect(getQueuedRequests(store)).toMatchObject([{ url: `/leads/${lead.id}/notes` }]);
+    },
+  );
 
   it('sends the draft and clears it', async () => {
     const { api, user } = await renderConversation({});

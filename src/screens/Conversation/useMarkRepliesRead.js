@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction';
 import { selectUnreadNotifications } from '../../redux/notificationSelectors';
@@ -20,10 +20,14 @@ export function useMarkRepliesRead(leadId) {
   const markRepliesRead = useEffectEvent((ids) =>
     runAction(() => dispatch(markNotificationsRead(ids))),
   );
+  // A failed or rejected write makes its ids unread again, and queuing them again would loop.
+  const requestedIdsRef = useRef([]);
 
   useEffect(() => {
-    if (isFocused && unreadIds.length > 0) {
-      markRepliesRead(unreadIds);
+    const newIds = unreadIds.filter((id) => !requestedIdsRef.current.includes(id));
+    if (isFocused && newIds.length > 0) {
+      requestedIdsRef.current.push(...newIds);
+      markRepliesRead(newIds);
     }
   }, [isFocused, unreadIds]);
 }
