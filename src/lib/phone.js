@@ -4,6 +4,8 @@ const DEFAULT_COUNTRY = 'US';
 const DEFAULT_CALLING_CODE = '1';
 // The library accepts seven digits that start with 310, as a Canadian service number.
 const LOCAL_NUMBER_PATTERN = /^\+1\d{7}$/;
+// The server's bounds. For some countries, the library accepts shorter and longer numbers.
+const E164_PATTERN = /^\+\d{7,15}$/;
 
 /**
  * Returns `text` in E.164 format, or null. It checks the length and not the area code, because
@@ -11,7 +13,7 @@ const LOCAL_NUMBER_PATTERN = /^\+1\d{7}$/;
  */
 export function parsePhone(text) {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY);
-  if (!phoneNumber?.isPossible()) return null;
+  if (!phoneNumber?.isPossible() || !E164_PATTERN.test(phoneNumber.number)) return null;
   return LOCAL_NUMBER_PATTERN.test(phoneNumber.number) ? null : phoneNumber.number;
 }
 

@@ -8,6 +8,8 @@ it.each([
   ['555-0142', null],
   ['310-4567', null],
   ['480 555 01423', null],
+  ['+49 1234', null],
+  ['+49 30 1234567890123', null],
   ['call me', null],
   ['', null],
 ])('parsePhone(%p) is %p', (text, expected) => {

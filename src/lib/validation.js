@@ -16,7 +16,20 @@ const SYSTEM_KW_FRACTION_DIGITS = 3;
 const PHONE_MESSAGE = 'Enter a phone number with its area code.';
 const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
 
-const emailFormat = z.email().max(MAX_EMAIL_LENGTH);
+// Domains that `z.email` accepts and the server rejects, which would fail a queued knock.
+const INVALID_DOMAIN_PATTERNS = [
+  /\.(?:arpa|invalid|local|localhost|onion|test)$/, // A special-use name.
+  /-\./, // A label that ends with a hyphen.
+  /(?:^|\.)(?!xn)[^.]{2}--/, // A label that IDNA reserves.
+  /[^.]{64}/, // A label over 63 characters.
+];
+
+function hasValidDomain(email) {
+  const domain = email.split('@').pop();
+  return !INVALID_DOMAIN_PATTERNS.some((pattern) => pattern.test(domain));
+}
+
+const emailFormat = z.email().max(MAX_EMAIL_LENGTH).refine(hasValidDomain);
 
 function parseEmail(text) {
   return emailFormat.safeParse(text.toLowerCase()).data ?? null;
