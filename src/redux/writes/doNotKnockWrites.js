@@ -6,12 +6,8 @@ import { selectMember } from '../sessionSlice';
 
 export function createDoNotKnockAddress({ address, note = '' }) {
   return (dispatch, getState) => {
-    const body = { id: randomUUID(), address, note };
-    const record = {
-      ...body,
-      addedById: selectMember(getState()).id,
-      createdAt: new Date().toISOString(),
-    };
+    const body = { id: randomUUID(), address, note, createdAt: new Date().toISOString() };
+    const record = { ...body, addedById: selectMember(getState()).id };
     return dispatch(
       enqueueMutation({
         type: 'createDoNotKnockAddress',

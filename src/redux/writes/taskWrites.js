@@ -6,15 +6,14 @@ import { selectMember } from '../sessionSlice';
 
 export function createTask({ title, dueAt, leadId }) {
   return async (dispatch, getState) => {
-    const body = { id: randomUUID(), leadId, title, dueAt };
     const createdAt = new Date().toISOString();
+    const body = { id: randomUUID(), leadId, title, dueAt, createdAt };
     const task = {
       ...body,
       leadId: leadId ?? null,
       assigneeId: selectMember(getState()).id,
       note: '',
       completedAt: null,
-      createdAt,
       updatedAt: createdAt,
     };
     await dispatch(

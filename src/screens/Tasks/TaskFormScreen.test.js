@@ -25,6 +25,14 @@ describe('TaskFormScreen', () => {
     expect(getQueuedRequests(store)).toMatchObject([{ url: '/tasks', body }]);
   });
 
+  it('sends the time at which the task was saved', async () => {
+    const { store, user } = await renderForm();
+
+    await pressButtons(user, 'Call back', 'Save task');
+
+    expect(getQueuedRequests(store)[0].body.createdAt).toBe(new Date().toISOString());
+  });
+
   it('requires a title', async () => {
     const { user } = await renderForm();
 
