@@ -15,7 +15,6 @@ const REQUEST_TIMEOUT_MS = 15_000;
  * @property {string} [idempotencyKey] Defaults to a new uuid.
  * @property {string} [expectedField] A field that identifies a success body as the API's.
  * @property {number} [timeout]
- * @property {boolean} [verifiesCredentials] A 401 refers to the body, not to the session.
  */
 
 export function createApiClient({ baseUrl, httpAdapter, getToken, onResult, onUnauthorized }) {
@@ -51,7 +50,7 @@ export function createApiClient({ baseUrl, httpAdapter, getToken, onResult, onUn
     onResult(result);
     // A late 401 for a previous token must not end the session that replaced it.
     const isTokenCurrent = token !== null && token === getToken();
-    if (result.error?.kind === 'unauthorized' && isTokenCurrent && !request.verifiesCredentials) {
+    if (result.error?.kind === 'unauthorized' && isTokenCurrent) {
       onUnauthorized();
     }
     return result;
