@@ -4,7 +4,7 @@ import { baseApi, LIVE_TAG } from './baseApi';
 const PAGE_LIMIT = 200;
 
 /** `collection` is 'appointments' or 'tasks'. The member's own records arrive through /sync. */
-const calendarApi = baseApi.injectEndpoints({
+export const calendarApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getCalendarRecord: build.query({
       query: ({ collection, id }) => ({ url: `/${collection}/${id}` }),
@@ -20,8 +20,4 @@ const calendarApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useGetCalendarRecordQuery,
-  useLazyListCalendarRecordsQuery,
-  useListCalendarRecordsQuery,
-} = calendarApi;
+export const { useGetCalendarRecordQuery, useListCalendarRecordsQuery } = calendarApi;

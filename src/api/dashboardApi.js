@@ -1,11 +1,11 @@
-import { baseApi, definePagedQuery, LIVE_TAG } from './baseApi';
+import { baseApi, DASHBOARD_TAG, definePagedQuery } from './baseApi';
 
 const dashboardApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getDashboard: build.query({
       query: (params) => ({ url: '/dashboard', params }),
       transformResponse: (dashboard) => ({ ...dashboard, fetchedAt: new Date().toISOString() }),
-      providesTags: [LIVE_TAG],
+      providesTags: [DASHBOARD_TAG],
       onQueryStarted: persistDashboard,
     }),
     listCommissionLines: build.infiniteQuery(

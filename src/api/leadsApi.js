@@ -1,4 +1,4 @@
-import { LIVE_TAG, baseApi, definePagedQuery } from './baseApi';
+import { BOARD_TAG, LIVE_TAG, baseApi, definePagedQuery } from './baseApi';
 
 const LEAD_PAGE_SIZE = 50;
 const TIMELINE_PAGE_SIZE = 20;
@@ -8,14 +8,16 @@ export const leadsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getPipeline: build.query({
       query: (params) => ({ url: '/pipeline', params }),
-      providesTags: [LIVE_TAG],
+      providesTags: [BOARD_TAG],
     }),
-    listLeads: build.infiniteQuery(
-      definePagedQuery((params) => ({
+    listLeads: build.infiniteQuery({
+      ...definePagedQuery((params) => ({
         url: '/leads',
         params: { ...params, limit: LEAD_PAGE_SIZE },
       })),
-    ),
+      // With `stage`, the list continues a column of the board.
+      providesTags: (_pagedData, _error, { stage }) => [stage ? BOARD_TAG : LIVE_TAG],
+    }),
     listTimelineEntries: build.infiniteQuery(
       definePagedQuery((leadId) => ({
         url: `/leads/${leadId}/timeline`,

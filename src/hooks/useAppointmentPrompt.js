@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
-import { useLazyListCalendarRecordsQuery } from '../api/calendarApi';
+import { calendarApi } from '../api/calendarApi';
 import { isUpcoming } from '../lib/appointments';
 import { getLeadTitle } from '../lib/lead';
 import { selectAppointments, selectLeadById } from '../redux/selectors';
 import { useConfirm } from './useConfirm';
+
+function fetchAppointments(leadId) {
+  return calendarApi.endpoints.listCalendarRecords.initiate(
+    { collection: 'appointments', params: { leadId } },
+    // A lazy query stays subscribed, and so would be refetched after every pull.
+    { subscribe: false, forceRefetch: true },
+  );
+}
 
 /**
  * Returns `promptForAppointment(lead)`, which offers to book when the lead has no future
@@ -15,17 +23,13 @@ export function useAppointmentPrompt() {
   const navigation = useNavigation();
   const store = useStore();
   const confirm = useConfirm();
-  const [fetchCalendarRecords] = useLazyListCalendarRecordsQuery();
 
   return useCallback(
     async (lead) => {
       let appointments = selectAppointments(store.getState());
       if (!selectLeadById(store.getState(), lead.id)) {
         // A teammate's appointments are not on the phone. If the request fails, the user is asked.
-        const { data } = await fetchCalendarRecords({
-          collection: 'appointments',
-          params: { leadId: lead.id },
-        });
+        const { data } = await store.dispatch(fetchAppointments(lead.id));
         appointments = appointments.concat(data?.items ?? []);
       }
       const isBooked = appointments.some(
@@ -42,6 +46,6 @@ export function useAppointmentPrompt() {
       if (isConfirmed) navigation.navigate('AppointmentForm', { leadId: lead.id });
       return isConfirmed;
     },
-    [confirm, fetchCalendarRecords, navigation, store],
+    [confirm, navigation, store],
   );
 }

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildAppointment, buildLead, buildPage } from '../../test/factories';
 import { renderScreen } from '../../test/renderScreen';
 import { getQueuedRequests } from '../../test/testStore';
 import { StageChangeSheets } from '../components/StageChangeSheets';
 import { Button } from '../components/ui/Button';
+import { refetchLiveQueries } from '../redux/sync/liveQueries';
 import { useStageChange } from './useStageChange';
 
 const LEAD = buildLead();
@@ -150,5 +151,18 @@ describe('a move to Appointment Set', () => {
     await pressButtons('Move');
 
     expect(await screen.findByRole('status')).toHaveTextContent('Moved to Appointment Set');
+  });
+
+  it('does not request the appointments of a teammate again after a pull', async () => {
+    const { api, store, pressButtons } = await renderHost('appointment_set', {
+      state: { leads: [] },
+      routes: { 'GET /appointments': buildPage(appointments) },
+    });
+    await pressButtons('Move');
+    await screen.findByRole('status');
+
+    await act(() => store.dispatch(refetchLiveQueries()));
+
+    expect(api.getRequests('GET /appointments')).toHaveLength(1);
   });
 });

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useSelector } from 'react-redux';
-import { buildSession } from '../../test/factories';
-import { pressButtons } from '../../test/interactions';
+import { buildMember, buildSession } from '../../test/factories';
+import { openTab, pressButtons } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 import { createDeferred } from '../../test/syncHarness';
 import { Button } from '../components/ui/Button';
 import { selectKnocks } from '../redux/selectors';
+import { sessionUpdated } from '../redux/sessionSlice';
+import { endSession } from '../redux/sessionThunks';
 import { createKnock } from '../redux/writes';
 
 jest.mock('../screens/More/MoreScreen', () => ({ MoreScreen: (props) => mockRenderTab(props) }));
@@ -18,7 +20,6 @@ function KnockCountScreen({ navigation }) {
 }
 
 const getCountLabel = () => screen.getByText(/^Count/, { includeHiddenElements: true });
-const openTab = (user, name) => user.press(screen.getByRole('tab', { name }));
 const pushScreen = (user) => pressButtons(user, 'Count 0');
 
 it.each([
@@ -38,4 +39,27 @@ it.each([
   await revealScreen(user);
 
   expect(getCountLabel()).toHaveTextContent('Count 1');
+});
+
+it('applies a role change to a hidden tab when it opens', async () => {
+  const { store, user } = await renderApp({ session: buildSession() });
+  await openTab(user, 'Dashboard');
+  expect(screen.getByRole('button', { name: 'Show my numbers' })).toBeOnTheScreen();
+  await openTab(user, 'More');
+  await act(async () => store.dispatch(sessionUpdated({ member: buildMember({ role: 'rep' }) })));
+
+  await openTab(user, 'Dashboard');
+
+  expect(screen.queryByRole('button', { name: 'Show my numbers' })).not.toBeOnTheScreen();
+});
+
+it('unmounts hidden screens when the session ends', async () => {
+  const { store, user } = await renderApp({ session: buildSession() });
+  for (const name of ['Pipeline', 'Calendar', 'Dashboard', 'More']) await openTab(user, name);
+  await pushScreen(user);
+
+  await act(() => store.dispatch(endSession({ isExpired: true })));
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Count/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

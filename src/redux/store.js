@@ -3,6 +3,7 @@ import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client';
 import { connectionSlice, onlineStatusChanged } from './connectionSlice';
 import { outboxSlice } from './outboxSlice';
+import { pausedTagsSlice } from './pausedTagsSlice';
 import { preferencesRestored, preferencesSlice } from './preferencesSlice';
 import { pushSlice } from './pushSlice';
 import { recordsSlice } from './recordsSlice';
@@ -22,6 +23,7 @@ const rootReducer = combineSlices(
   pushSlice,
   recordsSlice,
   outboxSlice,
+  pausedTagsSlice,
   baseApi,
 );
 

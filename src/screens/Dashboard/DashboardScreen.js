@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { DASHBOARD_TAG } from '../../api/baseApi';
 import { useGetDashboardQuery } from '../../api/dashboardApi';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { IconButton } from '../../components/ui/IconButton';
@@ -7,6 +8,7 @@ import { QueryView } from '../../components/ui/QueryView';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { usePauseOnBlur } from '../../hooks/usePauseOnBlur';
 import { useRefresh } from '../../hooks/useRefresh';
 import { PERIOD_OPTIONS, SCOPE_LABELS } from '../../lib/dashboardMetrics';
 import { formatInlineDayAndTime } from '../../lib/formatDate';
@@ -31,6 +33,7 @@ export function DashboardScreen() {
   const isTeam = isManager && isTeamSelected;
   const filter = { period, scope: isTeam ? 'team' : 'own' };
   const query = useGetDashboardQuery(filter);
+  usePauseOnBlur(DASHBOARD_TAG);
   const updateStatus = useUpdateStatus(query);
 
   return (

@@ -1,9 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { getPageItems } from '../../api/baseApi';
+import { BOARD_TAG, getPageItems } from '../../api/baseApi';
 import { leadsApi, useGetPipelineQuery } from '../../api/leadsApi';
 import { STAGES } from '../../constants/stages';
+import { usePauseOnBlur } from '../../hooks/usePauseOnBlur';
 import { usePendingWrites } from '../../hooks/usePendingWrites';
 import { buildColumn, buildTeamColumn } from '../../lib/pipeline';
 import { selectAreRecordsLoaded, selectLeadsInStage } from '../../redux/selectors';
@@ -26,6 +27,7 @@ function createPagedLeadsSelector(teamFilter) {
 
 function useTeamColumns(teamFilter) {
   const query = useGetPipelineQuery(teamFilter, { skip: !teamFilter });
+  usePauseOnBlur(BOARD_TAG);
   const summaries = query.currentData?.stages;
   const selectPagedLeads = useMemo(() => createPagedLeadsSelector(teamFilter), [teamFilter]);
   const pagedLeads = useSelector(selectPagedLeads, shallowEqual);

@@ -1,25 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildLead, buildMember, buildPage } from '../../../test/factories';
 import { NETWORK_FAILURE } from '../../../test/fakeApi';
-import { getColumnQueries, moveCard } from '../../../test/pipeline';
+import { buildPipeline, getColumnQueries, moveCard } from '../../../test/pipeline';
 import { renderScreen } from '../../../test/renderScreen';
-import { STAGES } from '../../constants/stages';
 import { PipelineScreen } from './PipelineScreen';
 
 const rep = buildMember({ id: 'rep-id', role: 'rep', displayName: 'Luis Ortega' });
 const firstLead = buildLead({ ownerId: rep.id, name: 'Tom Okafor', dealValue: 20000 });
 const secondLead = buildLead({ ownerId: rep.id, name: 'June Castellano' });
-
-function buildPipeline(knockedSummary) {
-  const emptySummary = { leadCount: 0, totalDealValue: 0, items: [], nextCursor: null };
-  return {
-    stages: STAGES.map((stage) => ({
-      stage,
-      ...emptySummary,
-      ...(stage === 'knocked' && knockedSummary),
-    })),
-  };
-}
 
 function renderTeamBoard({ params = { scope: 'team' }, routes, member } = {}) {
   const pipeline = buildPipeline({ leadCount: 1, totalDealValue: 20000, items: [firstLead] });
