@@ -41,7 +41,7 @@ function createParsingSchema(parseText, message, { isOptional = false } = {}) {
     .string()
     .trim()
     .refine((text) => (isOptional && text === '') || parseText(text) !== null, message)
-    .transform((text) => parseText(text));
+    .transform((text) => (text === '' ? null : parseText(text)));
 }
 
 export function createTextSchema(maxLength) {

@@ -2,12 +2,9 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
 import { FieldMessage } from '../../components/ui/FieldMessage';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
-import { getStreetLine } from '../../lib/address';
 import { commonStyles } from '../../styles/common';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { LocationButton } from './LocationButton';
@@ -15,7 +12,7 @@ import { LocationButton } from './LocationButton';
 // A longer street line is set in smaller type, so that it wraps onto fewer lines.
 const MAX_LARGE_TEXT_LENGTH = 22;
 
-export function AddressCard({ control, doorLocation, suggestions, onSelectAddress }) {
+export function AddressCard({ control, doorLocation, children }) {
   const styles = useStyles();
   const { errors } = useFormState({ control, name: ['streetLine', 'locality'] });
   const error = errors.streetLine ?? errors.locality;
@@ -45,9 +42,7 @@ export function AddressCard({ control, doorLocation, suggestions, onSelectAddres
         style={styles.locality}
       />
       <FieldMessage error={error?.message} />
-      {suggestions.doors.length > 0 && (
-        <DoorSuggestions {...suggestions} onSelect={onSelectAddress} />
-      )}
+      {children}
     </Card>
   );
 }
@@ -80,29 +75,6 @@ function AddressInput({ control, name, onEdit, ...textInputProps }) {
   );
 }
 
-function DoorSuggestions({ title, doors, onSelect }) {
-  const styles = useStyles();
-  const isNarrowScreen = useIsNarrowScreen();
-  return (
-    <View style={[commonStyles.wrap, styles.suggestions]}>
-      {!isNarrowScreen && (
-        <AppText variant="secondary" style={styles.grow}>
-          {title}
-        </AppText>
-      )}
-      {doors.map(({ address, label }) => (
-        <Chip
-          key={address}
-          label={label}
-          accessibilityLabel={`Use ${getStreetLine(address)}`}
-          onPress={() => onSelect(address)}
-          style={isNarrowScreen && styles.grow}
-        />
-      ))}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingBottom: SPACING.md },
   invalidCard: { borderColor: colors.danger },
@@ -125,12 +97,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.textSecondary,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  suggestions: {
-    alignItems: 'center',
-    marginTop: SPACING.sm,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  grow: { flexGrow: 1 },
 }));

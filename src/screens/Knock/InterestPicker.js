@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -18,13 +18,17 @@ const MIN_WIDTH_FOR_ICON = 280;
 export const InterestPicker = memo(function InterestPicker({ control, onSelect }) {
   const { playSelection } = useHaptics();
   const { field, fieldState } = useController({ control, name: 'interest' });
+  const { onChange } = field;
 
-  function selectInterest(value) {
-    Keyboard.dismiss();
-    playSelection();
-    field.onChange(value);
-    onSelect();
-  }
+  const selectInterest = useCallback(
+    (value) => {
+      Keyboard.dismiss();
+      playSelection();
+      onChange(value);
+      onSelect();
+    },
+    [onChange, onSelect, playSelection],
+  );
 
   return (
     <>
@@ -35,7 +39,7 @@ export const InterestPicker = memo(function InterestPicker({ control, onSelect }
             key={interest.value}
             interest={interest}
             isSelected={field.value === interest.value}
-            onPress={() => selectInterest(interest.value)}
+            onSelect={selectInterest}
           />
         ))}
       </View>
@@ -43,7 +47,7 @@ export const InterestPicker = memo(function InterestPicker({ control, onSelect }
   );
 });
 
-function InterestOption({ interest, isSelected, onPress }) {
+const InterestOption = memo(function InterestOption({ interest, isSelected, onSelect }) {
   const { color, fill } = useTheme().tones[interest.tone];
   const isIconShown = !useIsNarrowScreen(MIN_WIDTH_FOR_ICON);
   const selectedStyle = {
@@ -58,7 +62,7 @@ function InterestOption({ interest, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={interest.label}
-      onPress={onPress}
+      onPress={() => onSelect(interest.value)}
       style={[commonStyles.row, styles.option, isSelected && selectedStyle]}
     >
       {isIconShown && <IconCircle icon={interest.icon} tone={interest.tone} size={36} />}
@@ -67,7 +71,7 @@ function InterestOption({ interest, isSelected, onPress }) {
       </AppText>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { getInterest, isAnswered } from '../../constants/interests';
-import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { getStreetLine } from '../../lib/address';
 import { formatInlineDayAndTime } from '../../lib/formatDate';
 import { joinDetails } from '../../lib/formatText';
 import { getLeadTitle } from '../../lib/lead';
 import { selectLeadById } from '../../redux/selectors';
-import { deleteKnock } from '../../redux/writes';
+import { useKnockUndo } from './useKnockUndo';
 
 const REMOVAL_CONFIRMATION = {
   title: 'Remove this knock?',
@@ -19,15 +18,14 @@ const REMOVAL_CONFIRMATION = {
 };
 
 export function KnockActionsSheet({ knock, onClose }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const runAction = useAction();
+  const undoKnock = useKnockUndo();
   const lead = useSelector((state) => selectLeadById(state, knock.leadId));
 
   async function removeKnock() {
     if (await confirm(REMOVAL_CONFIRMATION)) {
-      await runAction(() => dispatch(deleteKnock(knock.id)), 'Knock removed');
+      await undoKnock(knock.id);
     }
   }
 

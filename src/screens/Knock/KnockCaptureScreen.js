@@ -1,53 +1,40 @@
 import { useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 import { DoNotKnockSheet } from '../../components/DoNotKnockSheet';
-import { Badge } from '../../components/ui/Badge';
 import { FormError } from '../../components/ui/FormError';
 import { FormScreen } from '../../components/ui/FormScreen';
-import { StackHeader } from '../../components/ui/StackHeader';
 import { TextButton } from '../../components/ui/TextButton';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { getDoorLabel } from '../../lib/nextDoor';
 import { AddressCard } from './AddressCard';
+import { CaptureHeader } from './CaptureHeader';
 import { DoorHistory } from './DoorHistory';
+import { DoorSuggestions } from './DoorSuggestions';
 import { HomeownerFields } from './HomeownerFields';
 import { InterestPicker } from './InterestPicker';
 import { SaveButtons } from './SaveButtons';
-import { useKnockActions } from './useKnockActions';
 import { useKnockCapture } from './useKnockCapture';
 
-/** Route params: an optional `address`, and for return visits a `returnRoute` that includes it. */
+/**
+ * Route params: an optional `address`, and for return visits a `returnRoute` that includes it.
+ * Only its children read the form state, which changes several times during one save.
+ */
 export function KnockCaptureScreen({ route }) {
   const capture = useKnockCapture(route.params ?? {});
-  const actions = useKnockActions(capture);
   const doNotKnockSheet = useDisclosure();
   const { form, address, doorLocation, history, sequence } = capture;
-  const { errors } = form.formState;
-
-  // The next address, a warning and these errors all appear above a form that may be scrolled.
   const scrollRef = useRef(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [sequence.knockNumber, history.isDoNotKnock, errors.root, errors.interest]);
 
   return (
     <FormScreen
       scrollRef={scrollRef}
-      header={<CaptureHeader sequence={sequence} actions={actions} />}
-      footer={
-        <SaveButtons
-          control={form.control}
-          actions={actions}
-          hasNextDoor={sequence.nextAddress !== null}
-        />
-      }
+      header={<CaptureHeader capture={capture} />}
+      footer={<SaveButtons capture={capture} />}
     >
+      <ScrollReset capture={capture} scrollRef={scrollRef} />
       <FormError form={form} />
-      <AddressCard
-        control={form.control}
-        doorLocation={doorLocation}
-        suggestions={sequence.suggestions}
-        onSelectAddress={capture.selectAddress}
-      />
+      <AddressCard control={form.control} doorLocation={doorLocation}>
+        <DoorSuggestions {...sequence.suggestions} onSelect={capture.selectAddress} />
+      </AddressCard>
       <DoorHistory key={address} history={history} />
       <InterestPicker control={form.control} onSelect={doorLocation.refreshPosition} />
       <HomeownerFields form={form} />
@@ -65,13 +52,13 @@ export function KnockCaptureScreen({ route }) {
   );
 }
 
-function CaptureHeader({ sequence, actions: { previousKnock, undoPreviousKnock } }) {
-  const savedLabel = previousKnock && `Saved ${getDoorLabel(previousKnock.address)}`;
+/** The next address, a warning and two errors all appear above a form that may be scrolled. */
+function ScrollReset({ capture: { form, history, sequence }, scrollRef }) {
+  const { errors } = useFormState({ control: form.control });
 
-  return (
-    <StackHeader isModal title="Log knock" subtitle={sequence.routePosition ?? savedLabel}>
-      {previousKnock?.isUndoable && <TextButton label="Undo" onPress={undoPreviousKnock} />}
-      <Badge tone="primary" label={`#${sequence.knockNumber}`} />
-    </StackHeader>
-  );
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, sequence.knockNumber, history.isDoNotKnock, errors.root, errors.interest]);
+
+  return null;
 }

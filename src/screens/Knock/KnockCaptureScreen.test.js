@@ -169,6 +169,16 @@ describe('moving along a street', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('1426 Larkspur Dr');
   });
 
+  it('stays at an edited next door after an undo', async () => {
+    const { saveKnock, user } = await renderCapture();
+    await saveKnock('Not home', 'Save & next door');
+    await user.paste(screen.getByLabelText('Note'), 'South roof');
+
+    await pressButtons(user, 'Undo');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('1428 Larkspur Dr');
+  });
+
   it('undoes a Not home knock after the screen closed', async () => {
     const { store, saveKnock, user } = await renderCapture();
     await saveKnock('Not home');
@@ -205,6 +215,15 @@ describe('closing', () => {
     await pressButtons(user, 'Close');
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('closes without confirmation after a suggestion replaces the typed address', async () => {
+    const { user, getCurrentRoute } = await renderCapture();
+    await user.paste(screen.getByLabelText('Address'), '20 Oak St');
+
+    await pressButtons(user, 'Use 22 Oak St', 'Close');
+
+    expect(getCurrentRoute().name).toBe('Previous');
   });
 
   it('closes without confirmation when only a suggested address is shown', async () => {

@@ -2,8 +2,13 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../components/ui/Button';
 import { INTEREST } from '../../constants/interests';
 import { commonStyles } from '../../styles/common';
+import { useKnockActions } from './useKnockActions';
 
-export function SaveButtons({ control, actions, hasNextDoor }) {
+/** `capture` is the result of useKnockCapture. */
+export function SaveButtons({ capture }) {
+  const { control } = capture.form;
+  const actions = useKnockActions(capture);
+  const hasNextDoor = capture.sequence.nextAddress !== null;
   const isInterested = useWatch({ control, name: 'interest' }) === INTEREST.INTERESTED;
   const { isSubmitting } = useFormState({ control });
   const primaryProps = { variant: 'accent', disabled: isSubmitting, style: commonStyles.fill };

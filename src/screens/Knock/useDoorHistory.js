@@ -6,8 +6,8 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { findRecordsAtAddress, parseDoor } from '../../lib/doors';
 import { selectIsOnline } from '../../redux/connectionSlice';
 
-function useRecordAtAddress(records, address) {
-  return useMemo(() => findRecordsAtAddress(records, address)[0], [records, address]);
+function useRecordsAtAddress(records, address) {
+  return useMemo(() => findRecordsAtAddress(records, address), [records, address]);
 }
 
 function getCheckStatus({ isComplete, isOnline, teamHistory, error }) {
@@ -26,9 +26,9 @@ function getLatestKnock(ownKnock, teamKnock) {
  * `checkStatus` describes that request: 'idle', 'pending', 'failed' or 'succeeded'.
  */
 export function useDoorHistory(address, { knocks, leads, doNotKnockAddresses }) {
-  const ownKnock = useRecordAtAddress(knocks, address);
-  const ownLead = useRecordAtAddress(leads, address);
-  const doNotKnockRecord = useRecordAtAddress(doNotKnockAddresses, address);
+  const [ownKnock] = useRecordsAtAddress(knocks, address);
+  const ownLeads = useRecordsAtAddress(leads, address);
+  const [doNotKnockRecord] = useRecordsAtAddress(doNotKnockAddresses, address);
 
   const isOnline = useSelector(selectIsOnline);
   const isComplete = parseDoor(address).key !== '';
@@ -40,7 +40,8 @@ export function useDoorHistory(address, { knocks, leads, doNotKnockAddresses }) 
   return {
     checkStatus: getCheckStatus({ isComplete, isOnline, teamHistory, error }),
     lastKnock: getLatestKnock(ownKnock, teamHistory?.lastKnock),
-    lead: ownLead ?? teamHistory?.lead,
+    ownLeads,
+    lead: ownLeads[0] ?? teamHistory?.lead,
     leadOwnerName: teamHistory?.leadOwnerName,
     isDoNotKnock: Boolean(doNotKnockRecord || teamHistory?.doNotKnock),
     doNotKnockNote: doNotKnockRecord?.note,

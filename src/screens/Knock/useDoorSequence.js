@@ -1,7 +1,8 @@
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getStreetLine } from '../../lib/address';
 import { listKnocksOfDay } from '../../lib/dailyActivity';
-import { findRecordsAtAddress } from '../../lib/doors';
+import { findRecordsAtAddress, parseDoor } from '../../lib/doors';
+import { searchLeads } from '../../lib/leadSearch';
 import {
   continuePreviousStreet,
   getDoorLabel,
@@ -21,7 +22,9 @@ function buildSuggestions(title, addresses, getLabel) {
  */
 export function useDoorSequence(address, returnRoute, knocks) {
   const knocksToday = listKnocksOfDay(knocks, useCurrentTime());
-  const visitedAddresses = knocksToday.map((knock) => knock.address);
+  // The search excludes other streets, whose addresses would be parsed on every render.
+  const streetKnocks = searchLeads(knocksToday, parseDoor(address).streetKey);
+  const visitedAddresses = streetKnocks.map((knock) => knock.address);
   const routeStops = returnRoute.map((stopAddress, index) => ({ address: stopAddress, index }));
   const [currentStop] = findRecordsAtAddress(routeStops, address);
   const knockNumber = knocksToday.length + 1;

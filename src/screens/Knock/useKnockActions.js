@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { isAnswered } from '../../constants/interests';
-import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToast } from '../../hooks/useToast';
@@ -11,29 +10,27 @@ import { getStreetLine } from '../../lib/address';
 import { yieldToEventLoop } from '../../lib/concurrency';
 import { findLeadAtExactAddress } from '../../lib/doors';
 import { buildKnockFields } from '../../lib/knockForm';
-import { selectLeads } from '../../redux/selectors';
-import { createKnock, deleteKnock } from '../../redux/writes';
+import { createKnock } from '../../redux/writes';
+import { useKnockUndo } from './useKnockUndo';
 
-/** The three ways to save the form of `useKnockCapture`, and undoing a Not home knock. */
+/** The three ways to save the form of `useKnockCapture`, and its discard guard. */
 export function useKnockActions(capture) {
-  const { form, doorLocation, sequence, startDoor, freezeRecords, unfreezeRecords } = capture;
+  const { form, doorLocation, history, sequence, previousKnock } = capture;
   const dispatch = useDispatch();
-  const store = useStore();
   const navigation = useNavigation();
   const showToast = useToast();
-  const runAction = useAction();
-  const { isDirty } = form.formState;
+  const undoKnock = useKnockUndo();
+  const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
-  const [previousKnock, setPreviousKnock] = useState(null);
 
   async function saveKnock(values) {
     const fields = buildKnockFields(values);
-    const leadId = findLeadAtExactAddress(selectLeads(store.getState()), fields.address)?.id;
-    freezeRecords();
+    const leadId = findLeadAtExactAddress(history.ownLeads, fields.address)?.id;
+    capture.freezeRecords();
     const ids = await dispatch(
       createKnock({ ...fields, leadId, ...doorLocation.getRecentPosition() }),
     ).catch((error) => {
-      unfreezeRecords();
+      capture.unfreezeRecords();
       throw error;
     });
     return {
@@ -44,13 +41,9 @@ export function useKnockActions(capture) {
     };
   }
 
-  function undoKnock({ knockId }) {
-    return runAction(() => dispatch(deleteKnock(knockId)), 'Knock removed');
-  }
-
   const saveAndClose = useFormSubmit(form, async (values) => {
     const knock = await saveKnock(values);
-    const undoAction = { actionLabel: 'Undo', onAction: () => undoKnock(knock) };
+    const undoAction = { actionLabel: 'Undo', onAction: () => undoKnock(knock.knockId) };
     showToast({ message: knock.message, ...(knock.isUndoable && undoAction) });
     // The confirmation does not wait for the render of the screen below.
     await yieldToEventLoop();
@@ -61,8 +54,8 @@ export function useKnockActions(capture) {
   // The header confirms this save: on a small phone, a toast would cover the next door's buttons.
   function startNextDoor(savedKnock) {
     AccessibilityInfo.announceForAccessibility(savedKnock.message);
-    setPreviousKnock(savedKnock);
-    startDoor(sequence.nextAddress);
+    capture.setPreviousKnock(savedKnock);
+    capture.startDoor(sequence.nextAddress);
   }
 
   const saveAndContinue = useFormSubmit(form, (values) => saveKnock(values).then(startNextDoor));
@@ -81,18 +74,5 @@ export function useKnockActions(capture) {
     }
   });
 
-  async function undoPreviousKnock() {
-    setPreviousKnock(null);
-    if ((await undoKnock(previousKnock)) && !isDirty) {
-      startDoor(previousKnock.address);
-    }
-  }
-
-  return {
-    saveAndClose,
-    saveAndContinue,
-    saveAndBook,
-    undoPreviousKnock,
-    previousKnock,
-  };
+  return { saveAndClose, saveAndContinue, saveAndBook };
 }

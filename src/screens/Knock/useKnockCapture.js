@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -24,10 +24,15 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     name: ['streetLine', 'locality'],
   });
   const address = streetLine.trim() && joinAddress({ streetLine, locality });
+  const [previousKnock, setPreviousKnock] = useState(null);
 
   // From a save until the next door, so that the new knock is not rendered as an earlier visit.
-  const [frozenRecords, setFrozenRecords] = useState(null);
-  const records = useSelector((state) => frozenRecords ?? selectDoorRecords(state), shallowEqual);
+  // A ref, because freezing changes nothing on screen and so needs no render.
+  const frozenRecordsRef = useRef(null);
+  const records = useSelector(
+    (state) => frozenRecordsRef.current ?? selectDoorRecords(state),
+    shallowEqual,
+  );
 
   // A suggested address becomes the default value, so it does not count as an unsaved change.
   const fillAddress = useCallback(
@@ -43,6 +48,14 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     onAddressFound: fillAddress,
   });
 
+  function freezeRecords() {
+    frozenRecordsRef.current = records;
+  }
+
+  function unfreezeRecords() {
+    frozenRecordsRef.current = null;
+  }
+
   function selectAddress(selectedAddress) {
     Keyboard.dismiss();
     doorLocation.cancelLookup();
@@ -52,7 +65,7 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
   function startDoor(doorAddress) {
     Keyboard.dismiss();
     doorLocation.cancelLookup();
-    setFrozenRecords(null);
+    unfreezeRecords();
     form.reset(buildKnockFormValues(doorAddress), { keepFieldsRef: true });
   }
 
@@ -62,8 +75,10 @@ export function useKnockCapture({ address: initialAddress, returnRoute = [] }) {
     doorLocation,
     history: useDoorHistory(address, records),
     sequence: useDoorSequence(address, returnRoute, records.knocks),
-    freezeRecords: () => setFrozenRecords(records),
-    unfreezeRecords: () => setFrozenRecords(null),
+    previousKnock,
+    setPreviousKnock,
+    freezeRecords,
+    unfreezeRecords,
     selectAddress,
     startDoor,
   };
