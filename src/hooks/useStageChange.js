@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { startTransition, useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { STAGE, STAGE_LABELS } from '../constants/stages';
 import { isSigningWithoutValue } from '../lib/lead';
@@ -51,7 +51,8 @@ export function useStageChange() {
         return;
       }
       const isBooking = stage === STAGE.APPOINTMENT_SET && (await promptForAppointment(lead));
-      if (!isBooking) showUndoToast(lead, stage);
+      // A transition, so that the moved card does not wait for the toast to render.
+      if (!isBooking) startTransition(() => showUndoToast(lead, stage));
     },
     [
       dispatch,

@@ -1,4 +1,5 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { STAGES } from '../constants/stages';
 import { createCollectionSelectors, selectLeadAliases } from './collectionSelectors';
 import { createStableSelector } from './createStableSelector';
 import { resolveLeadId } from './effects';
@@ -61,8 +62,14 @@ export const { selectAll: selectMembers, selectById: selectMemberById } = create
   compareDisplayNames,
 );
 
+const selectLeadsByStage = createSelector([selectLeads], (leads) => {
+  const leadsByStage = new Map(STAGES.map((stage) => [stage, []]));
+  leads.forEach((lead) => leadsByStage.get(lead.stage)?.push(lead));
+  return leadsByStage;
+});
+
 const getStageSelector = weakMapMemoize((stage) =>
-  createStableSelector([selectLeads], (leads) => leads.filter((lead) => lead.stage === stage)),
+  createStableSelector([selectLeadsByStage], (leadsByStage) => leadsByStage.get(stage)),
 );
 
 export const selectLeadsInStage = (state, stage) => getStageSelector(stage)(state);

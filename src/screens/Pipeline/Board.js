@@ -1,10 +1,11 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { STAGE, STAGES } from '../../constants/stages';
+import { STAGE } from '../../constants/stages';
 import { SPACING } from '../../constants/theme';
 import { commonStyles } from '../../styles/common';
-import { BoardColumn } from './BoardColumn';
+import { BoardColumns } from './BoardColumns';
+import { useBoard } from './BoardProvider';
 import { DragOverlay } from './DragOverlay';
 import { COLLAPSED_COLUMN_WIDTH, COLUMN_GAP, getColumnWidth } from './boardGeometry';
 import { useBoardScroll } from './useBoardScroll';
@@ -23,13 +24,10 @@ function useLostColumn(activeStage, onActiveStageChange) {
   return { isCollapsed, onToggle };
 }
 
-export function Board({
-  columns,
+export const Board = memo(function Board({
   teamFilter,
-  isEmpty,
   activeStage,
   onActiveStageChange,
-  activeDrag,
   onActiveDragChange,
   onMoveLead,
 }) {
@@ -55,25 +53,6 @@ export function Board({
     : columnWidth;
   const paddingRight = Math.max(SPACING.lg, windowWidth - SPACING.lg - trailingWidth);
 
-  function renderColumn(column, index) {
-    const offset = (index - STAGES.indexOf(activeStage)) * columnInterval;
-    // The dragged card holds the gesture, so its column stays mounted while the board pages.
-    const isDragSource = activeDrag?.lead.stage === column.stage;
-    return (
-      <BoardColumn
-        key={column.stage}
-        column={column}
-        teamFilter={teamFilter}
-        width={columnWidth}
-        isNearViewport={isDragSource || (offset >= -columnInterval && offset < windowWidth)}
-        isInViewport={offset >= 0 && offset + columnWidth < windowWidth}
-        isBoardEmpty={isEmpty}
-        {...columnDragProps}
-        {...(column.stage === STAGE.LOST && lostColumnProps)}
-      />
-    );
-  }
-
   return (
     <View ref={boardRef} collapsable={false} style={commonStyles.fill}>
       <Animated.ScrollView
@@ -87,20 +66,28 @@ export function Board({
         onContentSizeChange={() => scrollToActiveColumn(false)}
         onScroll={handleScroll}
       >
-        {columns.map(renderColumn)}
-      </Animated.ScrollView>
-      {activeDrag && (
-        <DragOverlay
-          activeDrag={activeDrag}
-          pointer={pointer}
-          hoveredStage={columnDragProps.hoveredStage}
-          scrollViewRef={scrollViewRef}
-          scrollOffset={scrollOffset}
-          columnInterval={columnInterval}
+        <BoardColumns
+          activeStage={activeStage}
+          columnWidth={columnWidth}
+          lostColumnProps={lostColumnProps}
+          teamFilter={teamFilter}
+          {...columnDragProps}
         />
-      )}
+      </Animated.ScrollView>
+      <ActiveDragOverlay
+        pointer={pointer}
+        hoveredStage={columnDragProps.hoveredStage}
+        scrollViewRef={scrollViewRef}
+        scrollOffset={scrollOffset}
+        columnInterval={columnInterval}
+      />
     </View>
   );
+});
+
+function ActiveDragOverlay(overlayProps) {
+  const { activeDrag } = useBoard();
+  return activeDrag && <DragOverlay activeDrag={activeDrag} {...overlayProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,11 +5,13 @@ import { SkeletonList } from '../../components/ui/SkeletonList';
 import { STAGES, STAGE_LABELS } from '../../constants/stages';
 import { commonStyles } from '../../styles/common';
 import { Board } from './Board';
+import { useBoard } from './BoardProvider';
 
 const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_LABELS[stage] }));
 
 /** The stage chips, the state of `columnsQuery` and, once it has data, the board. */
-export function BoardView({ columnsQuery, ...boardProps }) {
+export function BoardView(boardProps) {
+  const { columnsQuery, setActiveDrag } = useBoard();
   const columns = columnsQuery.currentData;
 
   return (
@@ -23,7 +25,7 @@ export function BoardView({ columnsQuery, ...boardProps }) {
         />
         <QueryView query={columnsQuery} skeleton={<SkeletonList rowCount={3} rowHeight={96} />} />
       </ScreenContent>
-      {columns && <Board columns={columns} {...boardProps} />}
+      {columns && <Board onActiveDragChange={setActiveDrag} {...boardProps} />}
     </>
   );
 }

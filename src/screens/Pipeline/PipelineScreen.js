@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LogKnockButton } from '../../components/LogKnockButton';
 import { StageChangeSheets } from '../../components/StageChangeSheets';
 import { Screen } from '../../components/ui/Screen';
 import { STAGE } from '../../constants/stages';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStageChange } from '../../hooks/useStageChange';
-import { countOpenDeals } from '../../lib/pipeline';
+import { BoardProvider, useBoard } from './BoardProvider';
 import { BoardView } from './BoardView';
 import { LeadCardContext } from './LeadCard';
 import { LeadSearch } from './LeadSearch';
 import { PipelineHeader } from './PipelineHeader';
 import { useBoardFilter } from './useBoardFilter';
-import { useColumns } from './useColumns';
 
 /** Holds the visible column and the search mode. `requestedStage` opens the board at a column. */
 function useViewState(requestedStage) {
@@ -44,11 +44,7 @@ export function PipelineScreen({ route }) {
     route.params?.stage,
   );
   const filter = useBoardFilter(route.params);
-  const columnsQuery = useColumns(filter.teamFilter);
   const stageChange = useStageChange();
-  const [activeDrag, setActiveDrag] = useState(null);
-  const columns = columnsQuery.currentData;
-  const isEmpty = columns?.every((column) => column.leadCount === 0);
 
   const startOfToday = dayjs(useCurrentTime()).startOf('day').valueOf();
   const isOwnerShown = filter.selectedOwnerId === null;
@@ -59,34 +55,49 @@ export function PipelineScreen({ route }) {
   );
 
   return (
-    <Screen
-      header={
-        <PipelineHeader
-          filter={filter}
-          openDealCount={countOpenDeals(columns ?? [])}
-          isSearching={isSearching}
-          onToggleSearch={toggleSearch}
-        />
-      }
-      floatingAction={!isEmpty && !isSearching && !activeDrag && <LogKnockButton />}
-    >
-      <LeadCardContext value={cardContext}>
-        {isSearching ? (
-          <LeadSearch teamFilter={filter.teamFilter} onClose={toggleSearch} />
-        ) : (
-          <BoardView
-            columnsQuery={columnsQuery}
-            teamFilter={filter.teamFilter}
-            isEmpty={isEmpty}
-            activeStage={activeStage}
-            onActiveStageChange={setActiveStage}
-            activeDrag={activeDrag}
-            onActiveDragChange={setActiveDrag}
-            onMoveLead={stageChange.moveLead}
-          />
-        )}
-      </LeadCardContext>
-      <StageChangeSheets stageChange={stageChange} />
-    </Screen>
+    <BoardProvider teamFilter={filter.teamFilter}>
+      <Screen
+        header={
+          <BoardHeader filter={filter} isSearching={isSearching} onToggleSearch={toggleSearch} />
+        }
+        floatingAction={!isSearching && <BoardFloatingAction />}
+      >
+        <LeadCardContext value={cardContext}>
+          {isSearching ? (
+            <LeadSearch teamFilter={filter.teamFilter} onClose={toggleSearch} />
+          ) : (
+            <BoardView
+              teamFilter={filter.teamFilter}
+              activeStage={activeStage}
+              onActiveStageChange={setActiveStage}
+              onMoveLead={stageChange.moveLead}
+            />
+          )}
+        </LeadCardContext>
+        <StageChangeSheets stageChange={stageChange} />
+      </Screen>
+    </BoardProvider>
   );
 }
+
+/** Passes only the count to the memoized header, which most moves leave unchanged. */
+function BoardHeader(headerProps) {
+  const { openDealCount } = useBoard();
+  return <PipelineHeader openDealCount={openDealCount} {...headerProps} />;
+}
+
+/** The button stays mounted during a drag, so that a drop does not wait for it to mount. */
+function BoardFloatingAction() {
+  const { isEmpty, activeDrag } = useBoard();
+  if (isEmpty) return null;
+
+  return (
+    <View style={activeDrag && styles.hidden}>
+      <LogKnockButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

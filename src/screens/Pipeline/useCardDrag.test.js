@@ -78,6 +78,15 @@ it('moves nothing when the system cancels the gesture', async () => {
   expect(getQueuedRequests(store)).toEqual([]);
 });
 
+it('hides the Log knock button until the drag ends', async () => {
+  const { endGesture } = await startDrag();
+  expect(screen.queryByRole('button', { name: 'Log knock' })).toBeNull();
+
+  await endGesture();
+
+  expect(screen.getByRole('button', { name: 'Log knock' })).toBeVisible();
+});
+
 it('does not render while the pointer moves', async () => {
   const { onRender, movePointer } = await startDrag();
   onRender.mockClear();
