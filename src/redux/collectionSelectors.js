@@ -22,20 +22,42 @@ export function createCollectionSelectors(collection, compareRecords) {
       computeChangedRecords(collection, recordsById, mutations, leadAliases),
   );
 
-  const selectAll = createStableSelector(
-    [selectSortedConfirmed, selectChanged],
-    (confirmedRecords, changedRecords) =>
-      mergeSorted(
-        confirmedRecords.filter((record) => !(record.id in changedRecords)),
-        Object.values(changedRecords).filter(Boolean).sort(compareRecords),
-        compareRecords,
-      ),
-  );
+  function applyChanges(confirmedRecords, changedRecords) {
+    return mergeSorted(
+      confirmedRecords.filter((record) => !(record.id in changedRecords)),
+      Object.values(changedRecords).filter(Boolean).sort(compareRecords),
+      compareRecords,
+    );
+  }
+
+  const selectAll = createStableSelector([selectSortedConfirmed, selectChanged], applyChanges);
+
+  /** Selects the records that pass `isIncluded`. A queued write to any other record costs no pass. */
+  function createSubsetSelector(isIncluded) {
+    const selectConfirmedSubset = createSelector([selectSortedConfirmed], (records) =>
+      records.filter(isIncluded),
+    );
+    const selectChangedSubset = createStableSelector(
+      [selectConfirmed, selectChanged],
+      (recordsById, changedRecords) => filterChanges(recordsById, changedRecords, isIncluded),
+    );
+    return createStableSelector([selectConfirmedSubset, selectChangedSubset], applyChanges);
+  }
 
   const selectById = (state, id) =>
     getCurrentRecord(selectConfirmed(state), selectChanged(state), id) ?? undefined;
 
-  return { selectAll, selectById };
+  return { selectAll, selectById, createSubsetSelector };
+}
+
+/** Keeps the `changedRecords` that affect a subset. A record that leaves the subset maps to null. */
+function filterChanges(recordsById, changedRecords, isIncluded) {
+  const changes = {};
+  for (const [id, record] of Object.entries(changedRecords)) {
+    if (record && isIncluded(record)) changes[id] = record;
+    else if (recordsById[id] && isIncluded(recordsById[id])) changes[id] = null;
+  }
+  return changes;
 }
 
 function mergeSorted(records, insertions, compareRecords) {

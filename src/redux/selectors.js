@@ -1,7 +1,5 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { STAGES } from '../constants/stages';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createCollectionSelectors, selectLeadAliases } from './collectionSelectors';
-import { createStableSelector } from './createStableSelector';
 import { resolveLeadId } from './effects';
 import { selectAppliedMutations } from './outboxSlice';
 
@@ -62,14 +60,8 @@ export const { selectAll: selectMembers, selectById: selectMemberById } = create
   compareDisplayNames,
 );
 
-const selectLeadsByStage = createSelector([selectLeads], (leads) => {
-  const leadsByStage = new Map(STAGES.map((stage) => [stage, []]));
-  leads.forEach((lead) => leadsByStage.get(lead.stage)?.push(lead));
-  return leadsByStage;
-});
-
 const getStageSelector = weakMapMemoize((stage) =>
-  createStableSelector([selectLeadsByStage], (leadsByStage) => leadsByStage.get(stage)),
+  leadSelectors.createSubsetSelector((lead) => lead.stage === stage),
 );
 
 export const selectLeadsInStage = (state, stage) => getStageSelector(stage)(state);

@@ -156,3 +156,26 @@ describe('after a queued lead merges into an existing one', () => {
     expect(selectAppointments(state)).toMatchObject([{ leadId: survivorId }]);
   });
 });
+
+it.each([
+  [['interested'], [0, 1, 0]],
+  [
+    ['interested', 'signed'],
+    [0, 0, 1],
+  ],
+  [
+    ['interested', 'knocked'],
+    [1, 0, 0],
+  ],
+])(
+  'lists a lead only in its last stage after queued moves to %j',
+  async (stages, expectedCounts) => {
+    const lead = buildLead({ stage: 'knocked' });
+    const { dispatch, getState } = createStoreWith({ leads: [lead] });
+
+    for (const stage of stages) await dispatch(updateLeadStage(lead.id, { stage }));
+
+    const countLeads = (stage) => selectLeadsInStage(getState(), stage).length;
+    expect(['knocked', 'interested', 'signed'].map(countLeads)).toEqual(expectedCounts);
+  },
+);
