@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { synchronize } from '../redux/sessionThunks';
+import { synchronizeRecords } from '../redux/sessionThunks';
 import { selectSyncStatus } from '../redux/syncStatusSelectors';
 import { OfflineBanner } from './OfflineBanner';
 import { StaleDataBanner } from './ui/StaleDataBanner';
@@ -11,5 +11,5 @@ export function SyncStatusBanner() {
   const dispatch = useDispatch();
   const isSyncDelayed = useSelector((state) => selectSyncStatus(state) === 'delayed');
   if (!isSyncDelayed) return <OfflineBanner />;
-  return <StaleDataBanner error={PULL_ERROR} onRetry={() => dispatch(synchronize())} />;
+  return <StaleDataBanner error={PULL_ERROR} onRetry={() => dispatch(synchronizeRecords())} />;
 }

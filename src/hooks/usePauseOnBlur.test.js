@@ -6,7 +6,7 @@ import { openTab, pressButtons } from '../../test/interactions';
 import { buildPipeline } from '../../test/pipeline';
 import { renderApp } from '../../test/renderApp';
 import { buildRep } from '../../test/teamFactories';
-import { synchronize } from '../redux/sessionThunks';
+import { synchronizeRecords } from '../redux/sessionThunks';
 import { updateLeadStage } from '../redux/writes';
 
 const rep = buildRep();
@@ -40,7 +40,7 @@ describe.each([
 ])('the hidden %s tab', (tabName, route, expectedText) => {
   it('defers its refetch until it opens, and keeps its data if that fails', async () => {
     const { api, store, user } = await renderHiddenTabs();
-    await act(() => store.dispatch(synchronize()));
+    await act(() => store.dispatch(synchronizeRecords()));
     expect(api.getRequests(route)).toHaveLength(1);
     api.setRoute(route, NETWORK_FAILURE);
 

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../redux/connectionSlice';
 import { selectRegisteredPushToken } from '../redux/pushSlice';
 import { refreshPushRegistration } from '../redux/pushThunks';
-import { synchronize } from '../redux/sessionThunks';
+import { synchronizeRecords } from '../redux/sessionThunks';
 import { useOpenNotification } from './useOpenNotification';
 import { useServices } from './useServices';
 
@@ -22,7 +22,7 @@ export function usePushNotifications() {
   useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
 
   useEffect(
-    () => notifications.subscribeToPushes(() => dispatch(synchronize())),
+    () => notifications.subscribeToPushes(() => dispatch(synchronizeRecords())),
     [dispatch, notifications],
   );
 

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { synchronize } from '../redux/sessionThunks';
+import { synchronizeRecords } from '../redux/sessionThunks';
 
 /** The props of pull to refresh. Pass `refetch` for a query that is not live. */
 export function useRefresh(refetch) {
@@ -10,7 +10,7 @@ export function useRefresh(refetch) {
   const onRefresh = useCallback(async () => {
     setRefreshing(true);
     try {
-      await Promise.all([dispatch(synchronize()), refetch?.()]);
+      await Promise.all([dispatch(synchronizeRecords()), refetch?.()]);
     } finally {
       setRefreshing(false);
     }

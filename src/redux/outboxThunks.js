@@ -65,6 +65,6 @@ export function retryMutation(mutation) {
         updateMutation(connected, { status: 'pending', serverErrorCount: 0, errorMessage: null }),
       );
     }
-    return synchronizer.synchronize();
+    return synchronizer.synchronizeRecords();
   };
 }

@@ -70,8 +70,8 @@ export function signOut() {
 }
 
 /** Sends queued writes, pulls changes and refetches live queries. Never rejects. */
-export function synchronize() {
-  return (_dispatch, _getState, { synchronizer }) => synchronizer.synchronize();
+export function synchronizeRecords() {
+  return (_dispatch, _getState, { synchronizer }) => synchronizer.synchronizeRecords();
 }
 
 export function stopSynchronization() {

@@ -26,7 +26,7 @@ import {
   selectUnsentWriteCount,
   sessionUpdated,
 } from './sessionSlice';
-import { endSession, signOut, startSession, synchronize } from './sessionThunks';
+import { endSession, signOut, startSession, synchronizeRecords } from './sessionThunks';
 
 installFakeTimers();
 
@@ -121,7 +121,7 @@ it("ignores a sync page that arrives after another member's sign-in", async () =
   const { api, device } = await signInDevice();
   const latePage = createDeferred();
   api.setRoute('GET /sync', () => latePage.promise);
-  device.dispatch(synchronize());
+  device.dispatch(synchronizeRecords());
   await advanceTime();
   api.setRoute('GET /sync', buildSyncPage());
   await dispatchAndSettle(device, startOtherMemberSession());

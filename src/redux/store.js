@@ -72,7 +72,7 @@ function createListeners(dependencies) {
   // An online write can change synchronized records, and the socket may be down.
   listeners.startListening({
     predicate: ({ meta }) => meta?.arg?.type === 'mutation' && meta.requestStatus === 'fulfilled',
-    effect: () => dependencies.synchronizer.synchronize(),
+    effect: () => dependencies.synchronizer.synchronizeRecords(),
   });
   return listeners;
 }

@@ -16,7 +16,7 @@ import {
 } from '../../../test/syncHarness';
 import { selectPendingMutationCount } from '../outboxSlice';
 import { selectAreRecordsLoaded, selectKnocks, selectLeads } from '../selectors';
-import { synchronize } from '../sessionThunks';
+import { synchronizeRecords } from '../sessionThunks';
 
 installFakeTimers();
 
@@ -59,7 +59,7 @@ it('writes only the shard of a changed record', async () => {
   const { api, device } = await signInWithRecords({ leads });
   api.setRoute('GET /sync', buildSyncPage({ leads: [{ ...leads[0], stage: 'signed' }] }));
 
-  await dispatchAndSettle(device, synchronize());
+  await dispatchAndSettle(device, synchronizeRecords());
 
   expect(listWrittenKeys(device, 'cache:shard:')).toHaveLength(1);
 });
@@ -69,7 +69,7 @@ it('writes no shard for records that a page repeats unchanged', async () => {
   const { api, device } = await signInWithRecords({ members });
   api.setRoute('GET /sync', buildSyncPage({ members }));
 
-  await dispatchAndSettle(device, synchronize());
+  await dispatchAndSettle(device, synchronizeRecords());
 
   expect(listWrittenKeys(device, 'cache:shard:')).toEqual([]);
 });
@@ -115,7 +115,7 @@ it('does not store a cursor whose records could not be written', async () => {
   const { api, device } = await signInWithRecords({});
   api.setRoute('GET /sync', buildSyncPage({ leads: [buildLead()], cursor: 'cursor-2' }));
   device.keyValueStorage.multiSet = () => Promise.reject(new Error('disk is full'));
-  await dispatchAndSettle(device, synchronize());
+  await dispatchAndSettle(device, synchronizeRecords());
 
   await restartAndSettle(device);
 

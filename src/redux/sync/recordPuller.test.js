@@ -12,7 +12,7 @@ import {
   signInDevice,
 } from '../../../test/syncHarness';
 import { selectKnocks, selectLeads } from '../selectors';
-import { synchronize } from '../sessionThunks';
+import { synchronizeRecords } from '../sessionThunks';
 
 installFakeTimers();
 
@@ -60,7 +60,7 @@ it('removes a record named by a tombstone, and skips an unknown type', async () 
     createPagedRoute(buildSyncPage({ leads: [lead] }), buildSyncPage({ tombstones })),
   );
 
-  await dispatchAndSettle(device, synchronize());
+  await dispatchAndSettle(device, synchronizeRecords());
 
   expect(device.select(selectLeads)).toEqual([]);
 });
@@ -74,7 +74,7 @@ it('starts a full pull when the server rejects the cursor', async () => {
     params.cursor ? buildErrorResponse(422) : buildSyncPage({ leads: [lead] }),
   );
 
-  await dispatchAndSettle(device, synchronize());
+  await dispatchAndSettle(device, synchronizeRecords());
 
   expect(device.select(selectLeads)).toEqual([lead]);
 });
@@ -106,7 +106,7 @@ describe('an acknowledged write', () => {
     const { api, device } = await signInDevice();
     const stalePage = createDeferred();
     api.setRoute('GET /sync', () => stalePage.promise);
-    device.dispatch(synchronize());
+    device.dispatch(synchronizeRecords());
     await advanceTime();
     await saveKnock(device);
 

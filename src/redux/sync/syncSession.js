@@ -64,20 +64,20 @@ export function startSyncSession(store, dependencies, signal) {
     if (settledCount > 0) await refreshData();
   }
 
-  async function synchronize() {
+  async function synchronizeRecords() {
     await Promise.all([sendWrites(), refreshData()]);
   }
 
   function handleConnectivityChange(isConnected) {
     // A socket that was opened on the previous network can stay open and receive nothing.
     realtime.disconnect();
-    if (isConnected) synchronize();
+    if (isConnected) synchronizeRecords();
     else store.dispatch(onlineStatusChanged(false));
   }
 
   function handleForegroundChange(isNowForeground) {
     isForeground = isNowForeground;
-    if (isForeground) synchronize();
+    if (isForeground) synchronizeRecords();
     else realtime.disconnect();
   }
 
@@ -89,10 +89,10 @@ export function startSyncSession(store, dependencies, signal) {
   signal.addEventListener('abort', () => clearInterval(pollIntervalId));
   signal.addEventListener('abort', network.subscribeToConnectivity(handleConnectivityChange));
   signal.addEventListener('abort', appState.subscribeToForeground(handleForegroundChange));
-  synchronize();
+  synchronizeRecords();
 
   return {
-    synchronize,
+    synchronizeRecords,
     async handleNewWrite() {
       // The screen shows the write before the request is built.
       await yieldToEventLoop();

@@ -27,6 +27,6 @@ export function createSynchronizer(store, dependencies) {
     restart,
     stop,
     handleNewWrite: () => syncSession?.handleNewWrite(),
-    synchronize: async () => syncSession?.synchronize(),
+    synchronizeRecords: async () => syncSession?.synchronizeRecords(),
   };
 }

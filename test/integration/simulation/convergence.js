@@ -1,7 +1,7 @@
 import { hasEqualJson } from '../../../src/lib/json';
 import { selectAppliedMutations, selectFailedMutations } from '../../../src/redux/outboxSlice';
 import * as selectors from '../../../src/redux/selectors';
-import { synchronize } from '../../../src/redux/sessionThunks';
+import { synchronizeRecords } from '../../../src/redux/sessionThunks';
 import { listItems } from '../support/accounts';
 import { isSignedIn, signIn } from '../support/devices';
 import { waitUntil } from '../support/waitUntil';
@@ -20,7 +20,7 @@ const SELECTORS_BY_ROUTE = {
 export async function convergeDevices(simulation) {
   for (const device of simulation.devices) await drainOutbox(simulation, device);
   for (const device of simulation.devices) {
-    await device.dispatch(synchronize());
+    await device.dispatch(synchronizeRecords());
     device.network.setConnected(false);
     await device.restartApp();
     await waitUntil(() => device.select(selectors.selectAreRecordsLoaded));
@@ -33,7 +33,7 @@ async function drainOutbox(simulation, device) {
   await waitUntil(async () => {
     if (!isSignedIn(device)) await signIn(device);
     await retryFailedWrite(simulation, device);
-    await device.dispatch(synchronize());
+    await device.dispatch(synchronizeRecords());
     const isEmpty = (selectMutations) => device.select(selectMutations).length === 0;
     return isSignedIn(device) && isEmpty(selectAppliedMutations) && isEmpty(selectFailedMutations);
   });

@@ -3,7 +3,7 @@ import { selectFailedMutations } from '../../../src/redux/outboxSlice';
 import { retryMutation } from '../../../src/redux/outboxThunks';
 import { selectLeads } from '../../../src/redux/selectors';
 import { selectToken } from '../../../src/redux/sessionSlice';
-import { synchronize } from '../../../src/redux/sessionThunks';
+import { synchronizeRecords } from '../../../src/redux/sessionThunks';
 import { FAULTS } from '../support/faultyNetwork';
 import { saveKnock } from './writeOperations';
 
@@ -35,7 +35,7 @@ async function injectServerErrorBurst(simulation, device) {
   device.network.chooseFault = () => FAULTS.serverError;
   await saveKnock(simulation, device);
   for (let index = 0; index < SERVER_ERROR_BURST_LENGTH; index += 1) {
-    await device.dispatch(synchronize());
+    await device.dispatch(synchronizeRecords());
   }
   device.network.chooseFault = chooseFault;
 }

@@ -1,6 +1,6 @@
 import { createAccount } from '../../../e2e/support/api';
 import { inviteRep } from '../../../e2e/support/team';
-import { synchronize } from '../../../src/redux/sessionThunks';
+import { synchronizeRecords } from '../../../src/redux/sessionThunks';
 import { isSignedIn, signIn, startDevice } from '../support/devices';
 import { FAULTS } from '../support/faultyNetwork';
 import { convergeDevices, listDifferences } from './convergence';
@@ -44,7 +44,8 @@ async function runRound(simulation, endIndex) {
     if (!isSignedIn(device)) await signIn(device);
     await OPERATIONS[operationName].run(simulation, device);
     countEvent(operationName);
-    if (random.drawBoolean(SYNCHRONIZATION_PROBABILITY)) await device.dispatch(synchronize());
+    if (random.drawBoolean(SYNCHRONIZATION_PROBABILITY))
+      await device.dispatch(synchronizeRecords());
   }
 }
 
